@@ -1,0 +1,172 @@
+from datetime import datetime
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sectorline.engine.enums import CameraView, Handedness, ShotStyle, ThrowEvent, ThrowType
+from sectorline.engine.report import (
+    BoundingBox,
+    JointPosition,
+    Measurement,
+    NoThrowDetails,
+    ReportFix,
+    ReportPhase,
+    UnmeasuredCheck,
+)
+from sectorline.error_codes import ErrorCode
+from sectorline.schema import CamelCaseModel
+
+
+class AnalysisStatus(StrEnum):
+    QUEUED = auto()
+    ANALYSING = auto()
+    COMPLETE = auto()
+    FAILED = auto()
+
+
+class TrackingStatus(StrEnum):
+    ACTIVE = auto()
+    RESOLVED = auto()
+
+
+class AnalysisUpdate(CamelCaseModel):
+    """Omitted fields keep their values, and null clears one."""
+
+    title: str | None = None
+    note: str | None = None
+    athlete_label: str | None = None
+    distance: float | None = None
+    """Metres."""
+    implement_weight_kg: float | None = None
+    thrown_at: datetime | None = None
+
+
+class AnalysisCreation(AnalysisUpdate):
+    """A second analysis of a video_id is a re-analysis, and keeps the first one's thrown_at."""
+
+    id: UUID
+    video_id: UUID
+    event: ThrowEvent
+    focus_areas: list[str]
+    handedness: Handedness | None = None
+    shot_style: ShotStyle | None = None
+
+
+class AnalysisListQuery(CamelCaseModel):
+    event: ThrowEvent | None = None
+    label: str | None = None
+    """Omitted for every athlete, and empty for the account holder."""
+    status: AnalysisStatus | None = None
+    cursor: str | None = None
+    limit: int = 30
+
+
+class AnalysisSummary(CamelCaseModel):
+    id: UUID
+    video_id: UUID
+    event: ThrowEvent
+    status: AnalysisStatus
+    error_code: ErrorCode | None
+    score: float | None
+    throw_type: ThrowType | None
+    title: str | None
+    athlete_label: str | None
+    distance: float | None
+    implement_weight_kg: float | None
+    thrown_at: datetime
+    thumbnail_url: str | None
+
+
+class AnalysisPage(CamelCaseModel):
+    items: list[AnalysisSummary]
+    next_cursor: str | None
+
+
+class Clip(CamelCaseModel):
+    url: str
+    duration_sec: float
+    frame_rate: float
+    width_px: int
+    height_px: int
+
+
+class KeyFrame(CamelCaseModel):
+    """A whole frame of the clip as a JPEG, with the thrower's joints in it."""
+
+    time_sec: float
+    image_url: str
+    athlete_box: BoundingBox
+    joint_positions: list[JointPosition]
+
+
+class ResultFix(ReportFix):
+    evidence: Measurement
+    key_frame: KeyFrame
+    tracking_status: TrackingStatus | None
+
+
+class ResultPhase(ReportPhase):
+    key_frame: KeyFrame | None
+
+
+class ScoreChange(CamelCaseModel):
+    """The difference from the athlete's previous throw of the same view, type and model."""
+
+    previous_analysis_id: UUID
+    difference: float
+    is_within_noise: bool
+
+
+class AnalysisResult(CamelCaseModel):
+    score: float
+    score_change: ScoreChange | None
+    cue: str
+    """For the next throw: a tracked fix's cue while it still fails, else the first fix's."""
+    model_version: str
+    camera_view: CameraView
+    throw_type: ThrowType
+    turn_count: int | None
+    release_sec: float
+    strengths: list[str]
+    phases: list[ResultPhase]
+    fixes: list[ResultFix]
+    measurements: list[Measurement]
+    unmeasured_checks: list[UnmeasuredCheck]
+    clip: Clip
+
+
+class AnalysisDetail(AnalysisSummary):
+    focus_areas: list[str]
+    handedness: Handedness
+    shot_style: ShotStyle | None
+    note: str | None
+    created_at: datetime
+    completed_at: datetime | None
+    remaining_retry_count: int
+    no_throw: NoThrowDetails | None
+    result: AnalysisResult | None
+
+
+class AnalysisStatusEvent(CamelCaseModel):
+    """The payload of the Socket.IO event "analysis_status"."""
+
+    id: UUID
+    status: AnalysisStatus
+
+
+class ImplementWeight(CamelCaseModel):
+    event: ThrowEvent
+    weight_kg: float
+
+
+class Athlete(CamelCaseModel):
+    """An athlete's defaults for Setup, from their latest analyses."""
+
+    label: str | None
+    """None for the account holder, who is always listed first."""
+    handedness: Handedness
+    shot_style: ShotStyle | None
+    implement_weights: list[ImplementWeight]
+
+
+class AthleteList(CamelCaseModel):
+    athletes: list[Athlete]
