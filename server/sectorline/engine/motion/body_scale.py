@@ -1,0 +1,56 @@
+"""The athlete's size in the image over time."""
+
+import numpy as np
+
+from sectorline.engine.motion.geometry import compute_length
+from sectorline.engine.motion.motion import BodyScale
+from sectorline.engine.pose.sequence import FloatArray, Landmark, PoseSequence
+
+TREND_SIGMA_SEC = 0.5
+"""Real time. Longer than a turn or a stride, and short enough to follow a run-up."""
+FULL_LENGTH_QUANTILE = 0.85
+"""A segment is foreshortened most of the time, and its longest projections are noise."""
+MIN_WEIGHT = 1e-6
+MIN_LENGTH_PX = 1.0
+
+_LEGS = (
+    [Landmark.LEFT_HIP, Landmark.LEFT_KNEE, Landmark.LEFT_ANKLE],
+    [Landmark.RIGHT_HIP, Landmark.RIGHT_KNEE, Landmark.RIGHT_ANKLE],
+)
+_ARMS = (
+    [Landmark.LEFT_SHOULDER, Landmark.LEFT_ELBOW, Landmark.LEFT_WRIST],
+    [Landmark.RIGHT_SHOULDER, Landmark.RIGHT_ELBOW, Landmark.RIGHT_WRIST],
+)
+LIMB_LANDMARKS = [landmark for limb in _ARMS + _LEGS for landmark in limb]
+
+
+def estimate_body_scale(
+    poses: PoseSequence, query_sec: FloatArray, playback_speed: float
+) -> BodyScale:
+    """Return the segment lengths at query_sec: one size trend, times fixed body proportions."""
+    shoulders = poses.xy_px[:, [Landmark.LEFT_SHOULDER, Landmark.RIGHT_SHOULDER]].mean(axis=1)
+    hips = poses.xy_px[:, [Landmark.LEFT_HIP, Landmark.RIGHT_HIP]].mean(axis=1)
+    torso_px = np.maximum(compute_length(shoulders - hips), MIN_LENGTH_PX)
+    leg_px = _measure_longer_limb_px(poses, _LEGS)
+    weights = np.maximum(poses.confidence[:, LIMB_LANDMARKS].mean(axis=1) ** 2, MIN_WEIGHT)
+
+    offsets = (poses.times_sec[:, None] - poses.times_sec) * playback_speed / TREND_SIGMA_SEC
+    kernel = np.exp(-0.5 * offsets**2) * weights
+    trend_px = kernel @ (torso_px + leg_px) / kernel.sum(axis=1)
+
+    def fit_length_px(lengths_px: FloatArray) -> FloatArray:
+        proportion = np.quantile(
+            lengths_px / trend_px, FULL_LENGTH_QUANTILE, weights=weights, method="inverted_cdf"
+        )
+        return np.asarray(proportion * np.interp(query_sec, poses.times_sec, trend_px))
+
+    return BodyScale(
+        leg_length_px=fit_length_px(leg_px),
+        torso_length_px=fit_length_px(torso_px),
+        arm_length_px=fit_length_px(_measure_longer_limb_px(poses, _ARMS)),
+    )
+
+
+def _measure_longer_limb_px(poses: PoseSequence, limbs: tuple[list[Landmark], ...]) -> FloatArray:
+    segments_px = np.diff(poses.xy_px[:, np.array(limbs)], axis=2)
+    return np.maximum(compute_length(segments_px).sum(axis=2).max(axis=1), MIN_LENGTH_PX)

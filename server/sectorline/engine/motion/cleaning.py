@@ -1,0 +1,115 @@
+"""From raw poses to a Motion: mirror, repair swaps, reject outliers, filter and resample."""
+
+import numpy as np
+from numpy.typing import NDArray
+
+from sectorline.engine.enums import Handedness
+from sectorline.engine.motion.body_scale import estimate_body_scale
+from sectorline.engine.motion.chest_yaw import estimate_chest_yaw_deg
+from sectorline.engine.motion.mirroring import mirror_poses
+from sectorline.engine.motion.motion import SAMPLE_RATE_HZ, Motion
+from sectorline.engine.motion.smoothing import downweight_outliers, smooth_samples
+from sectorline.engine.motion.swap_repair import repair_swaps
+from sectorline.engine.pose.sequence import LANDMARK_COUNT, FloatArray, Landmark, PoseSequence
+
+TRUNK_CUTOFF_HZ = 5.0
+LIMB_CUTOFF_HZ = 8.0
+OUTLIER_CUTOFF_HZ = 5.0
+OUTLIER_TOLERANCE_TORSOS = 0.45
+"""A throwing wrist leaves the path that is smoothed at OUTLIER_CUTOFF_HZ by less than this."""
+FULL_WEIGHT_CONFIDENCE = 0.5
+MIN_SEEN_CONFIDENCE = 0.1
+MAX_BRIDGED_GAP_SEC = 0.2
+"""Real time. A landmark that is hidden for longer is unseen, not interpolated."""
+MAX_SAMPLE_INTERVAL_SEC = 0.6
+"""Clip time. Sparse sampling stays below it, so a longer interval means that tracking was lost."""
+
+_TRUNK_LANDMARKS = {
+    Landmark.NOSE,
+    Landmark.LEFT_EAR,
+    Landmark.RIGHT_EAR,
+    Landmark.LEFT_SHOULDER,
+    Landmark.RIGHT_SHOULDER,
+    Landmark.LEFT_HIP,
+    Landmark.RIGHT_HIP,
+}
+
+
+def clean_poses(poses: PoseSequence, handedness: Handedness, playback_speed: float = 1.0) -> Motion:
+    """Return the right-handed Motion of poses, which must have at least three samples."""
+    if handedness is Handedness.LEFT:
+        poses = mirror_poses(poses)
+    times_sec = poses.times_sec
+    first_index, last_index = np.round(times_sec[[0, -1]] * SAMPLE_RATE_HZ)
+    grid_sec = np.arange(first_index, last_index + 1) / SAMPLE_RATE_HZ
+    scale = estimate_body_scale(poses, grid_sec, playback_speed)
+    torso_length_px = np.interp(times_sec, grid_sec, scale.torso_length_px)
+    poses = repair_swaps(poses, torso_length_px)
+
+    xy_px = np.full((len(grid_sec), LANDMARK_COUNT, 2), np.nan)
+    world_xyz_m = np.full((len(grid_sec), LANDMARK_COUNT, 3), np.nan)
+    confidence = np.zeros((len(grid_sec), LANDMARK_COUNT))
+    for landmark in Landmark:
+        raw_xy_px = poses.xy_px[:, landmark] * (1, -1) + (0, poses.frame_height_px)
+        raw_xyz_m = poses.world_xyz_m[:, landmark] * (1, -1, -1)
+        raw_confidence = poses.confidence[:, landmark] * _is_inside_frame(poses, landmark)
+        weights = downweight_outliers(
+            times_sec,
+            raw_xy_px,
+            np.minimum(raw_confidence / FULL_WEIGHT_CONFIDENCE, 1.0),
+            grid_sec,
+            OUTLIER_CUTOFF_HZ * playback_speed,
+            tolerance=OUTLIER_TOLERANCE_TORSOS * torso_length_px,
+        )
+        cutoff_hz = TRUNK_CUTOFF_HZ if landmark in _TRUNK_LANDMARKS else LIMB_CUTOFF_HZ
+        path = smooth_samples(
+            times_sec,
+            np.hstack([raw_xy_px, raw_xyz_m]),
+            weights,
+            grid_sec,
+            cutoff_hz * playback_speed,
+        )
+        is_trusted = weights * FULL_WEIGHT_CONFIDENCE >= MIN_SEEN_CONFIDENCE
+        is_seen = _find_seen_samples(times_sec, is_trusted, grid_sec, playback_speed)
+        xy_px[is_seen, landmark] = path[is_seen, :2]
+        world_xyz_m[is_seen, landmark] = path[is_seen, 2:]
+        confidence[is_seen, landmark] = np.interp(grid_sec[is_seen], times_sec, raw_confidence)
+
+    return Motion(
+        times_sec=grid_sec,
+        xy_px=xy_px,
+        world_xyz_m=world_xyz_m,
+        confidence=confidence,
+        chest_yaw_deg=estimate_chest_yaw_deg(poses, grid_sec, playback_speed),
+        scale=scale,
+        frame_interval_sec=float(np.median(np.diff(times_sec))),
+        playback_speed=playback_speed,
+    )
+
+
+def _is_inside_frame(poses: PoseSequence, landmark: Landmark) -> NDArray[np.bool_]:
+    fractions = poses.xy_px[:, landmark] / (poses.frame_width_px, poses.frame_height_px)
+    return np.asarray(((fractions >= 0) & (fractions <= 1)).all(axis=1))
+
+
+def _find_seen_samples(
+    times_sec: FloatArray,
+    is_trusted: NDArray[np.bool_],
+    grid_sec: FloatArray,
+    playback_speed: float,
+) -> NDArray[np.bool_]:
+    """Return which of grid_sec lie between two trusted samples that are close enough."""
+    indices = np.flatnonzero(is_trusted)
+    if len(indices) < 2:
+        return np.zeros(len(grid_sec), dtype=bool)
+    trusted_sec = times_sec[indices]
+    gaps_sec = np.diff(trusted_sec)
+    is_bridged = (gaps_sec * playback_speed <= MAX_BRIDGED_GAP_SEC) | (
+        (np.diff(indices) == 1) & (gaps_sec <= MAX_SAMPLE_INTERVAL_SEC)
+    )
+    is_interval_seen = np.concatenate([[False], is_bridged, [False]])
+    half_step_sec = 0.5 / SAMPLE_RATE_HZ
+    return np.asarray(
+        is_interval_seen[np.searchsorted(trusted_sec, grid_sec - half_step_sec)]
+        | is_interval_seen[np.searchsorted(trusted_sec, grid_sec + half_step_sec)]
+    )
