@@ -15,7 +15,7 @@ THUMBNAIL_MARGIN_FACTOR = 1.25
 
 def encode_frame_jpeg(clip_path: Path, time_sec: float) -> bytes:
     """Return the whole frame nearest to time_sec."""
-    return _encode_jpeg(_read_frame(clip_path, time_sec))
+    return _encode_jpeg(read_frame(clip_path, time_sec))
 
 
 def encode_thumbnail_jpeg(
@@ -23,12 +23,12 @@ def encode_thumbnail_jpeg(
 ) -> bytes:
     """Return a small crop of the frame at time_sec, around athlete_box or else the centre."""
     subject_box = athlete_box or BoundingBox(x=0, y=0, width=1, height=1)
-    crop = _crop_to_subject(_read_frame(clip_path, time_sec), subject_box)
+    crop = _crop_to_subject(read_frame(clip_path, time_sec), subject_box)
     size_px = (THUMBNAIL_WIDTH_PX, THUMBNAIL_HEIGHT_PX)
     return _encode_jpeg(cv2.resize(crop, size_px, interpolation=cv2.INTER_AREA))
 
 
-def _read_frame(clip_path: Path, time_sec: float) -> MatLike:
+def read_frame(clip_path: Path, time_sec: float) -> MatLike:
     capture = cv2.VideoCapture(str(clip_path))
     last_frame_index = int(capture.get(cv2.CAP_PROP_FRAME_COUNT)) - 1
     frame_index = min(round(time_sec * capture.get(cv2.CAP_PROP_FPS)), last_frame_index)

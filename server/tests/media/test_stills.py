@@ -1,0 +1,31 @@
+import pytest
+
+from sectorline.engine.report import BoundingBox
+from sectorline.media.cut import cut_clip
+from sectorline.media.stills import encode_frame_jpeg, encode_thumbnail_jpeg
+from tests.media.videos import MARKED_PICTURE, decode_jpeg, write_video
+
+
+@pytest.fixture(scope="module")
+def clip_path(tmp_path_factory):
+    """The marked picture, except that frame 37 is white."""
+    directory = tmp_path_factory.mktemp("stills")
+    picture = f"{MARKED_PICTURE},drawbox=color=white:t=fill:enable='eq(n,37)'"
+    cut_clip(write_video(directory / "source.mp4", picture=picture), directory / "clip.mp4")
+    return directory / "clip.mp4"
+
+
+def test_frame_is_the_one_at_the_requested_time(clip_path):
+    assert decode_jpeg(encode_frame_jpeg(clip_path, 37 / 30)).min() > 240
+
+
+def test_time_at_the_end_of_the_clip_gives_the_last_frame(clip_path):
+    assert decode_jpeg(encode_frame_jpeg(clip_path, 2.0)).shape == (96, 160, 3)
+
+
+def test_thumbnail_is_cropped_to_the_athlete(clip_path):
+    box_inside_red_square = BoundingBox(x=0, y=0, width=0.1, height=0.15)
+
+    thumbnail = decode_jpeg(encode_thumbnail_jpeg(clip_path, 0, box_inside_red_square))
+
+    assert thumbnail[..., 2].min() > 200
