@@ -1,0 +1,1 @@
+"""Keyframed throws with exact ground truth, as landmarks or as video."""

@@ -1,0 +1,90 @@
+"""A perspective camera, and its position for a motion."""
+
+from dataclasses import dataclass
+from functools import cached_property
+
+import numpy as np
+from scipy.ndimage import gaussian_filter1d
+
+from evaluation.synthetic.geometry import UP, compute_direction, normalise_vectors
+from evaluation.synthetic.motion import BodyMotion, Technique, compute_hip_centres
+from sectorline.engine.enums import Handedness
+from sectorline.engine.pose.sequence import FloatArray
+
+REAR_AZIMUTH_DEG = 0.0
+OBLIQUE_AZIMUTH_DEG = 45.0
+SIDE_AZIMUTH_DEG = 90.0
+OPPOSITE_SIDE_AZIMUTH_DEG = 270.0
+
+CAMERA_HEIGHT_M = 1.3
+TARGET_HEIGHT_M = 1.05
+CIRCLE_DISTANCE_M = 7.0
+RUNWAY_DISTANCE_M = 11.0
+VISIBLE_HEIGHT_M = 3.0
+"""The height of the frame at the distance of the target."""
+PAN_SMOOTHING_SEC = 0.25
+
+Point = tuple[float, float, float]
+
+
+@dataclass(frozen=True)
+class CameraSetup:
+    azimuth_deg: float = SIDE_AZIMUTH_DEG
+    """0 is behind the athlete and 90 is on the throwing-arm side, for either hand."""
+    width_px: int = 1280
+    height_px: int = 720
+    frame_rate: float = 30.0
+
+
+@dataclass(frozen=True)
+class Camera:
+    position_m: Point
+    target_m: Point
+    focal_length_px: float
+    width_px: int
+    height_px: int
+
+    @cached_property
+    def rotation(self) -> FloatArray:
+        """The rows are the camera's right, down and forward axes in field coordinates."""
+        forward = normalise_vectors(np.subtract(self.target_m, self.position_m))
+        right = normalise_vectors(np.cross(forward, UP))
+        return np.stack([right, np.cross(forward, right), forward])
+
+    def transform_points(self, points_m: FloatArray) -> FloatArray:
+        """Convert field coordinates to camera coordinates."""
+        return (points_m - np.array(self.position_m)) @ self.rotation.T
+
+    def project_points(self, camera_points_m: FloatArray) -> FloatArray:
+        """Convert camera coordinates to pixels."""
+        centre_px = np.array([self.width_px, self.height_px]) / 2
+        depths_m = camera_points_m[..., 2:]
+        return centre_px + self.focal_length_px * camera_points_m[..., :2] / depths_m
+
+
+def create_cameras(frames: BodyMotion, setup: CameraSetup) -> list[Camera]:
+    """Return the camera of each sample: fixed at a circle, and panning beside a runway."""
+    is_left_handed = frames.handedness is Handedness.LEFT
+    direction = compute_direction(-setup.azimuth_deg if is_left_handed else setup.azimuth_deg)
+    if frames.technique is Technique.JAVELIN:
+        hip_x_m = compute_hip_centres(frames.landmarks_m)[:, 0]
+        target_x_m = gaussian_filter1d(
+            hip_x_m, PAN_SMOOTHING_SEC * setup.frame_rate, mode="nearest"
+        )
+        # The camera is level with the delivery at the side, and behind the start at the rear.
+        anchor_x_m = np.interp(abs(direction[2]), [0, 1], np.quantile(hip_x_m, [0.0, 0.55]))
+        x_m, _, z_m = RUNWAY_DISTANCE_M * direction + np.array([anchor_x_m, 0.0, 0.0])
+    else:
+        target_x_m = np.zeros(len(frames.times_sec))
+        x_m, _, z_m = CIRCLE_DISTANCE_M * direction
+    nearest_distance_m = np.hypot(target_x_m - x_m, z_m).min()
+    return [
+        Camera(
+            position_m=(x_m, CAMERA_HEIGHT_M, z_m),
+            target_m=(frame_target_x_m, TARGET_HEIGHT_M, 0.0),
+            focal_length_px=setup.height_px * nearest_distance_m / VISIBLE_HEIGHT_M,
+            width_px=setup.width_px,
+            height_px=setup.height_px,
+        )
+        for frame_target_x_m in target_x_m
+    ]
