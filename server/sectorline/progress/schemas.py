@@ -2,15 +2,18 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
+from pydantic import Field
+
 from sectorline.analyses.schemas import AnalysisSummary, TrackingStatus
 from sectorline.engine.enums import CameraView, ThrowEvent, ThrowType
 from sectorline.engine.report import MeasurementUnit
 from sectorline.schema import CamelCaseModel
+from sectorline.text import AthleteLabel
 
 
 class ProgressQuery(CamelCaseModel):
     event: ThrowEvent
-    label: str | None = None
+    label: AthleteLabel = None
     """Omitted or empty for the account holder."""
 
 
@@ -66,8 +69,8 @@ class TrackedFix(CamelCaseModel):
 
 class FixTrackingUpdate(CamelCaseModel):
     event: ThrowEvent
-    fix_key: str
-    athlete_label: str | None = None
+    fix_key: str = Field(pattern=r"^[a-z]+\.[a-z_]+$", max_length=80)
+    athlete_label: AthleteLabel = None
     status: TrackingStatus
 
 
