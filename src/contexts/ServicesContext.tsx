@@ -1,20 +1,14 @@
-import { createContext, use, type PropsWithChildren, type ReactElement } from 'react';
+import { createContext, type PropsWithChildren } from 'react';
 
+import { useRequiredContext } from '@/hooks/useRequiredContext';
 import type { Services } from '@/services/types';
 
 const ServicesContext = createContext<Services | null>(null);
 
-export function ServicesProvider({
-  services,
-  children,
-}: PropsWithChildren<{ services: Services }>): ReactElement {
+export function ServicesProvider({ services, children }: PropsWithChildren<{ services: Services }>) {
   return <ServicesContext value={services}>{children}</ServicesContext>;
 }
 
 export function useServices(): Services {
-  const services = use(ServicesContext);
-  if (!services) {
-    throw new Error('useServices requires a ServicesProvider ancestor');
-  }
-  return services;
+  return useRequiredContext(ServicesContext, 'ServicesProvider');
 }

@@ -10,7 +10,10 @@ import type { Sharing } from './types';
  */
 function prepareSharedFile(fileName: string): File {
   const directory = new Directory(Paths.cache, 'shared');
-  directory.create({ overwrite: true });
+  if (directory.exists) {
+    directory.delete();
+  }
+  directory.create();
   return new File(directory, fileName);
 }
 

@@ -1,0 +1,38 @@
+import { formatScore } from '@/utils/score';
+
+import type { PauseReason, ThrowOutcome } from './types';
+
+export const ANNOUNCEMENTS = {
+  soundCheck: 'Sound check. You will hear your score and one cue after each throw.',
+  // The athlete decides when it is safe; the app never tells anyone to throw now.
+  recording: 'Recording. Throw when the sector is clear.',
+  slowResult: 'This one is taking a while. The result will be in History.',
+  setComplete: 'Set complete. Tap the screen when you are ready for the next set.',
+  quotaReached: "You have used today's analyses, so practice has stopped.",
+} as const;
+
+export const PAUSE_ANNOUNCEMENTS: Record<PauseReason, string> = {
+  user: 'Practice paused.',
+  background: 'Practice paused. Open Sectorline to carry on.',
+  cameraError: 'Practice paused. The camera stopped recording.',
+  storageError: 'Practice paused. That clip could not be saved.',
+};
+
+export function describeLeadIn(leadInSec: number): string {
+  return `Recording starts in ${leadInSec} seconds.`;
+}
+
+export function describeOutcome(outcome: Exclude<ThrowOutcome, { kind: 'pending' }>): string {
+  switch (outcome.kind) {
+    case 'scored':
+      return `You scored ${formatScore(outcome.score)}. Next throw, think: ${outcome.cue}`;
+    case 'noThrow':
+      return `No throw detected. ${outcome.tip}`;
+    case 'failed':
+      return 'That analysis failed. You can retry it from History.';
+    case 'offline':
+      return 'No signal. That throw is saved, and will be analysed later.';
+    case 'overQuota':
+      return 'That throw is saved, and will be sent when your analyses reset.';
+  }
+}

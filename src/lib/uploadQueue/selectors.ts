@@ -1,0 +1,30 @@
+import type { Quota } from '@/lib/api/types';
+
+import type { QueueItem, QueueState } from './types';
+
+/** Whether the runner will send item without any action by the user. */
+export function isItemPending({ state }: QueueItem): boolean {
+  return ['waiting', 'uploading', 'uploaded', 'held'].includes(state.status);
+}
+
+/** After the upload the server may already have the analysis, so it is too late to cancel. */
+export function isItemCancellable({ state }: QueueItem): boolean {
+  return state.status === 'waiting' || state.status === 'uploading';
+}
+
+/** Counts the throws that exist only on this phone. */
+export function countUnsentClips({ drafts, items }: QueueState): number {
+  return drafts.length + items.filter(({ state }) => state.status !== 'submitted').length;
+}
+
+export function listFileNames({ drafts, items }: QueueState): string[] {
+  const itemClips = items.flatMap(({ editedClip }) => editedClip?.clip ?? []);
+  return [...drafts, ...itemClips].map(({ fileName }) => fileName);
+}
+
+/** Counts today's analyses that neither the server nor a pending item has taken. */
+export function countRemainingAnalyses(quota: Quota, items: QueueItem[]): number {
+  // Offline, the cached quota can belong to a day that has ended.
+  const usedCount = Date.parse(quota.resetsAt) > Date.now() ? quota.usedCount : 0;
+  return Math.max(0, quota.dailyLimit - usedCount - items.filter(isItemPending).length);
+}
