@@ -3,6 +3,7 @@ import type { KeepAwake, Services, Speech, TokenStorage } from '@/services/types
 import { createCamera } from './camera';
 import { clipFiles } from './clipFiles';
 import { appendToLog } from './controls';
+import { BrowserDateTimePicker } from './dateTimePicker';
 import { gallery } from './gallery';
 import { sharing } from './sharing';
 import { uploader } from './uploader';
@@ -47,5 +48,6 @@ export function createBrowserServices(apiUrl: string): Services {
     speech,
     keepAwake,
     sharing,
+    DateTimePicker: BrowserDateTimePicker,
   };
 }

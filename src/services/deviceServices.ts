@@ -2,6 +2,7 @@ import { openSettings } from 'expo-linking';
 
 import { camera } from './camera';
 import { clipFiles } from './clipFiles';
+import { SystemDateTimePicker } from './dateTimePicker';
 import { gallery } from './gallery';
 import { haptics } from './haptics';
 import { keepAwake } from './keepAwake';
@@ -28,5 +29,6 @@ export function createDeviceServices(apiUrl: string): Services {
     speech,
     keepAwake,
     sharing,
+    DateTimePicker: SystemDateTimePicker,
   };
 }

@@ -105,6 +105,17 @@ export interface Sharing {
   shareRemoteClip(clip: { url: string; fileName: string }): Promise<void>;
 }
 
+export interface DateTimePickerProps {
+  /** The part of `value` that the user changes. The other part is kept. */
+  mode: 'date' | 'time';
+  value: Date;
+  maximumDate: Date;
+  isDark: boolean;
+  onChange(value: Date): void;
+  /** Called when the picker has closed itself and must be unmounted. */
+  onClose(): void;
+}
+
 /** Everything that the app needs from its device. The entry point passes it to App. */
 export interface Services {
   apiUrl: string;
@@ -120,4 +131,5 @@ export interface Services {
   speech: Speech;
   keepAwake: KeepAwake;
   sharing: Sharing;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
 }

@@ -1,7 +1,7 @@
 import { useEffect, useImperativeHandle } from 'react';
 import { View } from 'react-native';
 
-import type { CameraPreviewProps, VideoFile } from '@/services/types';
+import type { CameraPreviewProps, DateTimePickerProps, VideoFile } from '@/services/types';
 
 export const RECORDED_VIDEO = { uri: 'file:///cache/recorded.mov', contentType: 'video/quicktime' };
 export const PICKED_VIDEO = { uri: 'file:///cache/picked.mp4', contentType: 'video/mp4' };
@@ -67,6 +67,7 @@ export function createFakeServices() {
     haptics: { playFeedback: jest.fn() },
     speech: { speakText: jest.fn(async () => {}), stopSpeaking: jest.fn() },
     keepAwake: { acquireLock: jest.fn(() => releaseLock), releaseLock },
+    DateTimePicker: (props: DateTimePickerProps) => <View testID="date-time-picker" {...props} />,
     sharing: {
       shareText: jest.fn(async () => {}),
       shareTextFile: jest.fn(async () => {}),
