@@ -1,0 +1,515 @@
+- key: discus.short_backswing
+  metric: backswing_turn
+  label: Wind-up turn
+  phase: wind-up
+  focus_areas: [entry]
+  views: [side, rear, oblique]
+  weight: 2
+  cause: short_wind
+  unit: degrees
+  unit_description: round from straight ahead; 90° is out to the side
+  noise: 20
+  plausible_range: [20, 300]
+  cue: Finish the wind
+  observation: You wound the discus $value round from the front
+  pass_remark: well behind your body
+  strength: A long, unhurried wind-up
+  refinement_title: Finish every wind-up
+  refinement_advice: Let your shoulders carry the discus all the way back before your feet start.
+  too_low:
+    elite_limit: 150
+    school_limit: 120
+    fault_value: 70
+    title: Wind back further
+    remark: so it never got behind you
+    explanation: >-
+      You start turning before the discus is behind you. With no stretch across your chest, your
+      arm travels with your body and has nothing to add at the front.
+    drills: [wind_and_hold, standing_throw, wind_and_go]
+
+- key: discus.low_backswing
+  metric: backswing_arm_angle
+  label: Wind-up arm
+  phase: wind-up
+  focus_areas: [entry]
+  views: [side, rear, oblique]
+  weight: 1
+  cause: low_arm
+  unit: degrees
+  unit_description: from hanging down; 90° is shoulder height
+  noise: 8
+  plausible_range: [0, 150]
+  cue: Wind it level
+  observation: Your arm was lifted $value at the back of the wind-up
+  pass_remark: high enough to set a wide path
+  strength: A wide, level arm in the wind-up
+  refinement_title: Keep your wind-up level
+  refinement_advice: Swing the discus back as if along a shelf at shoulder height.
+  too_low:
+    elite_limit: 75
+    school_limit: 58
+    fault_value: 30
+    title: Wind with a higher arm
+    remark: which left the discus hanging by your hip
+    explanation: >-
+      The discus hangs low at the end of your wind-up, so it starts on a small circle close to your
+      body. Take it back nearer shoulder height and it will stay wide as you turn.
+    drills: [wind_and_hold, kneeling_throw, wind_and_go]
+
+- key: discus.incomplete_weight_shift
+  metric: entry_weight_shift
+  label: Weight shift
+  phase: entry
+  focus_areas: [entry, footwork]
+  views: [rear]
+  weight: 4
+  cause: entry_balance
+  unit: percent
+  unit_description: of the way from your $throw foot to your $block
+  noise: 8
+  plausible_range: [0, 150]
+  cue: Shift, then turn
+  observation: Your hips moved $value of the way to your $block foot
+  pass_remark: far enough to turn in balance
+  strength: You turn in balance over your $block foot
+  refinement_title: Keep turning over your $block foot
+  refinement_advice: Feel your $block armpit arrive over that foot before the other one lifts.
+  too_low:
+    elite_limit: 78
+    school_limit: 65
+    fault_value: 48
+    title: Get over your $block foot
+    remark: so you fell into the middle
+    explanation: >-
+      Your $throw foot lifts while your hips are still between your feet. You have to fall into the
+      circle to catch yourself, and the rest of the throw is a recovery.
+    drills: [quarter_turn, cone_sweep, pivot_360, wind_and_go]
+
+- key: discus.narrow_sweep
+  metric: sweep_width
+  label: Leg sweep
+  phase: entry
+  focus_areas: [entry, footwork]
+  views: [side, rear, oblique]
+  weight: 3
+  cause: narrow_sweep
+  unit: percent
+  unit_description: of leg length, between your ankles
+  noise: 9
+  plausible_range: [10, 170]
+  cue: Wide $throw leg
+  observation: Your $throw foot swept out $value of a leg length
+  pass_remark: a wide arc that builds the turn
+  strength: A wide sweep of your $throw leg
+  refinement_title: Keep your sweep wide
+  refinement_advice: Lead with the inside of your thigh and draw a big, low circle with the foot.
+  too_low:
+    elite_limit: 90
+    school_limit: 70
+    fault_value: 42
+    title: Sweep your $throw leg wider
+    remark: too tight to build much turn
+    explanation: >-
+      Your $throw leg cuts in close to your $block on its way to the middle. A wide leg stores
+      rotation, and pulling it in afterwards is what gets your hips ahead of the discus.
+    drills: [cone_sweep, quarter_turn, south_african, pivot_360]
+
+- key: discus.upright_entry
+  metric: entry_hip_height
+  label: Hips at entry
+  phase: entry
+  focus_areas: [entry]
+  views: [side, rear, oblique]
+  weight: 3
+  cause: straight_legs
+  unit: percent
+  unit_description: of standing hip height
+  noise: 3
+  plausible_range: [50, 108]
+  cue: Sit, then turn
+  observation: You entered the turn at $value of your standing hip height
+  pass_remark: low enough to push across the circle
+  strength: A low, athletic entry
+  refinement_title: Stay low through the entry
+  refinement_advice: Keep the same bend in your $block knee until you face the sector.
+  too_high:
+    elite_limit: 83
+    school_limit: 90
+    fault_value: 98
+    title: Sit lower into the turn
+    remark: on legs too straight to drive
+    explanation: >-
+      You turn out of the back almost standing up. A straight $block leg has no push left in it, so
+      you spin on the spot when you should be sprinting to the middle.
+    drills: [quarter_turn, cone_sweep, pivot_360, south_african]
+
+- key: discus.short_drive
+  metric: drive_step_length
+  label: Step to the middle
+  phase: flight
+  focus_areas: [entry, footwork]
+  views: [side]
+  weight: 3
+  cause: weak_drive
+  unit: percent
+  unit_description: of leg length, between your ankles
+  noise: 8
+  plausible_range: [10, 170]
+  cue: Sprint across
+  observation: Your step to the middle covered $value of a leg length
+  pass_remark: a real drive across the circle
+  strength: A strong drive to the middle
+  refinement_title: Keep driving to the middle
+  refinement_advice: Push off your $block foot as you face the sector, as a sprinter would.
+  too_low:
+    elite_limit: 90
+    school_limit: 70
+    fault_value: 40
+    title: Drive to the middle
+    remark: so you turned almost on the spot
+    explanation: >-
+      Your $throw foot comes down close to where you started. You bring little forward speed to the
+      front, and your $block foot has to reach for its place.
+    drills: [line_step_through, cone_sweep, south_african, turn_and_hold]
+
+- key: discus.dropped_arm
+  metric: carry_arm_angle
+  label: Arm in the turn
+  phase: flight
+  focus_areas: [entry, power_position]
+  views: [side, rear, oblique]
+  weight: 3
+  cause: low_arm
+  unit: degrees
+  unit_description: from hanging down; 90° is shoulder height
+  noise: 8
+  plausible_range: [0, 150]
+  cue: Carry it high
+  observation: You crossed the circle with your arm lifted $value
+  pass_remark: keeping the discus on a wide orbit
+  strength: You carry the discus high across the circle
+  refinement_title: Keep the discus up as you cross
+  refinement_advice: Let the turn lift your arm, and feel the discus rise as your $throw foot lands.
+  too_low:
+    elite_limit: 78
+    school_limit: 62
+    fault_value: 35
+    title: Carry the discus higher
+    remark: so the discus sagged towards your hip
+    explanation: >-
+      Your throwing arm drops as you cross the circle. That shrinks the circle the discus travels
+      on, and leaves you to scoop it upwards at the front.
+    drills: [wind_and_hold, kneeling_throw, turn_and_hold, south_african]
+
+- key: discus.early_arm
+  metric: remaining_arm_sweep
+  label: Length of pull
+  phase: power position
+  focus_areas: [power_position, release]
+  views: [side, rear, oblique]
+  weight: 5
+  cause: upper_body_leads
+  unit: degrees
+  unit_description: of arm swing left when your $block foot lands
+  noise: 25
+  plausible_range: [40, 360]
+  cue: Leave it behind
+  observation: The discus had $value left to travel when your $block foot landed
+  pass_remark: which gave you a long pull
+  strength: Your hips lead and the discus waits
+  refinement_title: Keep your pull long
+  refinement_advice: Look at the back of the circle for a moment longer as your feet land.
+  too_low:
+    elite_limit: 220
+    school_limit: 170
+    fault_value: 110
+    title: Keep the discus back longer
+    remark: so your arm had already caught up
+    explanation: >-
+      Your arm is already swinging through when your $block foot lands. You can only speed the
+      discus up with both feet down, so most of your pull is gone before it starts.
+    drills: [hip_lead, half_turn, standing_throw, turn_and_hold, half_turn_throw]
+
+- key: discus.upright_power_position
+  metric: power_hip_height
+  label: Hips on landing
+  phase: power position
+  focus_areas: [power_position]
+  views: [side, rear, oblique]
+  weight: 4
+  cause: straight_legs
+  unit: percent
+  unit_description: of standing hip height
+  noise: 3
+  plausible_range: [50, 108]
+  cue: Land low
+  observation: You landed at $value of your standing hip height
+  pass_remark: with your legs loaded to lift
+  strength: You land low, with your legs loaded
+  refinement_title: Keep landing low
+  refinement_advice: Arrive in the middle with your $throw knee already bent, and turn before you rise.
+  too_high:
+    elite_limit: 81
+    school_limit: 88
+    fault_value: 97
+    title: Land lower in the middle
+    remark: too tall for your legs to lift
+    explanation: >-
+      You reach the front with your legs nearly straight. They are your strongest muscles, and from
+      this height they have nothing to give, so your arm throws alone.
+    drills: [half_turn, standing_throw, turn_and_hold, half_turn_throw]
+
+- key: discus.early_weight_transfer
+  metric: shoulder_position
+  label: Weight on landing
+  phase: power position
+  focus_areas: [power_position]
+  views: [side, oblique]
+  weight: 4
+  cause: upper_body_leads
+  unit: percent
+  unit_description: of the way from your back foot to your front
+  noise: 9
+  plausible_range: [-70, 120]
+  cue: Chest over $throw knee
+  observation: Your shoulders landed $value of your stance $direction your back foot
+  direction_words: [behind, ahead of]
+  pass_remark: so your weight stayed back
+  strength: Your weight stays back in the power position
+  refinement_title: Keep your weight back
+  refinement_advice: Land with your chin, $throw knee and $throw toe in one line.
+  too_high:
+    elite_limit: 18
+    school_limit: 35
+    fault_value: 60
+    title: Stay over your $throw leg
+    remark: so your weight had already gone forwards
+    explanation: >-
+      Your chest has drifted towards the front by the time your $block foot lands. Your $throw leg
+      can't drive weight that isn't over it, and the throw comes out short and flat.
+    drills: [half_turn, hip_lead, turn_and_hold, half_turn_throw]
+
+- key: discus.base_width
+  metric: stance_length
+  label: Throwing stance
+  phase: power position
+  focus_areas: [power_position, footwork, block]
+  views: [side]
+  weight: 3
+  cause: foot_placement
+  unit: percent
+  unit_description: of leg length, between your ankles
+  noise: 7
+  plausible_range: [15, 180]
+  cue: Land your base
+  observation: Your feet landed $value of a leg length apart
+  pass_remark: a solid base to throw from
+  strength: A solid base at the front of the circle
+  refinement_title: Land the same base every time
+  refinement_advice: Aim for the stance of your best standing throw, a little wider than your shoulders.
+  too_low:
+    elite_limit: 82
+    school_limit: 66
+    fault_value: 40
+    title: Land with a wider base
+    cue: Reach the front
+    remark: too narrow to push against
+    explanation: >-
+      Your $block foot lands close to your $throw. With so little room between them you can't move
+      your weight from back to front, and you topple through the throw.
+    drills: [half_turn, line_step_through, turn_and_hold, half_turn_throw]
+  too_high:
+    elite_limit: 110
+    school_limit: 125
+    fault_value: 150
+    title: Narrow your base
+    cue: Feet under you
+    remark: too wide for your hips to turn
+    explanation: >-
+      Your feet land so far apart that your hips are stuck between them. You can't get up onto your
+      $block leg, so the throw ends behind it.
+    drills: [line_step_through, half_turn, turn_and_hold, south_african]
+
+- key: discus.misaligned_feet
+  metric: foot_offset
+  label: Foot line
+  phase: power position
+  focus_areas: [power_position, footwork, block]
+  views: [rear]
+  weight: 3
+  cause: foot_placement
+  unit: percent
+  unit_description: of leg length; minus is closed
+  noise: 14
+  plausible_range: [-90, 130]
+  cue: Heel to toe
+  observation: Your stance was $direction by $value of a leg length
+  direction_words: [closed, open]
+  pass_remark: leaving room for your hips
+  strength: Your feet land heel to toe
+  refinement_title: Keep landing heel to toe
+  refinement_advice: Picture a line to the sector through your $throw heel and your $block toe.
+  too_low:
+    elite_limit: 18
+    school_limit: 5
+    fault_value: -20
+    title: Open your stance
+    cue: Open the door
+    remark: which shut your hips out
+    explanation: >-
+      Your $block foot lands across the line of the throw. Your hips run into that leg before they
+      face the sector, and your arm has to finish on its own.
+    drills: [line_step_through, half_turn, turn_and_hold, half_turn_throw]
+  too_high:
+    elite_limit: 40
+    school_limit: 55
+    fault_value: 80
+    title: Land your $block foot on line
+    cue: Straight to the front
+    remark: too open to block against
+    explanation: >-
+      Your $block foot swings past the line of the throw. There is nothing in front of you to push
+      against, so you spin away from the discus.
+    drills: [line_step_through, half_turn, turn_and_hold, half_turn_throw]
+
+- key: discus.bent_block_leg
+  metric: release_knee_angle
+  label: Block knee
+  phase: release
+  focus_areas: [block, release]
+  views: [side, oblique]
+  weight: 4
+  cause: soft_block
+  unit: degrees
+  unit_description: 180° is straight
+  noise: 8
+  plausible_range: [90, 180]
+  cue: Firm $block side
+  observation: Your $block knee was at $value as the discus left
+  pass_remark: a firm post to throw against
+  strength: A firm, tall block leg
+  refinement_title: Keep your block leg firm
+  refinement_advice: Push the ground away with your $block foot as your hip comes round.
+  too_low:
+    elite_limit: 170
+    school_limit: 156
+    fault_value: 136
+    title: Firm up your block leg
+    remark: so the block gave way
+    explanation: >-
+      Your $block knee is still bent as the discus leaves. The speed you built across the circle
+      sinks into that leg, when a straight one would whip it into the throw.
+    drills: [standing_throw, block_throw, half_turn_throw]
+
+- key: discus.release_trunk_lean
+  metric: release_trunk_lean
+  label: Trunk at release
+  phase: release
+  focus_areas: [block, release]
+  views: [side, oblique]
+  weight: 3
+  cause: release_posture
+  unit: degrees
+  unit_description: from upright; minus is leaning back
+  noise: 5
+  plausible_range: [-55, 60]
+  cue: Finish tall
+  observation: You leaned $value $direction at release
+  direction_words: [back, forwards]
+  pass_remark: tall and in balance
+  strength: A tall, balanced finish
+  refinement_title: Stay tall through the release
+  refinement_advice: Lift your chest to the sky and keep your eyes up until the discus has gone.
+  too_low:
+    elite_limit: -13
+    school_limit: -20
+    fault_value: -33
+    title: Get up over your front leg
+    cue: Chase it out
+    remark: falling away from the throw
+    explanation: >-
+      You are falling backwards as the discus leaves. Your weight never reaches your $block leg, so
+      the throw goes up without going out.
+    drills: [block_throw, standing_throw, half_turn_throw]
+  too_high:
+    elite_limit: 4
+    school_limit: 13
+    fault_value: 28
+    title: Keep your chest up at release
+    cue: Chest up
+    remark: folding over your front leg
+    explanation: >-
+      You bend at the waist as you throw. That lowers the release, flattens the flight and carries
+      you towards the front of the circle.
+    drills: [block_throw, kneeling_throw, half_turn_throw]
+
+- key: discus.side_lean
+  metric: release_side_lean
+  label: Side lean
+  phase: release
+  focus_areas: [block, release]
+  views: [rear]
+  weight: 3
+  cause: release_posture
+  unit: degrees
+  unit_description: from upright, towards your $block
+  noise: 5
+  plausible_range: [-40, 60]
+  cue: Head stays still
+  observation: You leaned $value $direction your throwing arm at release
+  direction_words: [towards, away from]
+  pass_remark: turning round a steady axis
+  strength: You stay upright as the discus leaves
+  refinement_title: Keep your head still at release
+  refinement_advice: Stop your $block shoulder and let the $throw one swing round it.
+  too_high:
+    elite_limit: 10
+    school_limit: 18
+    fault_value: 30
+    title: Stop pulling away to the $block
+    remark: pulling off the throw
+    explanation: >-
+      Your head and $block shoulder dive away as you throw. That drags the discus inwards just when
+      it should be at its widest and fastest.
+    drills: [block_throw, kneeling_throw, half_turn_throw]
+
+- key: discus.arm_off_plane
+  metric: release_arm_angle
+  label: Arm at release
+  phase: release
+  focus_areas: [release]
+  views: [rear]
+  weight: 4
+  cause: low_arm
+  unit: degrees
+  unit_description: from hanging down; 90° is shoulder height
+  noise: 12
+  plausible_range: [20, 170]
+  cue: Sling it wide
+  observation: Your arm was lifted $value as the discus left
+  pass_remark: close to shoulder height
+  strength: A long arm at shoulder height through release
+  refinement_title: Release at shoulder height
+  refinement_advice: Reach for the side of the cage as the discus passes your shoulder.
+  too_low:
+    elite_limit: 87
+    school_limit: 75
+    fault_value: 52
+    title: Bring your arm up to shoulder height
+    cue: Sling, don't bowl
+    remark: more of a bowl than a sling
+    explanation: >-
+      Your arm swings through below your shoulder. The discus is closer to your body there, so the
+      same turn gives it less speed.
+    drills: [kneeling_throw, standing_throw, half_turn_throw]
+  too_high:
+    elite_limit: 102
+    school_limit: 112
+    fault_value: 135
+    title: Throw round, not over
+    cue: Reach out wide
+    remark: well above your shoulder
+    explanation: >-
+      Your arm climbs above your shoulder before you let go. That shortens its reach and tips the
+      discus, so it wobbles or stalls.
+    drills: [kneeling_throw, standing_throw, half_turn_throw]
