@@ -1,0 +1,53 @@
+import { useProfile } from '@/hooks/useProfile';
+import { ERROR_WORDING } from '@/lib/api/errorWording';
+import type { AnalysisSummary } from '@/lib/api/types';
+import { formatDayAndTime, formatTime } from '@/utils/dates';
+import { formatDistance } from '@/utils/distance';
+import { EVENT_LABELS } from '@/utils/labels';
+
+import { ThrowRow } from './ThrowRow';
+
+interface AnalysisRowProps {
+  analysis: AnalysisSummary;
+  onPress: () => void;
+  /** Shows the day before the time, for a list without day headings. */
+  hasDay?: boolean;
+  badge?: string;
+}
+
+function getStatusText({ status, errorCode }: AnalysisSummary): string | undefined {
+  switch (status) {
+    case 'queued':
+      return 'In the queue';
+    case 'analysing':
+      return 'Analysing';
+    case 'failed':
+      return ERROR_WORDING[errorCode ?? 'internal_error'].title;
+    case 'complete':
+      return undefined;
+  }
+}
+
+export function AnalysisRow({ analysis, onPress, hasDay = false, badge }: AnalysisRowProps) {
+  const { units } = useProfile();
+  const { id, event, status, title, distance, thrownAt, thumbnailUrl } = analysis;
+  return (
+    <ThrowRow
+      event={event}
+      title={title ?? EVENT_LABELS[event]}
+      details={[
+        title && EVENT_LABELS[event],
+        hasDay ? formatDayAndTime(thrownAt) : formatTime(thrownAt),
+        analysis.athleteLabel,
+        distance !== null && formatDistance(distance, units),
+        analysis.throwType === 'partial' && 'Partial',
+      ]}
+      statusText={getStatusText(analysis)}
+      badge={badge}
+      outcome={analysis.score ?? (status === 'failed' ? 'failed' : 'pending')}
+      // The signed URL changes with every response, so it cannot be the cache key.
+      thumbnail={thumbnailUrl ? { uri: thumbnailUrl, cacheKey: `thumbnail:${id}:${status}` } : null}
+      onPress={onPress}
+    />
+  );
+}

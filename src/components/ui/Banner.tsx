@@ -1,0 +1,71 @@
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { useTheme } from '@/contexts/ThemeContext';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { radii, spacing, tones, type Tone } from '@/utils/theme';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { Icon, type IconName } from './Icon';
+
+interface BannerProps {
+  message: string;
+  title?: string;
+  icon?: IconName;
+  tone?: Tone;
+  actionLabel?: string;
+  onAction?: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Banner({
+  message,
+  title,
+  tone = 'neutral',
+  icon = tone === 'error' ? 'alert-circle' : 'information-circle',
+  actionLabel,
+  onAction,
+  style,
+}: BannerProps) {
+  const { colors } = useTheme();
+  return (
+    <View style={[styles.banner, { backgroundColor: colors[tones[tone].fill] }, style]}>
+      <Icon name={icon} color={tones[tone].text} />
+      <View accessible role="alert" aria-live="polite" style={styles.text}>
+        {!!title && <AppText variant="bodyStrong">{title}</AppText>}
+        <AppText variant="detail" color={tone === 'neutral' ? 'onSurfaceVariant' : 'onSurface'}>
+          {message}
+        </AppText>
+      </View>
+      {!!actionLabel && (
+        <Button
+          label={actionLabel}
+          variant="ghost"
+          size="compact"
+          onPress={() => onAction?.()}
+          style={styles.action}
+        />
+      )}
+    </View>
+  );
+}
+
+export function OfflineBanner({
+  message = "You're offline. Showing saved results.",
+  style,
+}: Partial<Pick<BannerProps, 'message' | 'style'>>) {
+  const isOnline = useIsOnline();
+  return isOnline ? null : <Banner icon="cloud-offline" message={message} style={style} />;
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.control,
+  },
+  text: { flex: 1, paddingVertical: 10 },
+  action: { marginHorizontal: -spacing.sm },
+});

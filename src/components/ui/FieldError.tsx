@@ -1,0 +1,28 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/utils/theme';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+export function FieldError({ message }: { message: string }) {
+  return (
+    <View style={styles.row}>
+      <Icon name="alert-circle" size={17} color="statusError" />
+      <AppText
+        role="alert"
+        aria-live="polite"
+        variant="detail"
+        color="statusError"
+        style={styles.message}
+      >
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.xs },
+  message: { flex: 1 },
+});

@@ -1,0 +1,91 @@
+import type { ReactNode, Ref } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useThemedStyles } from '@/hooks/useThemedStyles';
+import { spacing, type Theme } from '@/utils/theme';
+
+import { ScreenStatusBar } from './ScreenStatusBar';
+import { ThemedRefreshControl } from './ThemedRefreshControl';
+
+interface ScreenProps {
+  header?: ReactNode;
+  /** Stays below the content and above the keyboard. */
+  footer?: ReactNode;
+  /** Fills the screen behind the content and the system bars. */
+  backdrop?: ReactNode;
+  isScrollable?: boolean;
+  isPadded?: boolean;
+  /** The tab bar already covers the bottom safe area. */
+  isTab?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  onRefresh?: () => void;
+  isRefreshing?: boolean;
+  contentStyle?: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+export function Screen({
+  header,
+  footer,
+  backdrop,
+  isScrollable = true,
+  isPadded = true,
+  isTab = false,
+  scrollRef,
+  onRefresh,
+  isRefreshing = false,
+  contentStyle,
+  children,
+}: ScreenProps) {
+  const styles = useThemedStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const safeAreaStyle = {
+    paddingTop: insets.top,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+    paddingBottom: isTab ? 0 : insets.bottom,
+  };
+  const contentStyles = [isPadded && styles.paddedContent, contentStyle];
+
+  return (
+    <View style={[styles.screen, safeAreaStyle]}>
+      <ScreenStatusBar />
+      {backdrop && <View style={StyleSheet.absoluteFill}>{backdrop}</View>}
+      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+        {header}
+        {isScrollable ? (
+          <ScrollView
+            ref={scrollRef}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.scrollContent, contentStyles]}
+            refreshControl={
+              onRefresh && <ThemedRefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />
+            }
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.fill, contentStyles]}>{children}</View>
+        )}
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const createStyles = ({ colors }: Theme) =>
+  StyleSheet.create({
+    screen: { flex: 1, backgroundColor: colors.screenBackground },
+    fill: { flex: 1 },
+    scrollContent: { flexGrow: 1, paddingBottom: spacing.xl },
+    paddedContent: { gap: spacing.md, paddingHorizontal: spacing.xl },
+    footer: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingVertical: spacing.md },
+  });

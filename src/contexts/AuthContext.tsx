@@ -1,0 +1,96 @@
+import {
+  createContext,
+  useCallback,
+  useEffect,
+  useMemo,
+  useState,
+  type PropsWithChildren,
+} from 'react';
+
+import { useRequiredContext } from '@/hooks/useRequiredContext';
+import { setApiCredentials, setApiUrl, type TokenRejection } from '@/lib/api/client';
+import type { Profile, Session } from '@/lib/api/types';
+import { createAccountCache, type AccountCache } from '@/lib/query/accountCache';
+import { deleteSession, loadSession, saveSession } from '@/lib/storedSession';
+
+import { useServices } from './ServicesContext';
+
+export type SessionEndReason = TokenRejection | 'signed_out';
+
+export interface ActiveSession {
+  token: string;
+  userId: string;
+  /** The profile at sign-in or launch. useProfile has the current one. */
+  initialProfile: Profile;
+  cache: AccountCache;
+  /** Returns to Sign in, and removes the token and the account's cache from the phone. */
+  endSession: (reason: SessionEndReason) => Promise<void>;
+}
+
+export type AuthState =
+  | { status: 'loading' }
+  | { status: 'signedOut'; endedSession?: { reason: SessionEndReason; email: string } }
+  | { status: 'signedIn'; session: ActiveSession };
+
+interface Auth {
+  state: AuthState;
+  signIn: (session: Session) => Promise<void>;
+}
+
+export const AuthContext = createContext<Auth | null>(null);
+
+export function AuthProvider({ children }: PropsWithChildren) {
+  const { apiUrl, tokenStorage } = useServices();
+  const [state, setState] = useState<AuthState>({ status: 'loading' });
+
+  const startSession = useCallback(
+    ({ token, profile }: Session) => {
+      const cache = createAccountCache(profile.id);
+
+      async function endSession(reason: SessionEndReason) {
+        setApiCredentials(null);
+        setState({ status: 'signedOut', endedSession: { reason, email: profile.email } });
+        await Promise.all([deleteSession(tokenStorage), cache.clearCache()]);
+      }
+
+      setApiCredentials({ token, onRejected: endSession });
+      setState({
+        status: 'signedIn',
+        session: { token, userId: profile.id, initialProfile: profile, cache, endSession },
+      });
+    },
+    [tokenStorage],
+  );
+
+  useEffect(() => {
+    setApiUrl(apiUrl);
+    loadSession(tokenStorage).then(
+      (session) => (session ? startSession(session) : setState({ status: 'signedOut' })),
+      () => setState({ status: 'signedOut' }),
+    );
+  }, [apiUrl, startSession, tokenStorage]);
+
+  const auth = useMemo<Auth>(
+    () => ({
+      state,
+      signIn: async (session) => {
+        await saveSession(tokenStorage, session);
+        startSession(session);
+      },
+    }),
+    [startSession, state, tokenStorage],
+  );
+
+  return <AuthContext value={auth}>{children}</AuthContext>;
+}
+
+export function useAuth(): Auth {
+  return useRequiredContext(AuthContext, 'AuthProvider');
+}
+
+/** Returns the session. Only for components inside the signed-in tree. */
+export function useSession(): ActiveSession {
+  const { state } = useAuth();
+  if (state.status !== 'signedIn') throw new Error(`useSession called with status=${state.status}`);
+  return state.session;
+}

@@ -1,0 +1,118 @@
+import {
+  infiniteQueryOptions,
+  queryOptions,
+  type InfiniteData,
+  type QueryClient,
+} from '@tanstack/react-query';
+
+import { getAnalysis, isAnalysisPending, listAnalyses } from '@/lib/api/analyses';
+import { hasErrorCode } from '@/lib/api/ApiError';
+import type { AnalysisDetail, AnalysisPage, AnalysisSummary } from '@/lib/api/types';
+
+import { queryKeys, type AnalysisFilter } from './queryKeys';
+
+export const POLL_INTERVAL_MS = 3000;
+
+/** The queries whose data the server computes from the account's analyses. */
+const DERIVED_QUERY_KEYS = [
+  queryKeys.analysisLists,
+  queryKeys.profile,
+  queryKeys.athletes,
+  queryKeys.allProgress,
+  queryKeys.comparisons,
+];
+
+export type AnalysisPages = InfiniteData<AnalysisPage, string | undefined>;
+
+export function flattenPages(data: InfiniteData<AnalysisPage> | undefined): AnalysisSummary[] {
+  return data?.pages.flatMap((page) => page.items) ?? [];
+}
+
+export function getAnalysisListQueryOptions(filter: AnalysisFilter) {
+  return infiniteQueryOptions({
+    queryKey: queryKeys.analysisList(filter),
+    queryFn: ({ pageParam }) => listAnalyses({ ...filter, cursor: pageParam }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+  });
+}
+
+export function getAnalysisQueryOptions(analysisId: string) {
+  return queryOptions({
+    queryKey: queryKeys.analysis(analysisId),
+    queryFn: ({ client }) => fetchAnalysis(client, analysisId),
+    refetchInterval: ({ state: { data, error } }) =>
+      data && isAnalysisPending(data) && !hasErrorCode(error, 'not_found')
+        ? POLL_INTERVAL_MS
+        : false,
+  });
+}
+
+/** Fetches an analysis and, if it was pending, passes its new status on to the other queries. */
+async function fetchAnalysis(
+  queryClient: QueryClient,
+  analysisId: string,
+): Promise<AnalysisDetail> {
+  const analysis = await getAnalysis(analysisId);
+  if (getPendingAnalysisIds(queryClient).includes(analysisId)) {
+    updateListItem(queryClient, analysis);
+    if (!isAnalysisPending(analysis)) invalidateDerivedQueries(queryClient);
+  }
+  return analysis;
+}
+
+/** Caches an analysis that was just created, retried or edited. */
+export function storeAnalysis(queryClient: QueryClient, analysis: AnalysisDetail): void {
+  queryClient.setQueryData(queryKeys.analysis(analysis.id), analysis);
+  updateListItem(queryClient, analysis);
+  invalidateDerivedQueries(queryClient);
+}
+
+/** Drops an analysis that was just deleted. */
+export function removeAnalysis(queryClient: QueryClient, analysisId: string): void {
+  queryClient.removeQueries({ queryKey: queryKeys.analysis(analysisId) });
+  updateLists(queryClient, (items) => items.filter((item) => item.id !== analysisId));
+  invalidateDerivedQueries(queryClient);
+}
+
+/** Returns the sorted ids of the analyses that any cached list or detail shows as pending. */
+export function getPendingAnalysisIds(queryClient: QueryClient): string[] {
+  const summaries = queryClient
+    .getQueriesData<AnalysisPages>({ queryKey: queryKeys.analysisLists })
+    .flatMap(([, pages]) => flattenPages(pages));
+  const details = queryClient
+    .getQueriesData<AnalysisDetail>({ queryKey: queryKeys.analyses })
+    .flatMap(([, detail]) => detail ?? []);
+  const pendingIds = new Set(
+    [...summaries, ...details].filter(isAnalysisPending).map(({ id }) => id),
+  );
+  return [...pendingIds]
+    .filter(
+      (id) => !hasErrorCode(queryClient.getQueryState(queryKeys.analysis(id))?.error, 'not_found'),
+    )
+    .sort();
+}
+
+function updateListItem(queryClient: QueryClient, { result, ...summary }: AnalysisDetail): void {
+  updateLists(queryClient, (items) =>
+    items.map((item) => (item.id === summary.id ? summary : item)),
+  );
+}
+
+function updateLists(
+  queryClient: QueryClient,
+  updateItems: (items: AnalysisSummary[]) => AnalysisSummary[],
+): void {
+  queryClient.setQueriesData<AnalysisPages>(
+    { queryKey: queryKeys.analysisLists },
+    (data) =>
+      data && {
+        ...data,
+        pages: data.pages.map((page) => ({ ...page, items: updateItems(page.items) })),
+      },
+  );
+}
+
+function invalidateDerivedQueries(queryClient: QueryClient): void {
+  for (const queryKey of DERIVED_QUERY_KEYS) void queryClient.invalidateQueries({ queryKey });
+}

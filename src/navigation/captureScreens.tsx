@@ -1,0 +1,5 @@
+export type CaptureStackParamList = {
+  Processing: { analysisId: string };
+};
+
+export const captureScreens = <></>;
