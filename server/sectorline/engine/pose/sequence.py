@@ -55,3 +55,12 @@ class PoseSequence:
     """Shape (samples, LANDMARK_COUNT, 3), from the hips: x right, y down, z away from the camera."""
     confidence: FloatArray
     """Shape (samples, LANDMARK_COUNT): the heatmap peak, from 0 to 1."""
+    camera_offset_px: FloatArray | None = None
+    """Shape (samples, 2): how far the view has panned since the first sample. None means fixed."""
+
+    @property
+    def stabilised_xy_px(self) -> FloatArray:
+        """xy_px without the camera's pan, so that a grounded foot keeps its position."""
+        if self.camera_offset_px is None:
+            return self.xy_px
+        return self.xy_px + self.camera_offset_px[:, None, :]

@@ -1,0 +1,28 @@
+"""Stores a clip's poses, so that a re-analysis and the player's overlay need no inference."""
+
+from dataclasses import asdict
+from pathlib import Path
+
+import numpy as np
+
+from sectorline.engine.pose.sequence import PoseSequence
+
+EXTRACTOR_VERSION = 1
+"""Increment it whenever PoseExtractor's output changes."""
+
+
+def save_poses(poses: PoseSequence, path: Path) -> None:
+    fields = {name: value for name, value in asdict(poses).items() if value is not None}
+    with path.open("wb") as file:
+        np.savez_compressed(file, allow_pickle=False, extractor_version=EXTRACTOR_VERSION, **fields)
+
+
+def load_poses(path: Path) -> PoseSequence | None:
+    """Return None if path is absent or was written by another EXTRACTOR_VERSION."""
+    if not path.exists():
+        return None
+    with np.load(path, allow_pickle=False) as archive:
+        fields = {name: array if array.ndim else array.item() for name, array in archive.items()}
+    if fields.pop("extractor_version") != EXTRACTOR_VERSION:
+        return None
+    return PoseSequence(**fields)

@@ -1,0 +1,82 @@
+"""The sparse frames on which people are found and tracked."""
+
+from dataclasses import dataclass
+from pathlib import Path
+
+import cv2
+import numpy as np
+from cv2.typing import MatLike
+
+from sectorline.engine.pose.camera_motion import create_thumbnail, estimate_camera_shift_px
+from sectorline.engine.pose.frames import ClipFormat, Frame, read_frames, shrink_frame
+from sectorline.engine.pose.region import Region
+from sectorline.engine.pose.sequence import FloatArray
+
+SEARCH_RATE_HZ = 10
+SEARCH_FRAME_SIDE_PX = 960
+MIN_CHANGE_GREY_LEVELS = 16
+MIN_CHANGED_PIXEL_COUNT = 8
+MAX_UNCHANGED_INTERVAL_SEC = 0.45
+BODY_HALF_SIZE_PER_REGION_SIDE = np.array([0.2, 0.35])
+
+
+@dataclass(frozen=True)
+class SearchFrame:
+    frame: Frame
+    thumbnail: Frame
+    camera_offset_px: FloatArray
+    motion_mask: MatLike
+    """1 for each thumbnail pixel that has changed since the previous search frame, else 0."""
+
+    def measure_motion(self, region: Region) -> float:
+        """Return the fraction of the body's bounding box that has changed."""
+        half_size_px = BODY_HALF_SIZE_PER_REGION_SIDE * region.side_px
+        corners_px = np.array([region.centre_px - half_size_px, region.centre_px + half_size_px])
+        corners_px *= self.thumbnail.scale
+        (left, top), (right, bottom) = np.rint(corners_px).clip(0).astype(int)
+        area_px = np.prod(corners_px[1] - corners_px[0])
+        return float(self.motion_mask[top:bottom, left:right].sum() / area_px)
+
+
+def read_search_frames(clip_path: Path, clip_format: ClipFormat) -> list[SearchFrame]:
+    """Sample the clip at about SEARCH_RATE_HZ, and more sparsely while nothing changes."""
+    frame_step = max(1, round(clip_format.frame_rate / SEARCH_RATE_HZ))
+    last_index = clip_format.frame_count - 1
+    search_frames: list[SearchFrame] = []
+    for full_frame in read_frames(clip_path, [*range(0, last_index, frame_step), last_index]):
+        frame = shrink_frame(full_frame, SEARCH_FRAME_SIDE_PX)
+        thumbnail = create_thumbnail(frame)
+        if not search_frames:
+            motion_mask = np.zeros_like(thumbnail.image)
+            search_frames.append(SearchFrame(frame, thumbnail, np.zeros(2), motion_mask))
+        elif not _is_redundant(search_frames[-1].thumbnail, thumbnail):
+            search_frames.append(_build_next_search_frame(search_frames[-1], frame, thumbnail))
+    return search_frames
+
+
+def _is_redundant(previous: Frame, current: Frame) -> bool:
+    return (
+        current.time_sec - previous.time_sec < MAX_UNCHANGED_INTERVAL_SEC
+        and cv2.countNonZero(_find_changes(previous.image, current.image)) < MIN_CHANGED_PIXEL_COUNT
+    )
+
+
+def _build_next_search_frame(previous: SearchFrame, frame: Frame, thumbnail: Frame) -> SearchFrame:
+    shift_px = estimate_camera_shift_px(previous.thumbnail, thumbnail)
+    panned_image = cv2.warpAffine(
+        previous.thumbnail.image,
+        np.column_stack([np.eye(2), -shift_px * thumbnail.scale]),
+        thumbnail.image.shape[::-1],
+        borderMode=cv2.BORDER_REPLICATE,
+    )
+    # The background matches the panned image, and a caption matches the original.
+    motion_mask = cv2.bitwise_and(
+        _find_changes(panned_image, thumbnail.image),
+        _find_changes(previous.thumbnail.image, thumbnail.image),
+    )
+    return SearchFrame(frame, thumbnail, previous.camera_offset_px + shift_px, motion_mask)
+
+
+def _find_changes(first_image: MatLike, second_image: MatLike) -> MatLike:
+    difference = cv2.absdiff(first_image, second_image)
+    return cv2.threshold(difference, MIN_CHANGE_GREY_LEVELS, 1, cv2.THRESH_BINARY)[1]
