@@ -57,8 +57,6 @@ class KeyframeFile(BaseModel):
 @cache
 def load_keyframe_file(name: str) -> KeyframeFile:
     content = tomllib.loads((DATA_DIRECTORY / f"{name}.toml").read_text())
-    # A two-handed grip is keyframed once, as the right hand.
-    content["tracks"].setdefault("left_hand", content["tracks"]["right_hand"])
     return KeyframeFile.model_validate(content)
 
 

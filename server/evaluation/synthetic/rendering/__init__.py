@@ -1,0 +1,1 @@
+"""Draws a motion as video frames. Colours are RGB."""
