@@ -1,10 +1,8 @@
 import { useProfile } from '@/hooks/useProfile';
 import { ERROR_WORDING } from '@/lib/api/errorWording';
 import type { AnalysisSummary } from '@/lib/api/types';
-import { formatDayAndTime, formatTime } from '@/utils/dates';
-import { formatDistance } from '@/utils/distance';
-import { EVENT_LABELS } from '@/utils/labels';
 
+import { describeThrow } from './describeThrow';
 import { ThrowRow } from './ThrowRow';
 
 interface AnalysisRowProps {
@@ -30,11 +28,10 @@ function getStatusText({ status, errorCode }: AnalysisSummary): string | undefin
 
 export function AnalysisRow({ analysis, onPress, hasDay = false, badge }: AnalysisRowProps) {
   const { units } = useProfile();
-  const { id, event, status, title, distance, thrownAt, thumbnailUrl } = analysis;
+  const { id, status, thumbnailUrl } = analysis;
   return (
     <ThrowRow
-      event={event}
-      title={title ?? EVENT_LABELS[event]}
+      {...describeThrow(analysis, units, hasDay)}
       details={[
         title && EVENT_LABELS[event],
         hasDay ? formatDayAndTime(thrownAt) : formatTime(thrownAt),

@@ -1,0 +1,21 @@
+// Date tests expect one zone, and this one has daylight saving.
+process.env.TZ = 'Europe/London';
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src'],
+    resolver: 'react-native-worklets/jest/resolver',
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
+    clearMocks: true,
+  };
+}
+
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  // The first test of a file also transforms the React Native modules that it loads lazily.
+  testTimeout: 60_000,
+};

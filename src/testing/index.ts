@@ -1,0 +1,5 @@
+export * from './apiMock';
+export * from './fakeServices';
+export * from './fixtures';
+export * from './render';
+export * from './resultFixtures';
