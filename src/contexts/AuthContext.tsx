@@ -12,6 +12,7 @@ import { setApiCredentials, setApiUrl, type TokenRejection } from '@/lib/api/cli
 import type { Profile, Session } from '@/lib/api/types';
 import { createAccountCache, type AccountCache } from '@/lib/query/accountCache';
 import { deleteSession, loadSession, saveSession } from '@/lib/storedSession';
+import { clearUploadQueue } from '@/lib/uploadQueue/UploadQueue';
 
 import { useServices } from './ServicesContext';
 
@@ -27,9 +28,15 @@ export interface ActiveSession {
   endSession: (reason: SessionEndReason) => Promise<void>;
 }
 
-export type AuthState =
+interface EndedSession {
+  reason: SessionEndReason;
+  userId: string;
+  email: string;
+}
+
+type AuthState =
   | { status: 'loading' }
-  | { status: 'signedOut'; endedSession?: { reason: SessionEndReason; email: string } }
+  | { status: 'signedOut'; endedSession?: EndedSession }
   | { status: 'signedIn'; session: ActiveSession };
 
 interface Auth {
@@ -40,7 +47,7 @@ interface Auth {
 export const AuthContext = createContext<Auth | null>(null);
 
 export function AuthProvider({ children }: PropsWithChildren) {
-  const { apiUrl, tokenStorage } = useServices();
+  const { apiUrl, tokenStorage, clipFiles } = useServices();
   const [state, setState] = useState<AuthState>({ status: 'loading' });
 
   const startSession = useCallback(
@@ -49,7 +56,10 @@ export function AuthProvider({ children }: PropsWithChildren) {
 
       async function endSession(reason: SessionEndReason) {
         setApiCredentials(null);
-        setState({ status: 'signedOut', endedSession: { reason, email: profile.email } });
+        setState({
+          status: 'signedOut',
+          endedSession: { reason, userId: profile.id, email: profile.email },
+        });
         await Promise.all([deleteSession(tokenStorage), cache.clearCache()]);
       }
 
@@ -69,6 +79,13 @@ export function AuthProvider({ children }: PropsWithChildren) {
       () => setState({ status: 'signedOut' }),
     );
   }, [apiUrl, startSession, tokenStorage]);
+
+  // As an effect, this runs after the signed-in tree has unmounted and stopped the queue.
+  useEffect(() => {
+    if (state.status === 'signedOut' && state.endedSession?.reason === 'account_deleted') {
+      void clearUploadQueue(state.endedSession.userId, clipFiles);
+    }
+  }, [clipFiles, state]);
 
   const auth = useMemo<Auth>(
     () => ({

@@ -2,6 +2,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useTheme } from '@/contexts/ThemeContext';
 import { useIsOnline } from '@/hooks/useIsOnline';
+import { getErrorWording } from '@/lib/api/errorWording';
 import { radii, spacing, tones, type Tone } from '@/utils/theme';
 
 import { AppText } from './AppText';
@@ -48,6 +49,11 @@ export function Banner({
       )}
     </View>
   );
+}
+
+/** Shows why a request failed, or nothing while `error` is null. */
+export function ErrorBanner({ error }: { error: Error | null }) {
+  return error && <Banner tone="error" message={getErrorWording(error).message} />;
 }
 
 export function OfflineBanner({

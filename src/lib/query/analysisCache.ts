@@ -12,6 +12,7 @@ import type { AnalysisDetail, AnalysisPage, AnalysisSummary } from '@/lib/api/ty
 import { queryKeys, type AnalysisFilter } from './queryKeys';
 
 export const POLL_INTERVAL_MS = 3000;
+const RETAINED_PAGE_COUNT = 4;
 
 /** The queries whose data the server computes from the account's analyses. */
 const DERIVED_QUERY_KEYS = [
@@ -26,6 +27,14 @@ export type AnalysisPages = InfiniteData<AnalysisPage, string | undefined>;
 
 export function flattenPages(data: InfiniteData<AnalysisPage> | undefined): AnalysisSummary[] {
   return data?.pages.flatMap((page) => page.items) ?? [];
+}
+
+/** Keeps the first pages of a list: those that are worth storing for use offline. */
+export function trimPages({ pages, pageParams }: AnalysisPages): AnalysisPages {
+  return {
+    pages: pages.slice(0, RETAINED_PAGE_COUNT),
+    pageParams: pageParams.slice(0, RETAINED_PAGE_COUNT),
+  };
 }
 
 export function getAnalysisListQueryOptions(filter: AnalysisFilter) {

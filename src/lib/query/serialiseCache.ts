@@ -1,12 +1,11 @@
 import { hashKey, partialMatchKey, type DehydratedState } from '@tanstack/react-query';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
 
-import type { AnalysisPages } from './analysisCache';
+import { trimPages, type AnalysisPages } from './analysisCache';
 import { queryKeys } from './queryKeys';
 
 /** Android cannot read back an AsyncStorage value of more than about 2 MB. */
 export const MAX_CACHE_LENGTH = 1_400_000;
-export const MAX_PERSISTED_PAGE_COUNT = 4;
 
 /** The profile is stored with the session. Poses and comparisons are too large or too many. */
 const PERSISTED_QUERY_KEYS = [
@@ -43,14 +42,10 @@ export function serialiseCache(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
-export function trimPages({ pages, pageParams }: AnalysisPages, pageCount: number): AnalysisPages {
-  return { pages: pages.slice(0, pageCount), pageParams: pageParams.slice(0, pageCount) };
-}
-
 /** Drops a query's last error, and a list's later pages. */
 function trimQuery(query: DehydratedQuery): DehydratedQuery {
   const data = partialMatchKey(query.queryKey, queryKeys.analysisLists)
-    ? trimPages(query.state.data as AnalysisPages, MAX_PERSISTED_PAGE_COUNT)
+    ? trimPages(query.state.data as AnalysisPages)
     : query.state.data;
   return {
     ...query,

@@ -1,0 +1,24 @@
+import { useCalendars } from 'expo-localization';
+import { useEffect } from 'react';
+
+import { saveSessionProfile } from '@/lib/storedSession';
+
+import { useIsOnline } from './useIsOnline';
+import { useProfile } from './useProfile';
+import { useUpdateProfile } from './useUpdateProfile';
+
+/** Stores the latest profile for the next launch, and keeps its timeZone equal to the phone's. */
+export function useProfileSync(): void {
+  const profile = useProfile();
+  const isOnline = useIsOnline();
+  const [{ timeZone }] = useCalendars();
+  const { mutate: updateProfile } = useUpdateProfile();
+
+  useEffect(() => {
+    void saveSessionProfile(profile);
+  }, [profile]);
+
+  useEffect(() => {
+    if (isOnline && timeZone && timeZone !== profile.timeZone) updateProfile({ timeZone });
+  }, [isOnline, profile.timeZone, timeZone, updateProfile]);
+}
