@@ -1,0 +1,80 @@
+import { StyleSheet, View } from 'react-native';
+
+import { ClipPlayer } from '@/components/player/ClipPlayer';
+import { PlayerControls } from '@/components/player/PlayerControls';
+import { AppText, Banner, Pill, Screen, StackHeader } from '@/components/ui';
+import type { ComparedThrows } from '@/hooks/useComparison';
+import { usePlaybackController } from '@/hooks/usePlaybackController';
+import { usePlaybackValue } from '@/hooks/usePlaybackValue';
+import { usePlayerViewport } from '@/hooks/usePlayerViewport';
+import { useScrollToStart } from '@/hooks/useScrollToStart';
+import type { CompletedAnalysis } from '@/lib/result/completedAnalysis';
+import { findReleaseFixKey, isMeasuredAtRelease } from '@/lib/result/releaseChecks';
+import { formatDayAndTime } from '@/utils/dates';
+import { formatScore } from '@/utils/score';
+import { spacing } from '@/utils/theme';
+
+import { ChangeList } from './ChangeList';
+
+function formatCaption({ athleteLabel, thrownAt, result }: CompletedAnalysis): string {
+  return [athleteLabel, formatDayAndTime(thrownAt), formatScore(result.score)]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+export function ComparisonContent({ earlier, later, changes, isLikeForLike }: ComparedThrows) {
+  const results = [later.result, earlier.result];
+  const viewport = usePlayerViewport(2);
+  const [scrollRef, scrollToPlayers] = useScrollToStart();
+  const controller = usePlaybackController(later.result, findReleaseFixKey(results));
+  const evidenceKey = usePlaybackValue(controller, 'evidenceKey');
+  const isSyncedAtRelease = evidenceKey === null || isMeasuredAtRelease(evidenceKey, results);
+
+  function showCheck(fixKey: string) {
+    controller.showEvidence(fixKey);
+    scrollToPlayers();
+  }
+
+  const header = (
+    <StackHeader title="Compare">
+      <AppText variant="detail" color="onSurfaceVariant" style={styles.syncLabel}>
+        {isSyncedAtRelease ? 'Synced at release' : 'Synced at this check'}
+      </AppText>
+    </StackHeader>
+  );
+
+  return (
+    <Screen header={header} isPadded={false} scrollRef={scrollRef}>
+      <View style={styles.players}>
+        {[earlier, later].map((analysis) => (
+          <ClipPlayer
+            key={analysis.id}
+            analysis={analysis}
+            controller={controller}
+            viewport={viewport}
+            isPrimary={analysis === later}
+          >
+            <Pill tone="overlay" label={formatCaption(analysis)} style={styles.caption} />
+          </ClipPlayer>
+        ))}
+      </View>
+      <PlayerControls controller={controller} />
+      <View style={styles.changes}>
+        {!isLikeForLike && (
+          <Banner
+            tone="info"
+            message="These throws differ in camera view, throw type or scoring version, so their scores aren't like for like."
+          />
+        )}
+        <ChangeList changes={changes} selectedKey={evidenceKey} onSelect={showCheck} />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  syncLabel: { paddingRight: spacing.md },
+  players: { gap: spacing.xxs },
+  caption: { maxWidth: 280 },
+  changes: { gap: spacing.md, paddingHorizontal: spacing.xl },
+});

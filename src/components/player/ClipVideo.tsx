@@ -1,0 +1,57 @@
+import { useEventListener } from 'expo';
+import { useVideoPlayer, VideoView } from 'expo-video';
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { ClipSource } from '@/hooks/useClipSource';
+import type { AnalysisResult, PoseTrack } from '@/lib/api/types';
+import { ClipSynchroniser } from '@/lib/playback/ClipSynchroniser';
+import type { PlaybackController } from '@/lib/playback/PlaybackController';
+import { mutePlayer } from '@/lib/playback/playerCommands';
+import type { Size } from '@/utils/geometry';
+
+import { TrackingOverlay } from './TrackingOverlay';
+
+interface ClipVideoProps {
+  source: ClipSource;
+  controller: PlaybackController;
+  result: AnalysisResult;
+  track: PoseTrack | undefined;
+  isPrimary: boolean;
+  viewport: Size;
+}
+
+/** One attempt to load and show a clip. Give it a new key for each attempt. */
+export function ClipVideo({ source, isPrimary, ...overlayProps }: ClipVideoProps) {
+  const { controller, result } = overlayProps;
+  const player = useVideoPlayer(source.url, mutePlayer);
+  const [synchroniser] = useState(
+    () => new ClipSynchroniser(player, controller, result, isPrimary),
+  );
+
+  useEventListener(player, 'statusChange', ({ status }) => {
+    if (status === 'readyToPlay') source.setStatus('ready');
+    if (status === 'error') source.setStatus('failed');
+  });
+
+  const isReady = source.status === 'ready';
+  useEffect(() => (isReady ? synchroniser.connect() : undefined), [isReady, synchroniser]);
+
+  return (
+    <TrackingOverlay synchroniser={synchroniser} {...overlayProps}>
+      <VideoView
+        player={player}
+        nativeControls={false}
+        allowsVideoFrameAnalysis={false}
+        contentFit="fill"
+        // Android cannot clip or transform the default surface.
+        surfaceType="textureView"
+        style={styles.video}
+      />
+    </TrackingOverlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  video: { width: '100%', height: '100%' },
+});

@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Banner, Dialog } from '@/components/ui';
+import { useDeleteAnalysis } from '@/hooks/useDeleteAnalysis';
+import { getErrorWording } from '@/lib/api/errorWording';
+
+interface DeleteAnalysisDialogProps {
+  analysisId: string;
+  isVisible: boolean;
+  onClose: () => void;
+}
+
+export function DeleteAnalysisDialog({
+  analysisId,
+  isVisible,
+  onClose,
+}: DeleteAnalysisDialogProps) {
+  const navigation = useNavigation();
+  const deletion = useDeleteAnalysis(analysisId, () => {
+    onClose();
+    navigation.goBack();
+  });
+
+  return (
+    <Dialog
+      isVisible={isVisible}
+      title="Delete this analysis?"
+      message="Its clip, score, fixes and drills go for good, and it leaves your progress chart."
+      confirmLabel="Delete"
+      isDestructive
+      isConfirming={deletion.isPending}
+      onConfirm={deletion.mutate}
+      onClose={() => {
+        deletion.reset();
+        onClose();
+      }}
+    >
+      {deletion.error && <Banner tone="error" {...getErrorWording(deletion.error)} />}
+    </Dialog>
+  );
+}

@@ -1,0 +1,135 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+
+import { AthletePicker } from '@/components/capture/AthletePicker';
+import { Banner, Button, DiscardDialog, FormTextField, Screen, Section } from '@/components/ui';
+import { useToast } from '@/contexts/ToastContext';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
+import { useProfile } from '@/hooks/useProfile';
+import { useUpdateAnalysis } from '@/hooks/useUpdateAnalysis';
+import { getErrorWording } from '@/lib/api/errorWording';
+import type { AnalysisDetail } from '@/lib/api/types';
+import { createEditSchema, getEditFormValues, selectChangedFields } from '@/lib/result/editForm';
+import { getDistanceInputProps } from '@/utils/distance';
+import { spacing } from '@/utils/theme';
+
+import { DateTimeField } from './DateTimeField';
+
+interface EditAnalysisFormProps {
+  analysis: AnalysisDetail;
+  header: ReactNode;
+}
+
+export function EditAnalysisForm({ analysis, header }: EditAnalysisFormProps) {
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const { units } = useProfile();
+  const update = useUpdateAnalysis(analysis.id);
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(createEditSchema(analysis, units)),
+    defaultValues: getEditFormValues(analysis, units),
+  });
+  const { isDirty, dirtyFields } = formState;
+  const discardGuard = useDiscardGuard(isDirty);
+
+  function closeForm() {
+    showToast('Details saved');
+    discardGuard.allowLeaving();
+    navigation.goBack();
+  }
+
+  const saveChanges = handleSubmit((values) =>
+    update.mutate(selectChangedFields(values, dirtyFields), { onSuccess: closeForm }),
+  );
+
+  return (
+    <Screen
+      header={header}
+      footer={
+        <>
+          {update.error && (
+            <Banner
+              tone="error"
+              title="Not saved"
+              message={getErrorWording(update.error).message}
+            />
+          )}
+          <Button
+            label="Save"
+            disabled={!isDirty}
+            isLoading={update.isPending}
+            onPress={() => saveChanges()}
+          />
+        </>
+      }
+    >
+      <View style={styles.row}>
+        <FormTextField
+          control={control}
+          name="distance"
+          label="Distance"
+          containerStyle={styles.column}
+          {...getDistanceInputProps(units)}
+        />
+        <FormTextField
+          control={control}
+          name="implementWeightKg"
+          label="Implement"
+          suffix="kg"
+          keyboardType="decimal-pad"
+          containerStyle={styles.column}
+        />
+      </View>
+      <FormTextField
+        control={control}
+        name="title"
+        label="Title"
+        placeholder="County final, round 3"
+        containerStyle={styles.field}
+      />
+      <FormTextField
+        control={control}
+        name="note"
+        label="Note"
+        placeholder="How did it feel?"
+        multiline
+        containerStyle={styles.field}
+      />
+      <Controller
+        control={control}
+        name="athleteLabel"
+        render={({ field, fieldState }) => (
+          <Section label="Athlete">
+            <AthletePicker
+              value={field.value}
+              onChange={field.onChange}
+              error={fieldState.error?.message}
+            />
+          </Section>
+        )}
+      />
+      <Controller
+        control={control}
+        name="thrownAt"
+        render={({ field, fieldState }) => (
+          <DateTimeField
+            label="Thrown"
+            value={field.value}
+            onChange={field.onChange}
+            error={fieldState.error?.message}
+          />
+        )}
+      />
+      <DiscardDialog {...discardGuard} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md, marginTop: spacing.sm },
+  column: { flex: 1 },
+  field: { marginTop: spacing.sm },
+});

@@ -1,0 +1,23 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText, Icon, type AppTextProps, type IconName } from '@/components/ui';
+import { spacing, type ColorToken } from '@/utils/theme';
+
+interface IconTextProps extends AppTextProps {
+  icon: IconName;
+  iconColor?: ColorToken;
+}
+
+export function IconText({ icon, iconColor = 'onSurfaceVariant', ...textProps }: IconTextProps) {
+  return (
+    <View style={styles.row}>
+      <Icon name={icon} size={19} color={iconColor} />
+      <AppText variant="detail" color="onSurfaceVariant" style={styles.text} {...textProps} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md },
+  text: { flex: 1 },
+});

@@ -1,0 +1,158 @@
+/**
+ * Where to draw a video frame so that the athlete fills a viewport. A box is in fractions of the
+ * frame. A frame rectangle is the whole frame's position in the viewport, in points.
+ */
+import type { Clip, PoseTrack } from '@/lib/api/types';
+import {
+  clamp,
+  getBoundingRect,
+  getCentre,
+  sum,
+  type Point,
+  type Rect,
+  type Size,
+} from '@/utils/geometry';
+
+import { getSamplePose } from './pose';
+
+export type ClipSize = Pick<Clip, 'widthPx' | 'heightPx'>;
+
+export interface TimeRange {
+  startSec: number;
+  endSec: number;
+}
+
+/** Returns the frame rectangle at a time. Its size is the same at every time. */
+export type Framing = (timeSec: number) => Rect;
+
+interface AthleteSample {
+  timeSec: number;
+  box: Rect;
+}
+
+/** Joints exclude the top of the head, the hands and the implement, so they need a margin. */
+const PREFERRED_FILL_FRACTION = 0.78;
+const MAX_FILL_FRACTION = 0.9;
+
+/** Beyond this magnification the picture is too blurred to read. */
+const MAX_POINTS_PER_PIXEL = 2.5;
+
+/** A still view is easier to read, so it pans only if the athlete is then this much larger. */
+const MIN_PANNING_GAIN = 1.4;
+const PANNING_WINDOW_SEC = 0.6;
+
+function computeScale(boxSize: Size, { widthPx, heightPx }: ClipSize, viewport: Size): number {
+  const horizontalScale = viewport.width / widthPx;
+  const verticalScale = viewport.height / heightPx;
+  const containScale = Math.min(horizontalScale, verticalScale);
+  const coverScale = Math.max(horizontalScale, verticalScale);
+  const boxScale = Math.min(horizontalScale / boxSize.width, verticalScale / boxSize.height);
+  return Math.max(
+    containScale,
+    Math.min(boxScale * MAX_FILL_FRACTION, coverScale),
+    Math.min(boxScale * PREFERRED_FILL_FRACTION, MAX_POINTS_PER_PIXEL),
+  );
+}
+
+/** Centre `centreFraction` of the frame on one axis, without uncovering the viewport's edge. */
+function computeOffset(
+  centreFraction: number,
+  frameLength: number,
+  viewportLength: number,
+): number {
+  const spareLength = viewportLength - frameLength;
+  if (spareLength >= 0) return spareLength / 2;
+  return clamp(viewportLength / 2 - centreFraction * frameLength, spareLength, 0);
+}
+
+function positionFrame(centre: Point, scale: number, clip: ClipSize, viewport: Size): Rect {
+  const width = clip.widthPx * scale;
+  const height = clip.heightPx * scale;
+  return {
+    x: computeOffset(centre.x, width, viewport.width),
+    y: computeOffset(centre.y, height, viewport.height),
+    width,
+    height,
+  };
+}
+
+export function computeFrameRect(box: Rect, clip: ClipSize, viewport: Size): Rect {
+  return positionFrame(getCentre(box), computeScale(box, clip, viewport), clip, viewport);
+}
+
+export function projectPoint({ x, y }: Point, frameRect: Rect): Point {
+  return { x: frameRect.x + x * frameRect.width, y: frameRect.y + y * frameRect.height };
+}
+
+function getAthleteSamples(track: PoseTrack): AthleteSample[] {
+  return track.frames.flatMap((frame) => {
+    const points = [...getSamplePose(track, frame).values()];
+    return points.length > 0 ? { timeSec: frame.timeSec, box: getBoundingRect(points) } : [];
+  });
+}
+
+/** The weights never reach zero, so the nearest samples decide across a gap in the track. */
+function computeSmoothedCentre(samples: AthleteSample[], timeSec: number): Point {
+  const weightedCentres = samples.map((sample) => ({
+    ...getCentre(sample.box),
+    weight: 1 / (1 + ((sample.timeSec - timeSec) / PANNING_WINDOW_SEC) ** 2) ** 4,
+  }));
+  const totalWeight = sum(weightedCentres.map(({ weight }) => weight));
+  return {
+    x: sum(weightedCentres.map(({ x, weight }) => x * weight)) / totalWeight,
+    y: sum(weightedCentres.map(({ y, weight }) => y * weight)) / totalWeight,
+  };
+}
+
+/** Return the size of a box that holds the athlete in each of `samples` as the view pans. */
+function computePanningSize(
+  samples: AthleteSample[],
+  getViewCentre: (timeSec: number) => Point,
+): Size {
+  const sizes = samples.map(({ timeSec, box }) => {
+    const viewCentre = getViewCentre(timeSec);
+    const boxCentre = getCentre(box);
+    return {
+      width: box.width + 2 * Math.abs(boxCentre.x - viewCentre.x),
+      height: box.height + 2 * Math.abs(boxCentre.y - viewCentre.y),
+    };
+  });
+  return {
+    width: Math.max(...sizes.map(({ width }) => width)),
+    height: Math.max(...sizes.map(({ height }) => height)),
+  };
+}
+
+function getUnionBox(samples: AthleteSample[]): Rect {
+  return getBoundingRect(
+    samples.flatMap(({ box }) => [box, { x: box.x + box.width, y: box.y + box.height }]),
+  );
+}
+
+/** Zoom in as far as keeps the whole athlete in view throughout `throwRange`. */
+export function createFraming(
+  track: PoseTrack,
+  throwRange: TimeRange,
+  clip: ClipSize,
+  viewport: Size,
+): Framing {
+  const samples = getAthleteSamples(track);
+  const throwSamples = samples.filter(
+    ({ timeSec }) => timeSec >= throwRange.startSec && timeSec <= throwRange.endSec,
+  );
+  if (throwSamples.length === 0) {
+    return () => computeFrameRect({ x: 0, y: 0, width: 1, height: 1 }, clip, viewport);
+  }
+
+  const getViewCentre = (timeSec: number) => computeSmoothedCentre(samples, timeSec);
+  const panningScale = computeScale(
+    computePanningSize(throwSamples, getViewCentre),
+    clip,
+    viewport,
+  );
+  const throwBox = getUnionBox(throwSamples);
+  if (panningScale < computeScale(throwBox, clip, viewport) * MIN_PANNING_GAIN) {
+    return () => computeFrameRect(throwBox, clip, viewport);
+  }
+  return (timeSec) => positionFrame(getViewCentre(timeSec), panningScale, clip, viewport);
+}

@@ -1,0 +1,63 @@
+import { useState } from 'react';
+
+import { AthleteFilter } from '@/components/history/AthleteFilter';
+import { EventFilter } from '@/components/history/EventFilter';
+import { ProgressContent } from '@/components/progress/ProgressContent';
+import {
+  OfflineBanner,
+  QueryFallback,
+  Screen,
+  Skeleton,
+  SkeletonGroup,
+  TabHeader,
+} from '@/components/ui';
+import { useProfile } from '@/hooks/useProfile';
+import { useProgress } from '@/hooks/useProgress';
+import type { ThrowEvent } from '@/lib/api/types';
+import type { DateRange } from '@/lib/progress/trend';
+import { radii } from '@/utils/theme';
+
+export function ProgressScreen() {
+  const { defaultEvent } = useProfile();
+  const [selectedEvent, setSelectedEvent] = useState<ThrowEvent>();
+  const [athleteLabel, setAthleteLabel] = useState('');
+  const [range, setRange] = useState<DateRange>('30d');
+  const event = selectedEvent ?? defaultEvent;
+  const query = useProgress(event, athleteLabel);
+
+  const header = (
+    <TabHeader title="Progress">
+      <AthleteFilter value={athleteLabel} onChange={(label) => setAthleteLabel(label ?? '')} />
+    </TabHeader>
+  );
+
+  return (
+    <Screen isTab header={header}>
+      <EventFilter value={event} onChange={setSelectedEvent} />
+      {query.data ? (
+        <>
+          <OfflineBanner />
+          <ProgressContent
+            progress={query.data}
+            event={event}
+            athleteLabel={athleteLabel || null}
+            range={range}
+            onRangeChange={setRange}
+          />
+        </>
+      ) : (
+        <QueryFallback query={query} skeleton={<ProgressSkeleton />} />
+      )}
+    </Screen>
+  );
+}
+
+function ProgressSkeleton() {
+  return (
+    <SkeletonGroup>
+      <Skeleton height={330} radius={radii.card} />
+      <Skeleton width={120} height={24} />
+      <Skeleton height={160} radius={radii.card} />
+    </SkeletonGroup>
+  );
+}

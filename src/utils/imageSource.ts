@@ -1,0 +1,6 @@
+import type { ImageSource } from 'expo-image';
+
+/** The query of a signed URL changes with every response, so the cache key leaves it out. */
+export function createImageSource(signedUrl: string): ImageSource {
+  return { uri: signedUrl, cacheKey: signedUrl.replace(/\?.*/, '') };
+}
