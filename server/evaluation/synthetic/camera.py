@@ -19,7 +19,7 @@ OPPOSITE_SIDE_AZIMUTH_DEG = 270.0
 CAMERA_HEIGHT_M = 1.3
 TARGET_HEIGHT_M = 1.05
 CIRCLE_DISTANCE_M = 7.0
-RUNWAY_DISTANCE_M = 11.0
+RUNWAY_DISTANCE_M = 14.0
 VISIBLE_HEIGHT_M = 3.0
 """The height of the frame at the distance of the target."""
 PAN_SMOOTHING_SEC = 0.25
@@ -72,7 +72,7 @@ def create_cameras(frames: BodyMotion, setup: CameraSetup) -> list[Camera]:
             hip_x_m, PAN_SMOOTHING_SEC * setup.frame_rate, mode="nearest"
         )
         # The camera is level with the delivery at the side, and behind the start at the rear.
-        anchor_x_m = np.interp(abs(direction[2]), [0, 1], np.quantile(hip_x_m, [0.0, 0.55]))
+        anchor_x_m = np.interp(abs(direction[2]), [0, 1], np.quantile(hip_x_m, [0.0, 0.66]))
         x_m, _, z_m = RUNWAY_DISTANCE_M * direction + np.array([anchor_x_m, 0.0, 0.0])
     else:
         target_x_m = np.zeros(len(frames.times_sec))

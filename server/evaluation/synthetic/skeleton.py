@@ -125,13 +125,16 @@ def _solve_arm(channels: Channels, side: str, neck: FloatArray, chest: Basis) ->
     outward = RIGHTWARD_SIGN_BY_SIDE[side] * chest.right
     shoulder = neck + SHOULDER_WIDTH_M / 2 * outward
     heading = rotate_toward(chest.forward, -chest.right, channels[f"{side}_hand.azimuth_deg"])
-    direction = rotate_toward(heading, chest.up, channels[f"{side}_hand.elevation_deg"])
+    elevation_deg = channels[f"{side}_hand.elevation_deg"]
+    direction = rotate_toward(heading, chest.up, elevation_deg)
     target = neck + scale_vectors(direction, channels[f"{side}_hand.distance_m"])
+    # The elbow points behind a hanging hand and ahead of a raised one.
+    forward_bias = 0.5 * np.sin(np.radians(elevation_deg))
     bend_direction = rotate_toward(outward, chest.up, channels[f"{side}_hand.elbow_lift_deg"])
     elbow, wrist = solve_two_bone_chain(
         shoulder,
         target,
-        bend_direction - 0.4 * chest.forward,
+        bend_direction + chest.compute_offset(forward=forward_bias),
         (UPPER_ARM_LENGTH_M, FOREARM_LENGTH_M),
     )
     return {f"{side}_shoulder": shoulder, f"{side}_elbow": elbow, f"{side}_wrist": wrist}

@@ -97,7 +97,7 @@ def _create_arm(joints: Joints, side: str) -> list[Capsule]:
         *create_segment(shoulder, elbow, {0.03: 0.066, 0.35: 0.062}, SHIRT),
         *create_segment(shoulder, elbow, {0.46: 0.058, 0.62: 0.055, 1.0: 0.041}, SKIN),
         *create_segment(
-            elbow, wrist, {0.0: 0.041, 0.25: 0.047, 1.0: 0.026, 1.22: 0.036, 1.52: 0.018}, SKIN
+            elbow, wrist, {0.0: 0.041, 0.25: 0.047, 1.0: 0.026, 1.2: 0.037, 1.42: 0.024}, SKIN
         ),
     ]
 
