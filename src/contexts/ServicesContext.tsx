@@ -5,7 +5,10 @@ import type { Services } from '@/services/types';
 
 const ServicesContext = createContext<Services | null>(null);
 
-export function ServicesProvider({ services, children }: PropsWithChildren<{ services: Services }>) {
+export function ServicesProvider({
+  services,
+  children,
+}: PropsWithChildren<{ services: Services }>) {
   return <ServicesContext value={services}>{children}</ServicesContext>;
 }
 

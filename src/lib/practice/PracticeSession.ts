@@ -21,7 +21,6 @@ export const RECORDING_DURATION_SEC = INPUT_LIMITS.clipDurationSec.maximum;
 export const RESULT_TIMEOUT_SEC = 90;
 
 export interface PracticeDependencies {
-  recorder: CameraRecorder;
   speech: Speech;
   /** Resolves to the id of the analysis, or to null if video is too short or unreadable. */
   submitVideo(video: VideoFile): Promise<string | null>;
@@ -40,6 +39,7 @@ export class PracticeSession {
     analysisIds: [],
     hasUnsavedClip: false,
   };
+  private recorder: CameraRecorder | null = null;
   private hasQuota = true;
   private timeoutId: ReturnType<typeof setTimeout> | undefined;
   private readonly listeners = new Set<() => void>();
@@ -54,6 +54,11 @@ export class PracticeSession {
   readonly subscribe = (listener: () => void): (() => void) => {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
+  };
+
+  /** The camera preview supplies a new recorder each time that it restarts. */
+  readonly setRecorder = (recorder: CameraRecorder | null): void => {
+    this.recorder = recorder;
   };
 
   /** Starts the next set, or resumes the current one. */
@@ -72,10 +77,11 @@ export class PracticeSession {
 
   /** Pauses silently. What has been filmed so far is still submitted: it may hold the throw. */
   stop(reason: PauseReason = 'user'): void {
+    if (!isPhaseActive(this.state.phase)) return;
     const wasRecording = this.state.phase.name === 'recording';
     this.enterPhase({ name: 'paused', reason });
     this.dependencies.speech.stopSpeaking();
-    if (wasRecording) this.dependencies.recorder.stopRecording();
+    if (wasRecording) this.recorder?.stopRecording();
   }
 
   reportQuota(remainingCount: number): void {
@@ -120,11 +126,11 @@ export class PracticeSession {
   }
 
   private async captureThrow(): Promise<void> {
-    const { recorder, speech } = this.dependencies;
+    if (!this.recorder) return this.pause('cameraError');
     this.updateState({ hasUnsavedClip: true });
     this.countDownRecording(RECORDING_DURATION_SEC);
-    const recording = recorder.recordVideo(RECORDING_DURATION_SEC);
-    void speech.speakText(ANNOUNCEMENTS.recording);
+    const recording = this.recorder.recordVideo(RECORDING_DURATION_SEC);
+    void this.dependencies.speech.speakText(ANNOUNCEMENTS.recording);
     await recording.then(
       (video) => this.submitThrow(video).catch(() => this.pause('storageError')),
       () => this.pause('cameraError'),

@@ -1,13 +1,13 @@
+import { RECORDING_ANNOUNCEMENT } from '@/constants/filming';
 import { formatScore } from '@/utils/score';
 
-import type { PauseReason, ThrowOutcome } from './types';
+import type { PauseReason, PracticeState, ThrowOutcome } from './types';
 
 export const ANNOUNCEMENTS = {
   soundCheck: 'Sound check. You will hear your score and one cue after each throw.',
-  // The athlete decides when it is safe; the app never tells anyone to throw now.
-  recording: 'Recording. Throw when the sector is clear.',
+  recording: RECORDING_ANNOUNCEMENT,
   slowResult: 'This one is taking a while. The result will be in History.',
-  setComplete: 'Set complete. Tap the screen when you are ready for the next set.',
+  setComplete: 'Set complete. Tap Next set when you are ready.',
   quotaReached: "You have used today's analyses, so practice has stopped.",
 } as const;
 
@@ -35,4 +35,16 @@ export function describeOutcome(outcome: Exclude<ThrowOutcome, { kind: 'pending'
     case 'overQuota':
       return 'That throw is saved, and will be sent when your analyses reset.';
   }
+}
+
+/** "2 of 3": the throw that is being filmed or reported, or else the next one. */
+export function describeSetPosition(
+  { phase, analysisIds }: PracticeState,
+  throwsPerSet: number,
+): string {
+  const isAfterThrow = ['analysing', 'announcing', 'setComplete', 'quotaReached'].includes(
+    phase.name,
+  );
+  const throwIndex = Math.max(0, analysisIds.length - (isAfterThrow ? 1 : 0));
+  return `${(throwIndex % throwsPerSet) + 1} of ${throwsPerSet}`;
 }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 
+import { deleteAnalysis } from '@/lib/api/analyses';
 import type { AnalysisSummary } from '@/lib/api/types';
 import { deleteVideo } from '@/lib/api/videos';
 import { inspectVideo } from '@/lib/clips/inspectVideo';
@@ -8,7 +9,13 @@ import type { ClipFiles, VideoFile } from '@/services/types';
 
 import { QueueStore } from './QueueStore';
 import { StepRunner } from './StepRunner';
-import { checkAnalysis, submitAnalysis, uploadVideo, type QueueDependencies } from './steps';
+import {
+  checkAnalysis,
+  ignoreNotFound,
+  submitAnalysis,
+  uploadVideo,
+  type QueueDependencies,
+} from './steps';
 import type { QueueItem, ThrowDetails } from './types';
 
 export interface Submission {
@@ -51,10 +58,6 @@ export class UploadQueue {
     return this.store.dispatch({ type: 'delaysCleared' });
   }
 
-  findItem(id: string | undefined): QueueItem | undefined {
-    return this.store.getState().items.find((item) => item.id === id);
-  }
-
   /** Moves video to the documents directory as a draft, unless it is outside the limits. */
   async importVideo(video: VideoFile, source: ClipSource): Promise<ClipInspection> {
     const { clipFiles, videoMetadata } = this.dependencies.services;
@@ -79,16 +82,13 @@ export class UploadQueue {
   /** Resolves to the id of the new analysis, once the item is persisted. */
   async submitThrow(submission: Submission): Promise<string> {
     const { details, editedClip, uploadedVideoId, replacedId } = submission;
-    const replacedItem = this.findItem(replacedId);
-    const isReplacedItemLocal = replacedItem && replacedItem.state.status !== 'submitted';
+    const unsentItem = this.findUnsentItem(replacedId);
     const item: QueueItem = {
       id: randomUUID(),
       videoId: uploadedVideoId ?? randomUUID(),
       details,
       editedClip,
-      replacedAnalysisId: isReplacedItemLocal
-        ? replacedItem.replacedAnalysisId
-        : (replacedId ?? null),
+      replacedAnalysisId: unsentItem ? unsentItem.replacedAnalysisId : (replacedId ?? null),
       state: { status: uploadedVideoId ? 'uploaded' : 'waiting' },
       nextAttemptAtMs: 0,
       failureCount: 0,
@@ -107,12 +107,12 @@ export class UploadQueue {
     }
   }
 
-  async discardItem(id: string): Promise<void> {
-    const item = this.findItem(id);
+  /** Deletes a throw from the phone and the server. An unsent one needs no connection. */
+  async discardThrow(id: string): Promise<void> {
+    const unsentItem = this.findUnsentItem(id);
+    if (!unsentItem) await deleteAnalysis(id).catch(ignoreNotFound);
     await this.store.dispatch({ type: 'itemRemoved', id });
-    if (item?.editedClip && item.state.status !== 'submitted') {
-      deleteUpload(item);
-    }
+    if (unsentItem) deleteUpload(unsentItem);
   }
 
   /** Takes the latest status of an analysis from the app's poll or socket. */
@@ -127,6 +127,15 @@ export class UploadQueue {
     if (status === 'complete' || status === 'failed') {
       await this.retryNow();
     }
+  }
+
+  private findItem(id: string | undefined): QueueItem | undefined {
+    return this.store.getState().items.find((item) => item.id === id);
+  }
+
+  private findUnsentItem(id: string | undefined): QueueItem | undefined {
+    const item = this.findItem(id);
+    return item?.state.status === 'submitted' ? undefined : item;
   }
 }
 

@@ -20,12 +20,7 @@ export function classifyError(error: unknown, item: QueueItem): ItemEvent {
     return { type: 'quotaExceeded', nowMs, resetsAt };
   }
   // A 401 signs the user out, which stops the queue until the same user signs in again.
-  if (
-    errorCode === 'network_error' ||
-    errorCode === 'rate_limited' ||
-    errorCode === 'unauthorised' ||
-    error.isTransient
-  ) {
+  if (error.isTransient || errorCode === 'unauthorised') {
     return { type: 'attemptFailed', nowMs, minimumDelayMs: (retryAfterSec ?? 0) * 1000 };
   }
   // The server deletes an upload that no analysis claims within a day.

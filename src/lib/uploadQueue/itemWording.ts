@@ -1,12 +1,10 @@
-import { ERROR_WORDING } from '@/lib/api/errorWording';
+import { ERROR_WORDING, type ErrorWording } from '@/lib/api/errorWording';
 import { formatResetTime } from '@/utils/dates';
+import { convertToPercent } from '@/utils/percent';
 
 import type { QueueErrorCode, QueueItem } from './types';
 
-export function getQueueErrorWording(errorCode: QueueErrorCode): {
-  title: string;
-  message: string;
-} {
+export function getQueueErrorWording(errorCode: QueueErrorCode): ErrorWording {
   return errorCode === 'file_missing'
     ? {
         title: 'The clip is missing',
@@ -25,7 +23,7 @@ export function describeQueueItem({ state, failureCount }: QueueItem, isOnline: 
       }
       return failureCount > 0 ? 'Trying again shortly' : 'In the queue';
     case 'uploading':
-      return `Uploading ${Math.round(state.fraction * 100)}%`;
+      return `Uploading ${convertToPercent(state.fraction)}%`;
     case 'held':
       return `Sends ${formatResetTime(state.resetsAt)}`;
     case 'submitted':

@@ -22,9 +22,13 @@ export function listFileNames({ drafts, items }: QueueState): string[] {
   return [...drafts, ...itemClips].map(({ fileName }) => fileName);
 }
 
+/** Offline, the cached quota can belong to a day that has ended. */
+export function isQuotaCurrent({ resetsAt }: Quota): boolean {
+  return Date.parse(resetsAt) > Date.now();
+}
+
 /** Counts today's analyses that neither the server nor a pending item has taken. */
 export function countRemainingAnalyses(quota: Quota, items: QueueItem[]): number {
-  // Offline, the cached quota can belong to a day that has ended.
-  const usedCount = Date.parse(quota.resetsAt) > Date.now() ? quota.usedCount : 0;
+  const usedCount = isQuotaCurrent(quota) ? quota.usedCount : 0;
   return Math.max(0, quota.dailyLimit - usedCount - items.filter(isItemPending).length);
 }

@@ -1,4 +1,5 @@
-import type { AnalysisDetail, ErrorCode } from '@/lib/api/types';
+import type { ApiErrorCode } from '@/lib/api/ApiError';
+import type { AnalysisDetail } from '@/lib/api/types';
 import type { EditedClip, StoredClip } from '@/lib/clips/types';
 
 export type ThrowDetails = Pick<
@@ -15,7 +16,7 @@ export type ThrowDetails = Pick<
   | 'thrownAt'
 >;
 
-export type QueueErrorCode = ErrorCode | 'file_missing';
+export type QueueErrorCode = ApiErrorCode | 'file_missing';
 
 export type ItemState =
   | { status: 'waiting' }

@@ -1,0 +1,35 @@
+import { StyleSheet, View } from 'react-native';
+
+import { FILMING_ADVICE } from '@/constants/filming';
+import type { Handedness, ThrowEvent } from '@/lib/api/types';
+import { spacing } from '@/utils/theme';
+
+import { FilmingDiagram } from './FilmingDiagram';
+import { SafetyNote, TipRow } from './TipRow';
+
+interface FilmingTipsProps {
+  event: ThrowEvent;
+  handedness: Handedness;
+  isDetailed?: boolean;
+}
+
+export function FilmingTips({ event, handedness, isDetailed = false }: FilmingTipsProps) {
+  const { position, timing, safety } = FILMING_ADVICE[event];
+  return (
+    <View style={styles.tips}>
+      <FilmingDiagram event={event} handedness={handedness} />
+      <TipRow icon="phone-landscape" text="Film side-on, by the throwing arm" />
+      <TipRow icon="body" text="Keep the whole body in frame" />
+      <TipRow icon="timer" text={timing} />
+      {isDetailed && (
+        <>
+          <TipRow icon="location" text={position} />
+          <TipRow icon="sunny" text="Phone still, at waist height, sun behind it" />
+        </>
+      )}
+      <SafetyNote text={safety} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ tips: { gap: spacing.md } });

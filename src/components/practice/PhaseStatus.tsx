@@ -1,0 +1,89 @@
+import { StyleSheet, View } from 'react-native';
+
+import { QuotaBanner } from '@/components/capture/QuotaBanner';
+import { AppText, Icon, ProgressRing } from '@/components/ui';
+import { RECORDING_ANNOUNCEMENT } from '@/constants/filming';
+import type { PauseReason, PracticePhase } from '@/lib/practice/types';
+import { spacing, type ColorToken } from '@/utils/theme';
+
+const PAUSE_MESSAGES: Record<PauseReason, string> = {
+  user: 'Paused. Resume when you are ready.',
+  background: 'Paused, because Sectorline left the screen.',
+  cameraError: 'Paused, because the camera stopped recording.',
+  storageError: "Paused. That clip couldn't be saved, so free up some space.",
+};
+
+export function PhaseStatus({ phase }: { phase: PracticePhase }) {
+  switch (phase.name) {
+    case 'framing':
+      return (
+        <Message text="Prop the phone side-on with the whole throw in frame. Turn silent mode off and the volume up." />
+      );
+    case 'resting':
+      return (
+        <Countdown
+          text="Recording starts in"
+          remainingSec={phase.remainingSec}
+          color="actionFill"
+        />
+      );
+    case 'recording':
+      return (
+        <Countdown
+          text={RECORDING_ANNOUNCEMENT}
+          remainingSec={phase.remainingSec}
+          color="statusError"
+        />
+      );
+    case 'analysing':
+      return <ProgressRing label="Analysing" size={56} strokeWidth={6} />;
+    case 'announcing':
+      return <Icon name="volume-high" size={40} color="actionFill" />;
+    case 'setComplete':
+      return <Message text="Set complete. Fetch your implements once nobody is throwing." />;
+    case 'paused':
+      return <Message text={PAUSE_MESSAGES[phase.reason]} />;
+    case 'quotaReached':
+      return (
+        <View style={styles.banner}>
+          <QuotaBanner advice="Practice has stopped." />
+        </View>
+      );
+  }
+}
+
+function Message({ text }: { text: string }) {
+  return (
+    <AppText color="onOverlayVariant" align="center">
+      {text}
+    </AppText>
+  );
+}
+
+interface CountdownProps {
+  text: string;
+  remainingSec: number;
+  color: ColorToken;
+}
+
+function Countdown({ text, remainingSec, color }: CountdownProps) {
+  return (
+    <View accessible role="timer">
+      <Message text={text} />
+      <AppText
+        variant="display"
+        color={color}
+        align="center"
+        allowFontScaling={false}
+        style={styles.digits}
+      >
+        {remainingSec}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  digits: { fontSize: 96, lineHeight: 104 },
+  banner: { alignSelf: 'stretch', marginTop: spacing.xs },
+});

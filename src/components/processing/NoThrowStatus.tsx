@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { FilmingTips } from '@/components/capture/FilmingTips';
+import { PermissionDialog } from '@/components/capture/PermissionDialog';
+import { Banner, Button, Card } from '@/components/ui';
+import { useOpenCamera } from '@/hooks/useOpenCamera';
+import { useProfile } from '@/hooks/useProfile';
+import { ERROR_WORDING } from '@/lib/api/errorWording';
+import type { AnalysisDetail, NoThrowDetails } from '@/lib/api/types';
+import { getNoThrowTip, isSetupMismatch } from '@/lib/processing/noThrowWording';
+import { EVENT_LABELS } from '@/utils/labels';
+
+import { StoppedStatus } from './StoppedStatus';
+
+interface NoThrowStatusProps {
+  analysis: AnalysisDetail;
+  noThrow: NoThrowDetails;
+}
+
+export function NoThrowStatus({
+  analysis: { id, event, handedness },
+  noThrow,
+}: NoThrowStatusProps) {
+  const navigation = useNavigation();
+  const { quota } = useProfile();
+  const { cameraGate, openCamera } = useOpenCamera();
+
+  const filmAction = { label: 'Film again', onPress: openCamera };
+  const setupAction = {
+    label: event === 'shot' ? 'Change event, hand or style' : 'Change event or hand',
+    onPress: () => navigation.navigate('Setup', { analysisId: id }),
+  };
+  const [primaryAction, secondaryAction] = isSetupMismatch(noThrow.reason)
+    ? [setupAction, filmAction]
+    : [filmAction, setupAction];
+
+  return (
+    <StoppedStatus
+      analysisId={id}
+      icon="scan"
+      tone="action"
+      title={ERROR_WORDING.no_throw_detected.title}
+      message={`We found no ${EVENT_LABELS[event].toLowerCase()} throw to measure.\nIt didn't count towards today's ${quota.dailyLimit}.`}
+      footer={
+        <>
+          <Button {...primaryAction} />
+          <Button {...secondaryAction} variant="secondary" />
+        </>
+      }
+    >
+      <Banner tone="action" icon="bulb" message={getNoThrowTip(noThrow)} />
+      <Card>
+        <FilmingTips
+          event={noThrow.detectedEvent ?? event}
+          handedness={noThrow.detectedHandedness ?? handedness}
+        />
+      </Card>
+      <PermissionDialog gate={cameraGate} />
+    </StoppedStatus>
+  );
+}

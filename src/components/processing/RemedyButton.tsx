@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Banner, Button } from '@/components/ui';
+import { useRetryAnalysis } from '@/hooks/useRetryAnalysis';
+import { useSubmitThrow } from '@/hooks/useSubmitThrow';
+import { getErrorWording } from '@/lib/api/errorWording';
+import type { Remedy } from '@/lib/processing/remedies';
+import type { QueueItem } from '@/lib/uploadQueue/types';
+
+import { NextThrowButton } from './NextThrowButton';
+
+export function RetryButton({ analysisId }: { analysisId: string }) {
+  const { mutate, isPending, error } = useRetryAnalysis(analysisId);
+  return (
+    <>
+      {error && <Banner tone="error" {...getErrorWording(error)} />}
+      <Button label="Retry" isLoading={isPending} onPress={() => mutate()} />
+    </>
+  );
+}
+
+export function ResendButton({ item, label }: { item: QueueItem; label: string }) {
+  const { mutate, isPending } = useSubmitThrow();
+  const { id, videoId, details, editedClip } = item;
+  const uploadedVideoId = editedClip ? undefined : videoId;
+  return (
+    <Button
+      label={label}
+      isLoading={isPending}
+      onPress={() => mutate({ details, editedClip, uploadedVideoId, replacedId: id })}
+    />
+  );
+}
+
+/** Without item, this phone has nothing to send again, and only another clip can help. */
+export function RemedyButton({ remedy, item }: { remedy: Remedy; item: QueueItem | undefined }) {
+  const navigation = useNavigation();
+  if (!item || remedy === 'newClip')
+    return <NextThrowButton label="Try another clip" variant="primary" />;
+  if (remedy === 'resend') return <ResendButton item={item} label="Send again" />;
+  const params = { analysisId: item.id, editedClip: item.editedClip ?? undefined };
+  return <Button label="Edit and resend" onPress={() => navigation.navigate('Setup', params)} />;
+}
