@@ -7,6 +7,6 @@ export function useResultNavigation({ id: analysisId, videoId, event }: Analysis
   return {
     openEdit: () => navigation.navigate('EditAnalysis', { analysisId }),
     openComparePicker: () => navigation.navigate('ComparePicker', { analysisId, videoId, event }),
-    openReanalysis: () => navigation.navigate('Reanalyse', { analysisId }),
+    openReanalysis: () => navigation.navigate('Setup', { analysisId }),
   };
 }

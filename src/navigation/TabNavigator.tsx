@@ -3,6 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '@/components/ui';
 import { useTheme } from '@/contexts/ThemeContext';
+import { AnalyseScreen } from '@/screens/AnalyseScreen';
 import { HistoryScreen } from '@/screens/HistoryScreen';
 import { ProfileScreen } from '@/screens/ProfileScreen';
 import { ProgressScreen } from '@/screens/ProgressScreen';
@@ -35,14 +36,11 @@ export function TabNavigator() {
         tabBarLabelStyle: typography.caption,
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, elevation: 0 },
         tabBarIcon: ({ focused }) => (
-          <Icon
-            name={TAB_ICONS[route.name]}
-            size={24}
-            color={focused ? 'actionText' : 'onSurfaceVariant'}
-          />
+          <Icon name={TAB_ICONS[route.name]} size={24} color={focused ? 'actionText' : 'onSurfaceVariant'} />
         ),
       })}
     >
+      <Tab.Screen name="Analyse" component={AnalyseScreen} />
       <Tab.Screen name="History" component={HistoryScreen} />
       <Tab.Screen name="Progress" component={ProgressScreen} />
       <Tab.Screen name="Profile" component={ProfileScreen} />
