@@ -25,6 +25,8 @@ from sectorline.videos.models import Video
 
 MAX_RETRY_COUNT = 3
 PENDING_STATUSES = (AnalysisStatus.QUEUED, AnalysisStatus.ANALYSING)
+THROW_ATTRIBUTES = ("athlete_label", "distance", "implement_weight_kg", "thrown_at")
+"""These describe the throw, so the analyses of one video share them."""
 
 
 class Analysis(Base):
@@ -101,6 +103,10 @@ class Analysis(Base):
     def _update_athlete_key(self, _attribute: str, athlete_label: str | None) -> str | None:
         self.athlete_key = build_athlete_key(athlete_label)
         return athlete_label
+
+    @property
+    def is_pending(self) -> bool:
+        return self.status in PENDING_STATUSES
 
     @property
     def remaining_retry_count(self) -> int:

@@ -9,6 +9,7 @@ from sectorline.analyses.cursor import Cursor
 from sectorline.analyses.models import NEWEST_FIRST, PENDING_STATUSES, Analysis
 from sectorline.analyses.schemas import AnalysisListQuery
 from sectorline.database import db
+from sectorline.engine.report import PoseTrack
 from sectorline.error_codes import ErrorCode
 from sectorline.errors import ApiError
 from sectorline.text import build_athlete_key
@@ -21,6 +22,13 @@ def get_owned_analysis(user: User, analysis_id: UUID) -> Analysis:
     if analysis is None or analysis.user_id != user.id:
         raise ApiError(ErrorCode.NOT_FOUND, f"analysis id={analysis_id} does not exist")
     return analysis
+
+
+def get_pose_track(user: User, analysis_id: UUID) -> PoseTrack:
+    pose_track = get_owned_analysis(user, analysis_id).pose_track
+    if pose_track is None:
+        raise ApiError(ErrorCode.NOT_FOUND, f"analysis id={analysis_id} is not complete")
+    return PoseTrack.model_validate(pose_track)
 
 
 def list_analyses(user: User, query: AnalysisListQuery) -> tuple[list[Analysis], Cursor | None]:

@@ -1,8 +1,19 @@
-from datetime import datetime
+from datetime import UTC, datetime
 from enum import StrEnum, auto
+from typing import Annotated, Self
 from uuid import UUID
 
-from sectorline.engine.enums import CameraView, Handedness, ShotStyle, ThrowEvent, ThrowType
+from pydantic import AfterValidator, AwareDatetime, Field, model_validator
+
+from sectorline.engine.enums import (
+    FOCUS_AREAS_BY_EVENT,
+    OVERALL_FOCUS_AREA,
+    CameraView,
+    Handedness,
+    ShotStyle,
+    ThrowEvent,
+    ThrowType,
+)
 from sectorline.engine.report import (
     BoundingBox,
     JointPosition,
@@ -14,6 +25,15 @@ from sectorline.engine.report import (
 )
 from sectorline.error_codes import ErrorCode
 from sectorline.schema import CamelCaseModel
+from sectorline.text import AthleteLabel, Note, Title
+
+THROW_YEARS = range(1970, 9999)
+
+
+def _convert_thrown_at_to_utc(thrown_at: datetime) -> datetime:
+    if thrown_at.year not in THROW_YEARS:
+        raise ValueError(f"year={thrown_at.year} is outside {THROW_YEARS[0]} to {THROW_YEARS[-1]}")
+    return thrown_at.astimezone(UTC)
 
 
 class AnalysisStatus(StrEnum):
@@ -29,15 +49,15 @@ class TrackingStatus(StrEnum):
 
 
 class AnalysisUpdate(CamelCaseModel):
-    """Omitted fields keep their values, and null clears one."""
+    """Omitted fields keep their values, and null clears any but thrownAt."""
 
-    title: str | None = None
-    note: str | None = None
-    athlete_label: str | None = None
+    title: Title = None
+    note: Note = None
+    athlete_label: AthleteLabel = None
     distance: float | None = None
     """Metres."""
     implement_weight_kg: float | None = None
-    thrown_at: datetime | None = None
+    thrown_at: Annotated[AwareDatetime, AfterValidator(_convert_thrown_at_to_utc)] | None = None
 
 
 class AnalysisCreation(AnalysisUpdate):
@@ -46,18 +66,28 @@ class AnalysisCreation(AnalysisUpdate):
     id: UUID
     video_id: UUID
     event: ThrowEvent
-    focus_areas: list[str]
+    focus_areas: list[str] = Field(min_length=1)
     handedness: Handedness | None = None
     shot_style: ShotStyle | None = None
+
+    @model_validator(mode="after")
+    def validate_focus_areas(self) -> Self:
+        self.focus_areas = list(dict.fromkeys(self.focus_areas))
+        for focus_area in self.focus_areas:
+            if focus_area not in FOCUS_AREAS_BY_EVENT[self.event]:
+                raise ValueError(f"{focus_area=} is not a focus area of event={self.event}")
+        if OVERALL_FOCUS_AREA in self.focus_areas and len(self.focus_areas) > 1:
+            raise ValueError(f"focusAreas={self.focus_areas} combines overall with another area")
+        return self
 
 
 class AnalysisListQuery(CamelCaseModel):
     event: ThrowEvent | None = None
-    label: str | None = None
+    label: AthleteLabel = None
     """Omitted for every athlete, and empty for the account holder."""
     status: AnalysisStatus | None = None
     cursor: str | None = None
-    limit: int = 30
+    limit: int = Field(default=30, ge=1, le=100)
 
 
 class AnalysisSummary(CamelCaseModel):

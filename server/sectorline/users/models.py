@@ -17,6 +17,7 @@ class User(Base):
     display_name: Mapped[str | None]
     default_event: Mapped[ThrowEvent] = mapped_column(default=ThrowEvent.DISCUS)
     handedness: Mapped[Handedness] = mapped_column(default=Handedness.RIGHT)
+    handedness_changed_at: Mapped[datetime | None]
     units: Mapped[DistanceUnit] = mapped_column(default=DistanceUnit.M)
     time_zone: Mapped[str] = mapped_column(default="UTC")
     created_at: Mapped[datetime] = mapped_column(default=get_utc_now)

@@ -2,6 +2,7 @@ from typing import Literal
 from uuid import UUID
 
 from sectorline.schema import CamelCaseModel
+from sectorline.storage.interface import UploadTarget
 
 
 class VideoCreation(CamelCaseModel):
@@ -14,14 +15,7 @@ class VideoCreation(CamelCaseModel):
     """A clockwise turn that the user asked for, applied after the file's own rotation."""
 
 
-class UploadTarget(CamelCaseModel):
-    """A multipart POST to url: fields first, then the video as "file"."""
-
-    url: str
-    fields: dict[str, str]
-
-
 class VideoUpload(CamelCaseModel):
     id: UUID
     upload_target: UploadTarget | None
-    """None when an analysis already uses the video, so that there is nothing to upload."""
+    """None when the video is cut or being analysed, so that there is nothing to upload."""

@@ -1,0 +1,60 @@
+"""Structured logs. They hold ids and timings, and no header, body, query string or local."""
+
+import logging
+import time
+
+import structlog
+from flask import Flask, Response, g, request
+from structlog.typing import Processor
+
+from sectorline.config import Settings
+
+logger = structlog.get_logger(__name__)
+
+# At INFO, werkzeug logs query strings, and celery logs every periodic task.
+VERBOSE_LOGGER_NAMES = ("werkzeug", "celery")
+
+
+def configure_logging(settings: Settings) -> None:
+    """Send the records of structlog and of the standard library to standard error."""
+    processors: list[Processor] = [
+        structlog.contextvars.merge_contextvars,
+        structlog.stdlib.add_log_level,
+        structlog.processors.TimeStamper(fmt="iso"),
+        structlog.processors.format_exc_info,
+    ]
+    structlog.configure(
+        processors=[*processors, structlog.stdlib.ProcessorFormatter.wrap_for_formatter],
+        logger_factory=structlog.stdlib.LoggerFactory(),
+    )
+    renderer: Processor = (
+        structlog.processors.JSONRenderer()
+        if settings.log_format == "json"
+        else structlog.dev.ConsoleRenderer(
+            colors=False, exception_formatter=structlog.dev.plain_traceback
+        )
+    )
+    handler = logging.StreamHandler()
+    handler.setFormatter(
+        structlog.stdlib.ProcessorFormatter(processor=renderer, foreign_pre_chain=processors)
+    )
+    logging.basicConfig(level=logging.INFO, handlers=[handler])
+    for name in VERBOSE_LOGGER_NAMES:
+        logging.getLogger(name).setLevel(logging.WARNING)
+
+
+def register_request_logging(app: Flask) -> None:
+    @app.before_request
+    def start_request_timer() -> None:
+        g.request_start_sec = time.perf_counter()
+
+    @app.after_request
+    def log_request(response: Response) -> Response:
+        logger.info(
+            "request_finished",
+            method=request.method,
+            path=request.path,
+            status=response.status_code,
+            duration_ms=round((time.perf_counter() - g.request_start_sec) * 1000),
+        )
+        return response

@@ -1,0 +1,12 @@
+"""The production entry point of the API and of `flask db`. It exits if a setting is missing."""
+
+from sectorline.app import create_app
+from sectorline.config import S3Settings, Settings, load_settings
+from sectorline.lazy_engine import LazyPoseEngine
+from sectorline.logs import configure_logging
+from sectorline.storage.s3 import S3ObjectStore
+
+settings = load_settings(Settings)
+configure_logging(settings)
+engine = LazyPoseEngine(settings.pose_model_directory)
+app = create_app(settings, engine, S3ObjectStore(load_settings(S3Settings)))
