@@ -5,6 +5,7 @@ from collections.abc import Collection, Sequence
 from sectorline.engine.catalogue.definitions import Check, render_text
 from sectorline.engine.enums import CameraView, Handedness
 from sectorline.engine.events.observation import UnmeasuredReason
+from sectorline.engine.measuring import SkippedCheck
 from sectorline.engine.ranking import is_in_focus
 from sectorline.engine.report import CheckStatus, MeasurementUnit
 from sectorline.engine.scoring import ScoredCheck
@@ -71,8 +72,7 @@ def describe_strength(scored: ScoredCheck, handedness: Handedness) -> str:
     """Praise a passed check. Name any other as the strongest part, without praise."""
     if scored.status is CheckStatus.PASSED:
         return render_text(scored.check.strength, handedness)
-    label = render_text(scored.check.label, handedness)
-    return f"{label} was the strongest part of this throw, though not yet on target"
+    return f"{scored.check.label} was the strongest part of this throw, though not yet on target"
 
 
 def describe_measurement(scored: ScoredCheck, handedness: Handedness) -> str:
@@ -108,6 +108,14 @@ def describe_phase(
     return " ".join(sentences)
 
 
-def explain_unmeasured(check: Check, reason: UnmeasuredReason) -> str:
-    """Say why check was not measured, and how to film it. Its first view is the best one."""
-    return UNMEASURED_TEXTS[reason].format(camera_position=CAMERA_POSITIONS[check.views[0]])
+def explain_skipped_check(skipped: SkippedCheck) -> str:
+    """Say why a check was not measured, and how to film it. Its first view is the best one."""
+    camera_position = CAMERA_POSITIONS[skipped.check.views[0]]
+    return UNMEASURED_TEXTS[skipped.reason].format(camera_position=camera_position)
+
+
+def describe_unmeasured_phase(skipped_checks: Sequence[SkippedCheck]) -> str:
+    """Blame the camera angle only if it supports none of the phase's checks."""
+    return explain_skipped_check(
+        min(skipped_checks, key=lambda skipped: skipped.reason is UnmeasuredReason.UNSUPPORTED_VIEW)
+    )

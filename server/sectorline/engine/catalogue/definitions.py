@@ -24,10 +24,14 @@ SIDE_IDENTIFIERS = {"throw", "block"}
 CUE_WORD_COUNTS = range(2, 5)
 
 
+def substitute_sides(template: str, handedness: Handedness, **values: str) -> str:
+    block_side = Handedness.LEFT if handedness is Handedness.RIGHT else Handedness.RIGHT
+    return Template(template).substitute(throw=handedness, block=block_side, **values)
+
+
 def render_text(template: str, handedness: Handedness, **values: str) -> str:
     """Return template worded for handedness, starting with a capital letter."""
-    block_side = Handedness.LEFT if handedness is Handedness.RIGHT else Handedness.RIGHT
-    text = Template(template).substitute(throw=handedness, block=block_side, **values)
+    text = substitute_sides(template, handedness, **values)
     return text[0].upper() + text[1:]
 
 
@@ -94,7 +98,7 @@ class Check(CatalogueModel):
     shot_style: ShotStyle | None = None
     """Set when the check applies to one style of shot put only."""
     metric: str
-    label: CoachingText = Field(max_length=20)
+    label: str = Field(pattern=r"^[A-Z][a-z -]+$", max_length=20)
     phase: str
     focus_areas: frozenset[str] = Field(min_length=1)
     views: tuple[CameraView, ...] = Field(min_length=1)

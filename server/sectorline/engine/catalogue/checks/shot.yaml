@@ -1,5 +1,5 @@
 - key: shot.upright_start
-  metric: entry_hip_height
+  metric: start_hip_height
   label: Hips at the start
   phase: start
   focus_areas: [start]
@@ -148,7 +148,7 @@
 
 - key: shot.glide_high_hips
   shot_style: glide
-  metric: drive_hip_height
+  metric: glide_hip_height
   label: Hips in the glide
   phase: drive
   focus_areas: [drive]

@@ -1,0 +1,70 @@
+"""The key moments of a glide: the feet gather, split in the kick, and the left foot comes down."""
+
+import numpy as np
+
+from sectorline.engine.enums import ThrowType
+from sectorline.engine.events.body import LEFT_ANKLE, RIGHT_ANKLE, Body
+from sectorline.engine.events.key_moments.delivery import (
+    find_finish_indices,
+    find_standing_timeline,
+    find_stride_fraction_index,
+    trace_stride_legs,
+)
+from sectorline.engine.events.observation import UnmeasuredReason
+from sectorline.engine.events.series import (
+    find_first_index,
+    find_last_index,
+    find_max_index,
+    find_min_index,
+    smooth_series,
+)
+from sectorline.engine.events.timeline import KeyMoment, Timeline, interpolate_index
+
+MAX_CROUCH_TO_RELEASE_SEC = 1.8
+MIN_PUT_SEC = 0.17
+MIN_KICK_LEGS = 0.4
+GATHERED_TOLERANCE_LEGS = 0.1
+TOE_OFF_STRIDE_FRACTION = 0.75
+LANDED_LIFT_FRACTION = 0.2
+RIGHT_TOUCHDOWN_FRACTION = 0.65
+"""The right foot skims the ground, so its landing is timed between toe-off and left touchdown."""
+START_SEC = 0.8
+
+
+def find_glide_timeline(body: Body) -> Timeline:
+    count_samples, release_index = body.motion.count_samples, body.throw.release_index
+    stride_legs = np.maximum(trace_stride_legs(body), 0.0)
+    planted_index = max(release_index - count_samples(MIN_PUT_SEC), 0)
+    first_index = release_index - count_samples(MAX_CROUCH_TO_RELEASE_SEC)
+    gathered_index = find_min_index(stride_legs, first_index, planted_index)
+    kick_legs = stride_legs - stride_legs[gathered_index]
+    split_index = find_max_index(kick_legs, gathered_index, planted_index)
+    if kick_legs[split_index] < MIN_KICK_LEGS:
+        return find_standing_timeline(body)
+
+    crouch_index = find_last_index(kick_legs < GATHERED_TOLERANCE_LEGS, gathered_index, split_index)
+    open_index = find_stride_fraction_index(
+        stride_legs, crouch_index, split_index, TOE_OFF_STRIDE_FRACTION
+    )
+    left_touchdown_index = _find_left_touchdown_index(body, open_index, planted_index)
+    indices = {
+        KeyMoment.START: max(crouch_index - count_samples(START_SEC), 0),
+        KeyMoment.CROUCH: crouch_index,
+        KeyMoment.RIGHT_TOE_OFF: open_index,
+        KeyMoment.RIGHT_TOUCHDOWN: interpolate_index(
+            open_index, left_touchdown_index, RIGHT_TOUCHDOWN_FRACTION
+        ),
+        KeyMoment.LEFT_TOUCHDOWN: left_touchdown_index,
+        **find_finish_indices(body),
+    }
+    return Timeline(indices, ThrowType.FULL, UnmeasuredReason.BEFORE_CLIP)
+
+
+def _find_left_touchdown_index(body: Body, open_index: int, planted_index: int) -> int:
+    """Return when the left ankle has dropped from the top of the kick to its planted height."""
+    lift_legs = smooth_series(body.motion, body.compute_offset_legs(RIGHT_ANKLE, LEFT_ANKLE)[:, 1])
+    top_index = find_max_index(
+        lift_legs, open_index, interpolate_index(open_index, planted_index, 0.5)
+    )
+    threshold = np.interp(LANDED_LIFT_FRACTION, (0, 1), lift_legs[[planted_index, top_index]])
+    return find_first_index(lift_legs <= threshold, top_index, planted_index)

@@ -1,0 +1,92 @@
+"""The key moments of a javelin throw. Each step of the run is one reversal of the stride."""
+
+from sectorline.engine.enums import ThrowType
+from sectorline.engine.events.body import RIGHT_SHOULDER, RIGHT_WRIST, Body
+from sectorline.engine.events.key_moments.delivery import (
+    explain_missing_start,
+    find_finish_indices,
+    find_left_touchdown_index,
+    find_stride_fraction_index,
+    trace_stride_legs,
+)
+from sectorline.engine.events.observation import UnmeasuredReason
+from sectorline.engine.events.series import (
+    find_last_index,
+    find_max_index,
+    find_reversal_indices,
+    smooth_series,
+)
+from sectorline.engine.events.timeline import KeyMoment, Timeline, interpolate_index
+from sectorline.engine.pose.sequence import FloatArray
+
+MIN_STEP_LEGS = 0.45
+MAX_STEP_SEC = 1.0
+MAX_STEP_SLOWING = 3.0
+"""A clip may change speed, so a longer step still counts if the next lasts this share of it."""
+MAX_DELIVERY_SEC = 0.5
+STANDING_DELIVERY_SEC = 0.25
+MIN_FULL_STEP_COUNT = 4
+RIGHT_TOUCHDOWN_STRIDE_FRACTION = 0.4
+STEP_START_LEGS = 0.1
+CARRY_REACH_LEGS = 0.25
+"""A hand that is less than this behind the shoulder is carrying the javelin, not drawing it."""
+MIN_APPROACH_SEC = 0.3
+
+
+def find_javelin_timeline(body: Body) -> Timeline:
+    count_samples, release_index = body.motion.count_samples, body.throw.release_index
+    stride_legs = trace_stride_legs(body)
+    step_indices = _find_step_indices(body, stride_legs)
+    left_touchdown_index = max(release_index - count_samples(STANDING_DELIVERY_SEC), 0)
+    if step_indices:
+        left_touchdown_index = find_left_touchdown_index(body, stride_legs, step_indices[-1])
+    indices = {
+        KeyMoment.LEFT_TOUCHDOWN: left_touchdown_index,
+        KeyMoment.ARM_STRIKE: interpolate_index(left_touchdown_index, release_index, 0.5),
+        **find_finish_indices(body),
+    }
+    if len(step_indices) > 1:
+        indices |= _find_run_indices(body, step_indices)
+        indices[KeyMoment.RIGHT_TOUCHDOWN] = find_stride_fraction_index(
+            stride_legs, step_indices[-1], left_touchdown_index, RIGHT_TOUCHDOWN_STRIDE_FRACTION
+        )
+
+    missing_reason = explain_missing_start(body, min([left_touchdown_index, *step_indices]))
+    is_run_cut_off = len(step_indices) > 1 and missing_reason is UnmeasuredReason.BEFORE_CLIP
+    is_full = is_run_cut_off or len(step_indices) >= MIN_FULL_STEP_COUNT
+    return Timeline(indices, ThrowType.FULL if is_full else ThrowType.PARTIAL, missing_reason)
+
+
+def _find_step_indices(body: Body, stride_legs: FloatArray) -> list[int]:
+    """Return the start of each step of the unbroken run that ends in the plant."""
+    count_samples, release_index = body.motion.count_samples, body.throw.release_index
+    earliest_plant_index = release_index - count_samples(MAX_DELIVERY_SEC)
+    plant_index = find_max_index(stride_legs, earliest_plant_index, release_index)
+    step_indices: list[int] = []
+    end_index, max_sample_count = plant_index, len(stride_legs)
+    for reversal_index in find_reversal_indices(stride_legs[: plant_index + 1], MIN_STEP_LEGS)[
+        ::-1
+    ]:
+        is_waiting = abs(stride_legs - stride_legs[reversal_index]) < STEP_START_LEGS
+        start_index = find_last_index(is_waiting, reversal_index, end_index)
+        if end_index - start_index > max_sample_count:
+            break
+        step_indices.insert(0, start_index)
+        max_sample_count = max(
+            count_samples(MAX_STEP_SEC), round(MAX_STEP_SLOWING * (end_index - start_index))
+        )
+        end_index = start_index
+    if not step_indices:
+        return []
+    touchdown_index = find_left_touchdown_index(body, stride_legs, step_indices[-1])
+    return step_indices if touchdown_index >= earliest_plant_index else []
+
+
+def _find_run_indices(body: Body, step_indices: list[int]) -> dict[KeyMoment, int]:
+    start_index, impulse_index = step_indices[0], step_indices[-2]
+    reach_legs = smooth_series(body.motion, body.estimate_lead_legs(RIGHT_WRIST, RIGHT_SHOULDER))
+    withdrawal_index = find_last_index(reach_legs < CARRY_REACH_LEGS, start_index, impulse_index)
+    indices = {KeyMoment.WITHDRAWAL: withdrawal_index, KeyMoment.RIGHT_TOE_OFF: impulse_index}
+    if withdrawal_index - start_index >= body.motion.count_samples(MIN_APPROACH_SEC):
+        indices[KeyMoment.START] = start_index
+    return indices

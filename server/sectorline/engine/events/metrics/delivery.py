@@ -1,0 +1,96 @@
+"""Metrics of the last step, the release and the recovery, which several events share."""
+
+import numpy as np
+
+from sectorline.engine.events.body import (
+    ANKLES,
+    HIPS,
+    LEFT_ANKLE,
+    LEFT_LEG,
+    MIN_STANCE_LEGS,
+    RIGHT_ANKLE,
+    RIGHT_LEG,
+    SHOULDERS,
+    TOES,
+    Body,
+)
+from sectorline.engine.events.observation import Observation, UnmeasurableError, UnmeasuredReason
+from sectorline.engine.events.signal import HIGH_QUANTILE, PERCENT
+from sectorline.engine.events.timeline import KeyMoment, Timeline, interpolate_index
+
+LANDING_FRACTION = 0.4
+"""The share of the delivery in which both feet are still where they landed."""
+IMAGE_LEFT_SIGN = -1.0
+
+
+def measure_drive_step_length(body: Body, timeline: Timeline) -> Observation:
+    """The furthest that the right ankle gets ahead of the left in the step before the delivery."""
+    signal = body.create_signal(PERCENT * body.compute_lead_legs(LEFT_ANKLE, RIGHT_ANKLE), ANKLES)
+    return signal.observe_max(
+        *timeline.get_range(KeyMoment.RIGHT_TOE_OFF, KeyMoment.RIGHT_TOUCHDOWN)
+    )
+
+
+def measure_power_hip_height(body: Body, timeline: Timeline) -> Observation:
+    """The height of the hips above the right ankle as the left foot lands."""
+    return body.trace_hip_height(RIGHT_LEG).observe_at(timeline.get_index(KeyMoment.LEFT_TOUCHDOWN))
+
+
+def measure_stance_length(body: Body, timeline: Timeline) -> Observation:
+    """How far the left ankle lands ahead of the right."""
+    signal = body.create_signal(PERCENT * body.compute_lead_legs(RIGHT_ANKLE, LEFT_ANKLE), ANKLES)
+    return signal.observe_max(*_get_landing_range(timeline))
+
+
+def measure_shoulder_position(body: Body, timeline: Timeline) -> Observation:
+    """Where the shoulders are between the right ankle and the left, as the left foot lands."""
+    stance_legs = measure_stance_length(body, timeline).value / PERCENT
+    if stance_legs < MIN_STANCE_LEGS:
+        raise UnmeasurableError(UnmeasuredReason.FORESHORTENED)
+    position = body.compute_lead_legs(RIGHT_ANKLE, SHOULDERS) / stance_legs
+    signal = body.create_signal(PERCENT * position, SHOULDERS + ANKLES)
+    return signal.observe_at(timeline.get_index(KeyMoment.LEFT_TOUCHDOWN))
+
+
+def measure_foot_offset(body: Body, timeline: Timeline) -> Observation:
+    """How far the left ankle lands to the left of the right one, seen from behind."""
+    offset_legs = body.compute_offset_legs(LEFT_ANKLE, RIGHT_ANKLE)[:, 0]
+    signal = body.create_signal(PERCENT * offset_legs, ANKLES)
+    return signal.observe_median(*_get_landing_range(timeline))
+
+
+def measure_release_knee_angle(body: Body, timeline: Timeline) -> Observation:
+    """The angle of the left knee at the release."""
+    return body.trace_joint_angle(LEFT_LEG).observe_at(timeline.get_index(KeyMoment.RELEASE))
+
+
+def measure_release_trunk_lean(body: Body, timeline: Timeline) -> Observation:
+    """The trunk's lean towards the sector at the release."""
+    signal = body.trace_trunk_lean(body.throw.forward_sign)
+    return signal.observe_at(timeline.get_index(KeyMoment.RELEASE))
+
+
+def measure_release_side_lean(body: Body, timeline: Timeline) -> Observation:
+    """The trunk's lean away from the throwing arm at the release, seen from behind."""
+    return body.trace_trunk_lean(IMAGE_LEFT_SIGN).observe_at(timeline.get_index(KeyMoment.RELEASE))
+
+
+def measure_recovery_overshoot(body: Body, timeline: Timeline) -> Observation:
+    """The furthest that the hips get past the leading foot after the release."""
+    leads_legs = [body.compute_lead_legs((toe,), HIPS) for toe in TOES]
+    signal = body.create_signal(PERCENT * np.min(leads_legs, axis=0), HIPS + TOES)
+    return signal.observe_max(*timeline.get_range(KeyMoment.RELEASE, KeyMoment.RECOVERY_END))
+
+
+def measure_recovery_drift(body: Body, timeline: Timeline) -> Observation:
+    """How far the hips stay to one side of both ankles after the release."""
+    offsets_legs = [body.compute_offset_legs((ankle,), HIPS)[:, 0] for ankle in ANKLES]
+    drift_legs = np.maximum(np.min(offsets_legs, axis=0), -np.max(offsets_legs, axis=0))
+    signal = body.create_signal(PERCENT * np.maximum(drift_legs, 0.0), HIPS + ANKLES)
+    recovery = timeline.get_range(KeyMoment.RELEASE, KeyMoment.RECOVERY_END)
+    return signal.observe_quantile(*recovery, HIGH_QUANTILE)
+
+
+def _get_landing_range(timeline: Timeline) -> tuple[int, int]:
+    touchdown_index, release_index = timeline.get_range(KeyMoment.LEFT_TOUCHDOWN, KeyMoment.RELEASE)
+    return touchdown_index, interpolate_index(touchdown_index, release_index, LANDING_FRACTION)

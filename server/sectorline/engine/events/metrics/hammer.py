@@ -1,0 +1,152 @@
+"""Metrics of the hammer throw. In every view, the athlete is in profile twice in each turn."""
+
+from collections.abc import Callable
+from contextlib import suppress
+from dataclasses import replace
+from statistics import median
+
+import numpy as np
+
+from sectorline.engine.events.body import (
+    ANKLES,
+    LEFT_ANKLE,
+    LEFT_ARM,
+    LEFT_LEG,
+    RIGHT_ANKLE,
+    RIGHT_ARM,
+    RIGHT_LEG,
+    SHOULDERS,
+    WRISTS,
+    Body,
+)
+from sectorline.engine.events.observation import Observation, UnmeasurableError, UnmeasuredReason
+from sectorline.engine.events.series import find_max_index, smooth_series
+from sectorline.engine.events.signal import PERCENT, Signal
+from sectorline.engine.events.timeline import KeyMoment, Timeline, interpolate_index
+from sectorline.engine.motion.geometry import compute_length
+
+MAX_TURN_TIME_CHANGE = 1.6
+"""A larger factor between consecutive turns means that tracking lost or invented a turn."""
+
+
+def measure_wind_reach(body: Body, timeline: Timeline) -> Observation:
+    """The longest distance from shoulders to hands, from the last wind into the entry."""
+    last_wind = timeline.get_range(KeyMoment.LAST_WIND_START, KeyMoment.WIND_PEAK)
+    return _trace_reach(body).observe_max(*last_wind)
+
+
+def measure_wind_sway(body: Body, timeline: Timeline) -> Observation:
+    """How far the shoulders travel from side to side over the feet in the winds."""
+    offset_legs = body.compute_offset_legs(ANKLES, SHOULDERS)[:, 0]
+    signal = body.create_signal(PERCENT * offset_legs, SHOULDERS + ANKLES)
+    return signal.observe_spread(*timeline.get_range(KeyMoment.START, KeyMoment.WIND_PEAK))
+
+
+def measure_entry_tempo(body: Body, timeline: Timeline) -> Observation:
+    """The duration of the first turn, as a share of the last wind's."""
+    first_turn = _get_turn_ranges(timeline, min_count=1)[0]
+    last_wind = (timeline.get_index(KeyMoment.LAST_WIND_START), first_turn[0])
+    return _observe_duration_ratio(body, first_turn, last_wind)
+
+
+def measure_hammer_entry_hip_height(body: Body, timeline: Timeline) -> Observation:
+    """The low point of the hips in the entry."""
+    entry = timeline.get_range(KeyMoment.ENTRY_START, KeyMoment.RIGHT_TOE_OFF)
+    return body.trace_hip_height(LEFT_LEG, RIGHT_LEG).observe_min(*entry)
+
+
+def measure_entry_trunk_bend(body: Body, timeline: Timeline) -> Observation:
+    """The trunk's lean towards the hands when the second half of the entry is most in profile."""
+    start_index, toe_off_index = timeline.get_range(KeyMoment.ENTRY_START, KeyMoment.RIGHT_TOE_OFF)
+    hands_px = smooth_series(body.motion, body.compute_offset_px(SHOULDERS, WRISTS)[:, 0])
+    middle_index = interpolate_index(start_index, toe_off_index, 0.5)
+    profile_index = find_max_index(np.abs(hands_px), middle_index, toe_off_index)
+    return body.trace_trunk_lean(np.sign(hands_px[profile_index])).observe_at(profile_index)
+
+
+def measure_turn_reach(body: Body, timeline: Timeline) -> Observation:
+    """The longest distance from shoulders to hands in a typical turn."""
+    return _observe_typical_turn(timeline, _trace_reach(body).observe_max)
+
+
+def measure_turn_hip_height(body: Body, timeline: Timeline) -> Observation:
+    """The low point of the hips in a typical turn."""
+    return _observe_typical_turn(timeline, body.trace_hip_height(LEFT_LEG, RIGHT_LEG).observe_min)
+
+
+def measure_turn_tempo(body: Body, timeline: Timeline) -> Observation:
+    """The duration of the last turn, as a share of the first turn's."""
+    turn_ranges = _get_turn_ranges(timeline, min_count=2)
+    log_changes = np.diff(np.log([last - first for first, last in turn_ranges]))
+    if np.abs(log_changes).max() > np.log(MAX_TURN_TIME_CHANGE):
+        raise UnmeasurableError(UnmeasuredReason.NOT_TRACKED)
+    return _observe_duration_ratio(body, turn_ranges[-1], turn_ranges[0])
+
+
+def measure_free_foot_height(body: Body, timeline: Timeline) -> Observation:
+    """The largest difference in height between the ankles in a typical turn."""
+    height_legs = np.abs(body.compute_offset_legs(LEFT_ANKLE, RIGHT_ANKLE)[:, 1])
+    return _observe_typical_turn(
+        timeline, body.create_signal(PERCENT * height_legs, ANKLES).observe_max
+    )
+
+
+def measure_turn_foot_gap(body: Body, timeline: Timeline) -> Observation:
+    """The widest gap between the ankles in a typical turn."""
+    gap_legs = np.abs(body.compute_offset_legs(LEFT_ANKLE, RIGHT_ANKLE)[:, 0])
+    return _observe_typical_turn(
+        timeline, body.create_signal(PERCENT * gap_legs, ANKLES).observe_max
+    )
+
+
+def measure_delivery_hip_rise(body: Body, timeline: Timeline) -> Observation:
+    """How far the hips rise from their low point in the last turn to the release."""
+    signal = body.trace_hip_height(LEFT_LEG, RIGHT_LEG)
+    touchdown_index, release_index = timeline.get_range(
+        KeyMoment.RIGHT_TOUCHDOWN, KeyMoment.RELEASE
+    )
+    radius = (release_index - touchdown_index) // 2
+    low = signal.observe_min(touchdown_index - radius, touchdown_index + radius)
+    high = signal.observe_max(release_index - radius, release_index + radius)
+    return replace(high, value=max(high.value - low.value, 0.0))
+
+
+def measure_finish_arm_angle(body: Body, timeline: Timeline) -> Observation:
+    """The highest lift of the arms just after the release."""
+    signal = body.trace_lift_angle(SHOULDERS, WRISTS, body.scale.arm_length_px)
+    return signal.observe_max(*timeline.get_range(KeyMoment.RELEASE, KeyMoment.RECOVERY_END))
+
+
+def _trace_reach(body: Body) -> Signal:
+    reach_px = compute_length(body.compute_offset_px(SHOULDERS, WRISTS))
+    return body.create_signal(PERCENT * reach_px / body.scale.arm_length_px, LEFT_ARM + RIGHT_ARM)
+
+
+def _get_turn_ranges(timeline: Timeline, min_count: int) -> tuple[tuple[int, int], ...]:
+    if len(timeline.turn_ranges) >= min_count:
+        return timeline.turn_ranges
+    if KeyMoment.WIND_PEAK in timeline.indices:
+        raise UnmeasurableError(UnmeasuredReason.NOT_PERFORMED)
+    raise UnmeasurableError(timeline.missing_reason)
+
+
+def _observe_typical_turn(
+    timeline: Timeline, observe_turn: Callable[[int, int], Observation]
+) -> Observation:
+    """Return the median over the tracked turns, on the turn that is closest to it."""
+    observations = []
+    for turn_range in _get_turn_ranges(timeline, min_count=1):
+        with suppress(UnmeasurableError):
+            observations.append(observe_turn(*turn_range))
+    if not observations:
+        raise UnmeasurableError(UnmeasuredReason.NOT_TRACKED)
+    value = median(observation.value for observation in observations)
+    closest = min(observations, key=lambda observation: abs(observation.value - value))
+    return replace(closest, value=value)
+
+
+def _observe_duration_ratio(
+    body: Body, turn_range: tuple[int, int], reference_range: tuple[int, int]
+) -> Observation:
+    ratio = (turn_range[1] - turn_range[0]) / (reference_range[1] - reference_range[0])
+    return replace(_trace_reach(body).observe_max(*turn_range), value=PERCENT * ratio)

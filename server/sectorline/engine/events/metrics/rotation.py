@@ -1,0 +1,101 @@
+"""Metrics of the turn across the circle, in the discus and the rotational put."""
+
+import numpy as np
+
+from sectorline.engine.enums import CameraView, ThrowType
+from sectorline.engine.events.body import (
+    ANKLES,
+    HIPS,
+    LEFT_ANKLE,
+    LEFT_LEG,
+    MIN_STANCE_LEGS,
+    RIGHT_ANKLE,
+    RIGHT_SHOULDER,
+    RIGHT_WRIST,
+    SHOULDERS,
+    Body,
+)
+from sectorline.engine.events.observation import Observation, UnmeasurableError, UnmeasuredReason
+from sectorline.engine.events.orbit import (
+    FULL_TURN_DEG,
+    QUARTER_TURN_DEG,
+    trace_remaining_sweep_deg,
+)
+from sectorline.engine.events.series import smooth_series
+from sectorline.engine.events.signal import PERCENT
+from sectorline.engine.events.timeline import KeyMoment, Timeline
+
+MIN_ARM_SWING_LEGS = 0.3
+BACKSWING_RADIUS_SEC = 0.15
+
+
+def measure_backswing_turn(body: Body, timeline: Timeline) -> Observation:
+    """How far the hand is wound round from the way the feet face. It uses the model's depth."""
+    hand_x_m, _, hand_z_m = body.compute_world_offset_m(SHOULDERS, RIGHT_WRIST).T
+    foot_x_m, _, foot_z_m = body.compute_world_offset_m(LEFT_ANKLE, RIGHT_ANKLE).T
+    behind_feet_deg = np.degrees(np.arctan2(foot_x_m, foot_z_m) - np.arctan2(hand_x_m, hand_z_m))
+    turn_deg = (behind_feet_deg + QUARTER_TURN_DEG) % FULL_TURN_DEG
+    signal = body.create_signal(turn_deg, RIGHT_SHOULDER + RIGHT_WRIST)
+    return signal.observe_median(*_get_backswing_range(body, timeline))
+
+
+def measure_backswing_arm_angle(body: Body, timeline: Timeline) -> Observation:
+    """The lift of the throwing arm at the end of the wind-up."""
+    signal = body.trace_arm_lift()
+    return signal.observe_max(*_get_backswing_range(body, timeline))
+
+
+def measure_entry_weight_shift(body: Body, timeline: Timeline) -> Observation:
+    """The furthest that the hips move from the right ankle to the left, seen from behind."""
+    backswing_index, toe_off_index = timeline.get_range(
+        KeyMoment.BACKSWING, KeyMoment.RIGHT_TOE_OFF
+    )
+    stance = body.create_signal(body.compute_offset_legs(RIGHT_ANKLE, LEFT_ANKLE)[:, 0], ANKLES)
+    stance_legs = stance.observe_at(backswing_index).value
+    if stance_legs < MIN_STANCE_LEGS:
+        raise UnmeasurableError(UnmeasuredReason.FORESHORTENED)
+    shift = 1 + body.compute_offset_legs(LEFT_ANKLE, HIPS)[:, 0] / stance_legs
+    signal = body.create_signal(PERCENT * shift, HIPS + ANKLES)
+    return signal.observe_max(backswing_index, toe_off_index)
+
+
+def measure_sweep_width(body: Body, timeline: Timeline) -> Observation:
+    """The widest gap between the ankles while the right foot swings round the left."""
+    if body.throw.camera_view is CameraView.REAR:
+        gap_legs = body.compute_offset_legs(LEFT_ANKLE, RIGHT_ANKLE)[:, 0]
+    else:
+        gap_legs = body.compute_lead_legs(RIGHT_ANKLE, LEFT_ANKLE)
+    signal = body.create_signal(PERCENT * gap_legs, ANKLES)
+    return signal.observe_max(*timeline.get_range(KeyMoment.RIGHT_TOE_OFF, KeyMoment.LEFT_TOE_OFF))
+
+
+def measure_entry_hip_height(body: Body, timeline: Timeline) -> Observation:
+    """The usual height of the hips while the athlete turns on the left foot."""
+    single_support = timeline.get_range(KeyMoment.RIGHT_TOE_OFF, KeyMoment.LEFT_TOE_OFF)
+    return body.trace_hip_height(LEFT_LEG).observe_median(*single_support)
+
+
+def measure_carry_arm_angle(body: Body, timeline: Timeline) -> Observation:
+    """The usual lift of the throwing arm from the flight to the power position."""
+    signal = body.trace_arm_lift()
+    return signal.observe_median(
+        *timeline.get_range(KeyMoment.LEFT_TOE_OFF, KeyMoment.LEFT_TOUCHDOWN)
+    )
+
+
+def measure_remaining_arm_sweep(body: Body, timeline: Timeline) -> Observation:
+    """How far the hand travels round the body from the left foot's landing to the release."""
+    if timeline.throw_type is ThrowType.PARTIAL and KeyMoment.BACKSWING in timeline.indices:
+        raise UnmeasurableError(timeline.missing_reason)
+    offsets_legs = smooth_series(
+        body.motion, body.compute_offset_legs(SHOULDERS, RIGHT_WRIST)[:, 0]
+    )
+    sweeps_deg = trace_remaining_sweep_deg(body.throw, offsets_legs, MIN_ARM_SWING_LEGS)
+    signal = body.create_signal(sweeps_deg, RIGHT_SHOULDER + RIGHT_WRIST)
+    return signal.observe_at(timeline.get_index(KeyMoment.LEFT_TOUCHDOWN))
+
+
+def _get_backswing_range(body: Body, timeline: Timeline) -> tuple[int, int]:
+    index = timeline.get_index(KeyMoment.BACKSWING)
+    radius = body.motion.count_samples(BACKSWING_RADIUS_SEC)
+    return index - radius, index + radius

@@ -1,0 +1,96 @@
+"""Metrics of the shot put."""
+
+import numpy as np
+
+from sectorline.engine.events.body import (
+    ANKLES,
+    LEFT_ANKLE,
+    LEFT_LEG,
+    RIGHT_ANKLE,
+    RIGHT_LEG,
+    RIGHT_SHOULDER,
+    RIGHT_WRIST,
+    SHOULDERS,
+    Body,
+)
+from sectorline.engine.events.observation import Observation
+from sectorline.engine.events.orbit import FULL_TURN_DEG
+from sectorline.engine.events.series import find_max_index, smooth_series
+from sectorline.engine.events.signal import HIGH_QUANTILE, LOW_QUANTILE, PERCENT
+from sectorline.engine.events.timeline import KeyMoment, Timeline
+from sectorline.engine.motion.geometry import compute_length
+
+ARM_STRIKE_START_SEC, ARM_STRIKE_END_SEC = 0.16, 0.06
+"""Before the release."""
+ARM_EXTENSION_RADIUS_SEC = 0.06
+
+
+def measure_start_hip_height(body: Body, timeline: Timeline) -> Observation:
+    """The low point of the hips before the right foot leaves the back of the circle."""
+    start = timeline.get_range(KeyMoment.START, KeyMoment.RIGHT_TOE_OFF)
+    return body.trace_hip_height(LEFT_LEG, RIGHT_LEG).observe_quantile(*start, LOW_QUANTILE)
+
+
+def measure_crouch_trunk_lean(body: Body, timeline: Timeline) -> Observation:
+    """The trunk's deepest lean away from the sector before the glide."""
+    start = timeline.get_range(KeyMoment.START, KeyMoment.RIGHT_TOE_OFF)
+    return body.trace_trunk_lean(-body.throw.forward_sign).observe_quantile(*start, HIGH_QUANTILE)
+
+
+def measure_hand_neck_distance(body: Body, timeline: Timeline) -> Observation:
+    """The usual distance from the wrist to the base of the neck before the delivery."""
+    distance_px = compute_length(body.compute_offset_px(SHOULDERS, RIGHT_WRIST))
+    signal = body.create_signal(
+        PERCENT * distance_px / body.scale.torso_length_px, RIGHT_SHOULDER + RIGHT_WRIST
+    )
+    return signal.observe_median(*timeline.get_range(KeyMoment.START, KeyMoment.LEFT_TOUCHDOWN))
+
+
+def measure_glide_split(body: Body, timeline: Timeline) -> Observation:
+    """The widest gap between the ankles in the glide."""
+    signal = body.create_signal(PERCENT * body.compute_lead_legs(RIGHT_ANKLE, LEFT_ANKLE), ANKLES)
+    return signal.observe_max(*timeline.get_range(KeyMoment.CROUCH, KeyMoment.LEFT_TOUCHDOWN))
+
+
+def measure_glide_trunk_lean(body: Body, timeline: Timeline) -> Observation:
+    """The trunk's usual lean away from the sector while the right foot travels."""
+    glide = timeline.get_range(KeyMoment.RIGHT_TOE_OFF, KeyMoment.RIGHT_TOUCHDOWN)
+    return body.trace_trunk_lean(-body.throw.forward_sign).observe_median(*glide)
+
+
+def measure_glide_hip_height(body: Body, timeline: Timeline) -> Observation:
+    """The usual height of the hips while the right foot travels."""
+    glide = timeline.get_range(KeyMoment.RIGHT_TOE_OFF, KeyMoment.RIGHT_TOUCHDOWN)
+    return body.trace_hip_height(LEFT_LEG, RIGHT_LEG).observe_median(*glide)
+
+
+def measure_shoulder_closure(body: Body, timeline: Timeline) -> Observation:
+    """How far the chest faces from the sector as the left foot lands. It uses the model's depth."""
+    closure_deg = body.throw.throw_yaw_deg - body.motion.chest_yaw_deg
+    touchdown_index = timeline.get_index(KeyMoment.LEFT_TOUCHDOWN)
+    closure_deg -= closure_deg[touchdown_index] // FULL_TURN_DEG * FULL_TURN_DEG
+    return body.create_signal(closure_deg, SHOULDERS).observe_at(touchdown_index)
+
+
+def measure_put_elbow_angle(body: Body, timeline: Timeline) -> Observation:
+    """The usual lift of the upper arm as the arm starts to push."""
+    release_index, count_samples = timeline.get_index(KeyMoment.RELEASE), body.motion.count_samples
+    return body.trace_upper_arm_lift().observe_median(
+        release_index - count_samples(ARM_STRIKE_START_SEC),
+        release_index - count_samples(ARM_STRIKE_END_SEC),
+    )
+
+
+def measure_put_arm_elevation(body: Body, timeline: Timeline) -> Observation:
+    """The elevation of the line from shoulder to wrist where the arm is longest, at the release."""
+    offset_px = body.compute_offset_px(RIGHT_SHOULDER, RIGHT_WRIST)
+    release_index = timeline.get_index(KeyMoment.RELEASE)
+    radius = body.motion.count_samples(ARM_EXTENSION_RADIUS_SEC)
+    reach_px = smooth_series(body.motion, compute_length(offset_px))
+    extended_index = find_max_index(reach_px, release_index - radius, release_index + radius)
+    elevation_deg = np.degrees(
+        np.arctan2(offset_px[:, 1], body.throw.forward_sign * offset_px[:, 0])
+    )
+    return body.create_signal(elevation_deg, RIGHT_SHOULDER + RIGHT_WRIST).observe_at(
+        extended_index
+    )

@@ -1,0 +1,54 @@
+"""The direction of hands that circle the body, from their horizontal swing in the image alone."""
+
+from itertools import pairwise
+
+import numpy as np
+
+from sectorline.engine.events.series import find_first_index, find_reversal_indices
+from sectorline.engine.pose.sequence import FloatArray
+from sectorline.engine.recognition.recognised_throw import RecognisedThrow
+
+FULL_TURN_DEG = 360.0
+QUARTER_TURN_DEG = 90.0
+MIN_FINAL_SWEEP_DEG = 45.0
+"""A quarter-turn mark that is closer than this to the release is timed by the release itself."""
+
+
+def trace_remaining_sweep_deg(
+    throw: RecognisedThrow, offsets: FloatArray, min_swing: float
+) -> FloatArray:
+    """Return how far the hands still have to travel to the release; NaN outside the orbit.
+
+    offsets is their smoothed x offset from the body. Its extremes are half a turn apart, and it
+    crosses the middle of each swing a quarter of a turn after an extreme.
+    """
+    release_index = throw.release_index
+    extreme_indices = find_reversal_indices(offsets[: release_index + 1], min_swing)
+    if not extreme_indices:
+        return np.full_like(offsets, np.nan)
+
+    mark_indices = []
+    for first_index, last_index in pairwise(extreme_indices):
+        middle = offsets[[first_index, last_index]].mean()
+        has_crossed = (offsets > middle) != (offsets[first_index] > middle)
+        mark_indices += [first_index, find_first_index(has_crossed, first_index, last_index)]
+    mark_indices.append(extreme_indices[-1])
+
+    # The implement leaves on a tangent, so the hands are a quarter turn short of the sector.
+    release_yaw_deg = throw.throw_yaw_deg - QUARTER_TURN_DEG
+    last_yaw_deg = np.copysign(QUARTER_TURN_DEG, offsets[mark_indices[-1]] - offsets[release_index])
+    final_sweep_deg = (release_yaw_deg - last_yaw_deg + MIN_FINAL_SWEEP_DEG) % FULL_TURN_DEG
+    sweeps_deg = (
+        final_sweep_deg
+        - MIN_FINAL_SWEEP_DEG
+        + QUARTER_TURN_DEG * np.arange(len(mark_indices))[::-1]
+    )
+    # The first sample is where the clip begins, not an extreme of the orbit.
+    is_kept = (sweeps_deg >= MIN_FINAL_SWEEP_DEG) & (np.array(mark_indices) > 0)
+    return np.interp(
+        np.arange(len(offsets)),
+        np.append(np.array(mark_indices)[is_kept], release_index),
+        np.append(sweeps_deg[is_kept], 0.0),
+        left=np.nan,
+        right=np.nan,
+    )

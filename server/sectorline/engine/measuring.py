@@ -1,0 +1,53 @@
+"""Runs the catalogue's checks on a throw, and keeps only the values that can be trusted."""
+
+from collections.abc import Callable
+from dataclasses import dataclass, replace
+
+from sectorline.engine.catalogue.definitions import Check
+from sectorline.engine.catalogue.lookup import list_checks
+from sectorline.engine.events.body import Body
+from sectorline.engine.events.metrics import delivery, hammer, javelin, rotation, shot
+from sectorline.engine.events.observation import Observation, UnmeasurableError, UnmeasuredReason
+from sectorline.engine.events.timeline import Timeline
+from sectorline.engine.recognition.recognised_throw import RecognisedThrow
+from sectorline.engine.scoring import ScoredCheck
+
+MIN_CONFIDENCE = 0.35
+METRIC_PREFIX = "measure_"
+METRICS: dict[str, Callable[[Body, Timeline], Observation]] = {
+    name.removeprefix(METRIC_PREFIX): function
+    for module in (delivery, hammer, javelin, rotation, shot)
+    for name, function in vars(module).items()
+    if name.startswith(METRIC_PREFIX)
+}
+"""A check's metric names one of the measure_ functions."""
+
+
+@dataclass(frozen=True)
+class SkippedCheck:
+    check: Check
+    reason: UnmeasuredReason
+
+
+def run_checks(
+    throw: RecognisedThrow, timeline: Timeline
+) -> tuple[list[ScoredCheck], list[SkippedCheck]]:
+    body = Body(throw)
+    scored_checks, skipped_checks = [], []
+    for check in list_checks(throw.event, throw.shot_style):
+        try:
+            scored_checks.append(ScoredCheck(check, _observe_check(check, body, timeline)))
+        except UnmeasurableError as error:
+            skipped_checks.append(SkippedCheck(check, error.reason))
+    return scored_checks, skipped_checks
+
+
+def _observe_check(check: Check, body: Body, timeline: Timeline) -> Observation:
+    if body.throw.camera_view not in check.views:
+        raise UnmeasurableError(UnmeasuredReason.UNSUPPORTED_VIEW)
+    observation = METRICS[check.metric](body, timeline)
+    min_value, max_value = check.plausible_range
+    if observation.confidence < MIN_CONFIDENCE or not min_value <= observation.value <= max_value:
+        raise UnmeasurableError(UnmeasuredReason.NOT_TRACKED)
+    # Athletes see whole numbers, and the verdict must agree with the number that they see.
+    return replace(observation, value=round(observation.value))
