@@ -1,0 +1,47 @@
+/** `npm run dev`: prepares the database, then runs the server, the mail inbox and Expo. */
+import { findMissingPrerequisite, isPortFree } from './prerequisites';
+import { listServerProcesses, runDevCommand, runProcesses, type StackPorts } from './serverStack';
+
+const ports: StackPorts = {
+  api: Number(process.env.API_PORT ?? 5100),
+  app: Number(process.env.APP_PORT ?? 8081),
+  smtp: Number(process.env.SMTP_PORT ?? 1025),
+  inbox: Number(process.env.INBOX_PORT ?? 1080),
+};
+
+function exitWithError(message: string): never {
+  console.error(message);
+  process.exit(1);
+}
+
+async function main(): Promise<void> {
+  const missingPrerequisite = findMissingPrerequisite();
+  if (missingPrerequisite) {
+    exitWithError(missingPrerequisite);
+  }
+  for (const [name, port] of Object.entries(ports)) {
+    if (!(await isPortFree(port))) {
+      exitWithError(`Port ${port} is in use. Free it, or set ${name.toUpperCase()}_PORT.`);
+    }
+  }
+
+  runDevCommand('prepare');
+  runDevCommand('seed-demo');
+  console.log(`Preview       http://localhost:${ports.app}`);
+  console.log(`Mail inbox    http://localhost:${ports.inbox}`);
+  console.log('On a phone    scan the QR code below with Expo Go, on the same network\n');
+
+  runProcesses([
+    ...listServerProcesses(ports, '--reload'),
+    {
+      name: 'app',
+      command: `expo start --port ${ports.app}`,
+      cwd: 'dev',
+      env: { EXPO_PUBLIC_API_PORT: ports.api, EXPO_NO_TELEMETRY: 1 },
+      // Expo prints its QR code only when it has the terminal itself.
+      raw: true,
+    },
+  ]);
+}
+
+void main();
