@@ -20,4 +20,7 @@ export const clipFiles: ClipFiles = {
     const cache = await caches.open(CACHE_NAME);
     await cache.delete(`/${fileName}`);
   },
+
+  // Temporary files are object URLs, which end with the page.
+  deleteTemporaryFiles: async () => {},
 };

@@ -3,6 +3,13 @@ import { Directory, File, Paths } from 'expo-file-system';
 import type { ClipFiles } from './types';
 
 const DIRECTORY_NAME = 'clips';
+export const SHARED_DIRECTORY_NAME = 'shared';
+/** The first three belong to expo-camera, expo-image-picker and expo-video-thumbnails. */
+const CACHE_DIRECTORY_NAMES = ['Camera', 'ImagePicker', 'VideoThumbnails', SHARED_DIRECTORY_NAME];
+
+export function deleteIfExists(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
 
 function getFile(fileName: string): File {
   return new File(Paths.document, DIRECTORY_NAME, fileName);
@@ -19,10 +26,9 @@ export const clipFiles: ClipFiles = {
     return file.exists ? file.uri : null;
   },
 
-  async deleteFile(fileName) {
-    const file = getFile(fileName);
-    if (file.exists) {
-      file.delete();
-    }
+  deleteFile: async (fileName) => deleteIfExists(getFile(fileName)),
+
+  async deleteTemporaryFiles() {
+    CACHE_DIRECTORY_NAMES.forEach((name) => deleteIfExists(new Directory(Paths.cache, name)));
   },
 };

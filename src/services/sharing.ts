@@ -2,6 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
+import { deleteIfExists, SHARED_DIRECTORY_NAME } from './clipFiles';
 import type { Sharing } from './types';
 
 /**
@@ -9,10 +10,8 @@ import type { Sharing } from './types';
  * receiving app can read it after the sheet closes.
  */
 function prepareSharedFile(fileName: string): File {
-  const directory = new Directory(Paths.cache, 'shared');
-  if (directory.exists) {
-    directory.delete();
-  }
+  const directory = new Directory(Paths.cache, SHARED_DIRECTORY_NAME);
+  deleteIfExists(directory);
   directory.create();
   return new File(directory, fileName);
 }

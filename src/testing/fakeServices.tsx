@@ -9,7 +9,10 @@ export const PICKED_VIDEO = { uri: 'file:///cache/picked.mp4', contentType: 'vid
 function createFakeCamera() {
   let finishRecording = (_video: VideoFile) => {};
   const recorder = {
-    recordVideo: jest.fn(() => new Promise<VideoFile>((resolve) => (finishRecording = resolve))),
+    recordVideo: jest.fn((maxDurationSec) => new Promise<VideoFile>((resolve) => {
+      finishRecording = resolve;
+      setTimeout(resolve, maxDurationSec * 1000, RECORDED_VIDEO);
+    })),
     stopRecording: jest.fn(() => finishRecording(RECORDED_VIDEO)),
   };
 
@@ -32,6 +35,7 @@ function createFakeClipFiles() {
       fileNames.has(fileName) ? `file:///documents/${fileName}` : null,
     ),
     deleteFile: jest.fn(async (fileName) => void fileNames.delete(fileName)),
+    deleteTemporaryFiles: jest.fn(async () => {}),
   };
 }
 

@@ -1,21 +1,18 @@
-import { startOfTomorrow } from 'date-fns';
-
 import { Banner } from '@/components/ui';
 import { useProfile } from '@/hooks/useProfile';
 import { useRemainingAnalysisCount } from '@/hooks/useRemainingAnalysisCount';
-import { isQuotaCurrent } from '@/lib/uploadQueue/selectors';
 import { formatResetTime } from '@/utils/dates';
+import { getCurrentQuota } from '@/utils/quota';
 
 /** Draws only when today's analyses are used up. */
 export function QuotaBanner({ advice }: { advice: string }) {
-  const { quota } = useProfile();
+  const { dailyLimit, resetsAt } = getCurrentQuota(useProfile().quota);
   if (useRemainingAnalysisCount() > 0) return null;
-  const resetsAt = isQuotaCurrent(quota) ? quota.resetsAt : startOfTomorrow();
   return (
     <Banner
       tone="warning"
       icon="hourglass"
-      title={`You've used today's ${quota.dailyLimit} analyses`}
+      title={`You've used today's ${dailyLimit} analyses`}
       message={`They reset ${formatResetTime(resetsAt)}. ${advice}`}
     />
   );

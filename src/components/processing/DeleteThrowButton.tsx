@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { Banner, Dialog, IconButton } from '@/components/ui';
+import { Dialog, ErrorBanner, IconButton } from '@/components/ui';
 import { useUploadQueue } from '@/contexts/UploadQueueContext';
-import { getErrorWording } from '@/lib/api/errorWording';
 import { removeAnalysis } from '@/lib/query/analysisCache';
 
 /** Deletes a throw that has no result, after asking. */
@@ -35,7 +34,7 @@ export function DeleteThrowButton({ analysisId }: { analysisId: string }) {
         onConfirm={mutate}
         onClose={() => setIsConfirming(false)}
       >
-        {error && <Banner tone="error" message={getErrorWording(error).message} />}
+        <ErrorBanner error={error} />
       </Dialog>
     </>
   );

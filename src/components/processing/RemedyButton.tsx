@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Banner, Button } from '@/components/ui';
+import { Button, ErrorBanner } from '@/components/ui';
 import { useRetryAnalysis } from '@/hooks/useRetryAnalysis';
 import { useSubmitThrow } from '@/hooks/useSubmitThrow';
-import { getErrorWording } from '@/lib/api/errorWording';
 import type { Remedy } from '@/lib/processing/remedies';
 import type { QueueItem } from '@/lib/uploadQueue/types';
 
@@ -13,7 +12,7 @@ export function RetryButton({ analysisId }: { analysisId: string }) {
   const { mutate, isPending, error } = useRetryAnalysis(analysisId);
   return (
     <>
-      {error && <Banner tone="error" {...getErrorWording(error)} />}
+      <ErrorBanner error={error} />
       <Button label="Retry" isLoading={isPending} onPress={() => mutate()} />
     </>
   );

@@ -145,6 +145,7 @@ function deleteUpload({ videoId }: QueueItem): void {
 }
 
 /** Deletes the drafts, items and files of an account whose queue is not running. */
-export function clearUploadQueue(userId: string, clipFiles: ClipFiles): Promise<void> {
-  return new QueueStore(userId, clipFiles).dispatch({ type: 'queueCleared' });
+export async function clearUploadQueue(userId: string, clipFiles: ClipFiles): Promise<void> {
+  await new QueueStore(userId, clipFiles).dispatch({ type: 'queueCleared' });
+  await clipFiles.deleteTemporaryFiles();
 }

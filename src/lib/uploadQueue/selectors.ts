@@ -1,4 +1,5 @@
 import type { Quota } from '@/lib/api/types';
+import { getCurrentQuota } from '@/utils/quota';
 
 import type { QueueItem, QueueState } from './types';
 
@@ -22,13 +23,8 @@ export function listFileNames({ drafts, items }: QueueState): string[] {
   return [...drafts, ...itemClips].map(({ fileName }) => fileName);
 }
 
-/** Offline, the cached quota can belong to a day that has ended. */
-export function isQuotaCurrent({ resetsAt }: Quota): boolean {
-  return Date.parse(resetsAt) > Date.now();
-}
-
 /** Counts today's analyses that neither the server nor a pending item has taken. */
 export function countRemainingAnalyses(quota: Quota, items: QueueItem[]): number {
-  const usedCount = isQuotaCurrent(quota) ? quota.usedCount : 0;
-  return Math.max(0, quota.dailyLimit - usedCount - items.filter(isItemPending).length);
+  const { dailyLimit, usedCount } = getCurrentQuota(quota);
+  return Math.max(0, dailyLimit - usedCount - items.filter(isItemPending).length);
 }

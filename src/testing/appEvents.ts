@@ -1,0 +1,14 @@
+import { act } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+export async function sendAppToBackground() {
+  const listeners = jest.mocked(AppState.addEventListener).mock.calls.map((call) => call[1]);
+  await act(async () => listeners.forEach((listener) => listener('background')));
+}
+
+/** Advances Jest's fake timers, and lets storage reads and mocked requests settle. */
+export async function advanceTime(durationMs = 0) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+  // The render at the end of act can start more requests.
+  await act(() => jest.advanceTimersByTimeAsync(1));
+}
