@@ -13,8 +13,10 @@ import {
 } from '@/components/ui';
 import { useProfile } from '@/hooks/useProfile';
 import { useProgress } from '@/hooks/useProgress';
+import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import type { ThrowEvent } from '@/lib/api/types';
 import type { DateRange } from '@/lib/progress/trend';
+import { queryKeys } from '@/lib/query/queryKeys';
 import { radii } from '@/utils/theme';
 
 export function ProgressScreen() {
@@ -24,6 +26,7 @@ export function ProgressScreen() {
   const [range, setRange] = useState<DateRange>('30d');
   const event = selectedEvent ?? defaultEvent;
   const query = useProgress(event, athleteLabel);
+  useRefetchOnFocus(queryKeys.allProgress);
 
   const header = (
     <TabHeader title="Progress">

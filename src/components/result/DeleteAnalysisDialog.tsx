@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Banner, Dialog } from '@/components/ui';
+import { Dialog, ErrorBanner } from '@/components/ui';
 import { useDeleteAnalysis } from '@/hooks/useDeleteAnalysis';
-import { getErrorWording } from '@/lib/api/errorWording';
 
 interface DeleteAnalysisDialogProps {
   analysisId: string;
@@ -35,7 +34,7 @@ export function DeleteAnalysisDialog({
         onClose();
       }}
     >
-      {deletion.error && <Banner tone="error" {...getErrorWording(deletion.error)} />}
+      <ErrorBanner error={deletion.error} />
     </Dialog>
   );
 }

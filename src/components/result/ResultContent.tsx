@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ThrowPlayer } from '@/components/player/ThrowPlayer';
 import { Button, Card, ListGroup, Screen } from '@/components/ui';
+import { useKeyFramePrefetch } from '@/hooks/useKeyFramePrefetch';
 import { usePlaybackController } from '@/hooks/usePlaybackController';
 import { usePlaybackValue } from '@/hooks/usePlaybackValue';
 import { useResultNavigation } from '@/hooks/useResultNavigation';
@@ -23,6 +24,7 @@ export function ResultContent({ analysis }: { analysis: CompletedAnalysis }) {
   const [scrollRef, scrollToPlayer] = useScrollToStart();
   const controller = usePlaybackController(result, result.fixes[0]?.fixKey ?? null);
   const isVideoReady = usePlaybackValue(controller, 'isReady');
+  useKeyFramePrefetch(result, isVideoReady);
   const { openEdit, openComparePicker, openReanalysis } = useResultNavigation(analysis);
   const hasFault = result.fixes.some((fix) => fix.kind === 'fault');
   const refinementNote = describeRefinements(result.fixes);
