@@ -6,11 +6,12 @@ from sectorline.engine.motion.geometry import compute_length
 from sectorline.engine.motion.motion import BodyScale
 from sectorline.engine.pose.sequence import FloatArray, Landmark, PoseSequence
 
-TREND_SIGMA_SEC = 0.5
-"""Real time. Longer than a turn or a stride, and short enough to follow a run-up."""
+TREND_SIGMA_SEC = 0.7
+"""Longer than a turn or a stride, and short enough to follow a run-up."""
 FULL_LENGTH_QUANTILE = 0.85
 """A segment is foreshortened most of the time, and its longest projections are noise."""
 MIN_WEIGHT = 1e-6
+MIN_SPREAD = 1e-3
 MIN_LENGTH_PX = 1.0
 
 _LEGS = (
@@ -24,9 +25,7 @@ _ARMS = (
 LIMB_LANDMARKS = [landmark for limb in _ARMS + _LEGS for landmark in limb]
 
 
-def estimate_body_scale(
-    poses: PoseSequence, query_sec: FloatArray, playback_speed: float
-) -> BodyScale:
+def estimate_body_scale(poses: PoseSequence, query_sec: FloatArray) -> BodyScale:
     """Return the segment lengths at query_sec: one size trend, times fixed body proportions."""
     shoulders = poses.xy_px[:, [Landmark.LEFT_SHOULDER, Landmark.RIGHT_SHOULDER]].mean(axis=1)
     hips = poses.xy_px[:, [Landmark.LEFT_HIP, Landmark.RIGHT_HIP]].mean(axis=1)
@@ -34,9 +33,9 @@ def estimate_body_scale(
     leg_px = _measure_longer_limb_px(poses, _LEGS)
     weights = np.maximum(poses.confidence[:, LIMB_LANDMARKS].mean(axis=1) ** 2, MIN_WEIGHT)
 
-    offsets = (poses.times_sec[:, None] - poses.times_sec) * playback_speed / TREND_SIGMA_SEC
+    offsets = (poses.times_sec[:, None] - poses.times_sec) / TREND_SIGMA_SEC
     kernel = np.exp(-0.5 * offsets**2) * weights
-    trend_px = kernel @ (torso_px + leg_px) / kernel.sum(axis=1)
+    trend_px = kernel @ _measure_px_per_metre(poses) / kernel.sum(axis=1)
 
     def fit_length_px(lengths_px: FloatArray) -> FloatArray:
         proportion = np.quantile(
@@ -49,6 +48,17 @@ def estimate_body_scale(
         torso_length_px=fit_length_px(torso_px),
         arm_length_px=fit_length_px(_measure_longer_limb_px(poses, _ARMS)),
     )
+
+
+def _measure_px_per_metre(poses: PoseSequence) -> FloatArray:
+    """Compare the image with the world landmarks, which are foreshortened in the same way."""
+
+    def measure_spread(points: FloatArray) -> FloatArray:
+        offsets = points - points.mean(axis=1, keepdims=True)
+        return np.maximum(compute_length(offsets).mean(axis=1), MIN_SPREAD)
+
+    spread_px = measure_spread(poses.xy_px[:, LIMB_LANDMARKS])
+    return spread_px / measure_spread(poses.world_xyz_m[:, LIMB_LANDMARKS, :2])
 
 
 def _measure_longer_limb_px(poses: PoseSequence, limbs: tuple[list[Landmark], ...]) -> FloatArray:

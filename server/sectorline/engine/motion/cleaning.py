@@ -42,9 +42,10 @@ def clean_poses(poses: PoseSequence, handedness: Handedness, playback_speed: flo
     times_sec = poses.times_sec
     first_index, last_index = np.round(times_sec[[0, -1]] * SAMPLE_RATE_HZ)
     grid_sec = np.arange(first_index, last_index + 1) / SAMPLE_RATE_HZ
-    scale = estimate_body_scale(poses, grid_sec, playback_speed)
+    scale = estimate_body_scale(poses, grid_sec)
     torso_length_px = np.interp(times_sec, grid_sec, scale.torso_length_px)
     poses = repair_swaps(poses, torso_length_px)
+    is_inside = is_inside_frame(poses)
 
     xy_px = np.full((len(grid_sec), LANDMARK_COUNT, 2), np.nan)
     world_xyz_m = np.full((len(grid_sec), LANDMARK_COUNT, 3), np.nan)
@@ -52,7 +53,7 @@ def clean_poses(poses: PoseSequence, handedness: Handedness, playback_speed: flo
     for landmark in Landmark:
         raw_xy_px = poses.xy_px[:, landmark] * (1, -1) + (0, poses.frame_height_px)
         raw_xyz_m = poses.world_xyz_m[:, landmark] * (1, -1, -1)
-        raw_confidence = poses.confidence[:, landmark] * _is_inside_frame(poses, landmark)
+        raw_confidence = poses.confidence[:, landmark] * is_inside[:, landmark]
         weights = downweight_outliers(
             times_sec,
             raw_xy_px,
@@ -87,9 +88,9 @@ def clean_poses(poses: PoseSequence, handedness: Handedness, playback_speed: flo
     )
 
 
-def _is_inside_frame(poses: PoseSequence, landmark: Landmark) -> NDArray[np.bool_]:
-    fractions = poses.xy_px[:, landmark] / (poses.frame_width_px, poses.frame_height_px)
-    return np.asarray(((fractions >= 0) & (fractions <= 1)).all(axis=1))
+def is_inside_frame(poses: PoseSequence) -> NDArray[np.bool_]:
+    fractions = poses.xy_px / (poses.frame_width_px, poses.frame_height_px)
+    return np.asarray(((fractions >= 0) & (fractions <= 1)).all(axis=2))
 
 
 def _find_seen_samples(

@@ -24,9 +24,11 @@ OPPOSITE_INDICES = np.array(
 
 def mirror_poses(poses: PoseSequence) -> PoseSequence:
     """Return the poses of the horizontally flipped clip, with left and right exchanged."""
+    offset_px = poses.camera_offset_px
     return replace(
         poses,
         xy_px=poses.xy_px[:, OPPOSITE_INDICES] * (-1, 1) + (poses.frame_width_px, 0),
         world_xyz_m=poses.world_xyz_m[:, OPPOSITE_INDICES] * (-1, 1, 1),
         confidence=poses.confidence[:, OPPOSITE_INDICES],
+        camera_offset_px=None if offset_px is None else offset_px * (-1, 1),
     )
