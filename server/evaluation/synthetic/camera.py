@@ -8,18 +8,16 @@ from scipy.ndimage import gaussian_filter1d
 
 from evaluation.synthetic.geometry import UP, compute_direction, normalise_vectors
 from evaluation.synthetic.motion import BodyMotion, Technique, compute_hip_centres
-from sectorline.engine.enums import Handedness
+from sectorline.engine.enums import CameraView, Handedness
 from sectorline.engine.pose.sequence import FloatArray
 
-REAR_AZIMUTH_DEG = 0.0
-OBLIQUE_AZIMUTH_DEG = 45.0
-SIDE_AZIMUTH_DEG = 90.0
-OPPOSITE_SIDE_AZIMUTH_DEG = 270.0
+AZIMUTH_DEG_BY_VIEW = {CameraView.SIDE: 90.0, CameraView.OBLIQUE: 45.0, CameraView.REAR: 0.0}
 
 CAMERA_HEIGHT_M = 1.3
 TARGET_HEIGHT_M = 1.05
 CIRCLE_DISTANCE_M = 7.0
-RUNWAY_DISTANCE_M = 14.0
+RUNWAY_DISTANCE_M = 15.0
+DELIVERY_X_M = -4.0
 VISIBLE_HEIGHT_M = 3.0
 """The height of the frame at the distance of the target."""
 PAN_SMOOTHING_SEC = 0.25
@@ -29,7 +27,7 @@ Point = tuple[float, float, float]
 
 @dataclass(frozen=True)
 class CameraSetup:
-    azimuth_deg: float = SIDE_AZIMUTH_DEG
+    azimuth_deg: float = AZIMUTH_DEG_BY_VIEW[CameraView.SIDE]
     """0 is behind the athlete and 90 is on the throwing-arm side, for either hand."""
     width_px: int = 1280
     height_px: int = 720
@@ -71,9 +69,9 @@ def create_cameras(frames: BodyMotion, setup: CameraSetup) -> list[Camera]:
         target_x_m = gaussian_filter1d(
             hip_x_m, PAN_SMOOTHING_SEC * setup.frame_rate, mode="nearest"
         )
-        # The camera is level with the delivery at the side, and behind the start at the rear.
-        anchor_x_m = np.interp(abs(direction[2]), [0, 1], np.quantile(hip_x_m, [0.0, 0.66]))
-        x_m, _, z_m = RUNWAY_DISTANCE_M * direction + np.array([anchor_x_m, 0.0, 0.0])
+        # A camera toward the rear stands further back, so that it is behind the whole run-up.
+        distance_m = RUNWAY_DISTANCE_M + direction[0] ** 2 * (DELIVERY_X_M - hip_x_m.min())
+        x_m, _, z_m = distance_m * direction + np.array([DELIVERY_X_M, 0.0, 0.0])
     else:
         target_x_m = np.zeros(len(frames.times_sec))
         x_m, _, z_m = CIRCLE_DISTANCE_M * direction

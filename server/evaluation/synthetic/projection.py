@@ -2,9 +2,9 @@
 
 import numpy as np
 
-from evaluation.synthetic.camera import CameraSetup, create_cameras
+from evaluation.synthetic.camera import Camera, CameraSetup, create_cameras
 from evaluation.synthetic.motion import BodyMotion, compute_hip_centres
-from sectorline.engine.pose.sequence import PoseSequence
+from sectorline.engine.pose.sequence import FloatArray, PoseSequence
 
 HEATMAP_CONFIDENCE = 0.85
 
@@ -28,4 +28,11 @@ def project_poses(
         xy_px=cameras[0].project_points(camera_points_m),
         world_xyz_m=camera_points_m - compute_hip_centres(camera_points_m)[:, np.newaxis],
         confidence=np.full(landmarks_m.shape[:2], HEATMAP_CONFIDENCE),
+        camera_offset_px=_compute_pan_offsets_px(cameras),
     )
+
+
+def _compute_pan_offsets_px(cameras: list[Camera]) -> FloatArray:
+    forward_x, _, forward_z = np.array([camera.rotation[2] for camera in cameras]).T
+    pan_rad = np.unwrap(np.arctan2(forward_z, forward_x))
+    return np.outer(pan_rad - pan_rad[0], [cameras[0].focal_length_px, 0.0])

@@ -7,9 +7,9 @@ from evaluation.synthetic.keyframes import Tracks, get_end_sec
 from evaluation.synthetic.skeleton import RIGHTWARD_SIGN_BY_SIDE
 
 STEP_DURATION_SEC = 0.55
-STEP_LENGTH_M = 0.55
-PELVIS_HEIGHT_M = 0.96
-MAX_WALK_DURATION_SEC = 4.4
+STEP_LENGTH_M = 0.5
+PELVIS_HEIGHT_M = 0.975
+MAX_WALK_DURATION_SEC = 3.4
 MIN_WALK_DURATION_SEC = 2.2
 SWAY_PERIOD_SEC = 1.6
 

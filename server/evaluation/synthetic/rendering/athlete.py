@@ -110,9 +110,9 @@ def _create_leg(joints: Joints, side: str) -> list[Capsule]:
     return [
         *create_segment(hip, knee, {0.05: 0.098, 0.3: 0.097, 0.52: 0.089}, SHORTS),
         *create_segment(hip, knee, {0.6: 0.083, 0.8: 0.073, 1.0: 0.057}, SKIN),
-        *create_segment(knee, ankle, {0.0: 0.056, 0.3: 0.066, 0.8: 0.039}, SKIN),
-        *create_segment(knee, ankle, {0.82: 0.041, 1.0: 0.037}, WHITE),
+        *create_segment(knee, ankle, {0.0: 0.056, 0.3: 0.066, 0.8: 0.04, 0.92: 0.035}, SKIN),
+        *create_segment(knee, ankle, {0.96: 0.036, 1.0: 0.037}, WHITE),
         Capsule(heel + above_sole, toe + above_sole / 2, 0.037, 0.031, SHOE),
-        Capsule(ankle - above_sole, toe + above_sole / 2, 0.046, 0.031, SHOE),
+        Capsule(ankle - 1.6 * above_sole, toe + above_sole / 2, 0.043, 0.031, SHOE),
         Capsule(heel, toe, 0.034, 0.031, WHITE),
     ]
