@@ -1,9 +1,9 @@
 """The thrower's posture over time. Each quantity is relative to the body, so a pan cancels out."""
 
-import math
-
 import numpy as np
 
+from sectorline.engine.enums import CameraView
+from sectorline.engine.events.orbit import FULL_TURN_DEG, QUARTER_TURN_DEG
 from sectorline.engine.events.signal import PERCENT, Signal
 from sectorline.engine.motion.geometry import compute_joint_angle_deg, compute_length
 from sectorline.engine.pose.sequence import FloatArray, Landmark
@@ -11,10 +11,12 @@ from sectorline.engine.recognition.recognised_throw import RecognisedThrow
 
 Point = tuple[Landmark, ...]
 """One landmark, or the midpoint of several."""
+Limb = tuple[Landmark, Landmark, Landmark]
 
 SHOULDERS = (Landmark.LEFT_SHOULDER, Landmark.RIGHT_SHOULDER)
 WRISTS = (Landmark.LEFT_WRIST, Landmark.RIGHT_WRIST)
 HIPS = (Landmark.LEFT_HIP, Landmark.RIGHT_HIP)
+KNEES = (Landmark.LEFT_KNEE, Landmark.RIGHT_KNEE)
 ANKLES = (Landmark.LEFT_ANKLE, Landmark.RIGHT_ANKLE)
 TOES = (Landmark.LEFT_TOE, Landmark.RIGHT_TOE)
 RIGHT_SHOULDER = (Landmark.RIGHT_SHOULDER,)
@@ -29,6 +31,7 @@ LEFT_LEG = (Landmark.LEFT_HIP, Landmark.LEFT_KNEE, Landmark.LEFT_ANKLE)
 RIGHT_LEG = (Landmark.RIGHT_HIP, Landmark.RIGHT_KNEE, Landmark.RIGHT_ANKLE)
 
 UPPER_ARM_SHARE = 0.52
+MIN_PROJECTED_SHARE = 0.6
 MIN_STANCE_LEGS = 0.35
 """A stance that looks narrower than this is too short a ruler for a position between the feet."""
 WORLD_LEG_LENGTH_M = 0.8
@@ -60,13 +63,18 @@ class Body:
         return np.asarray(world_xyz_m[:, point].mean(axis=1) - world_xyz_m[:, origin].mean(axis=1))
 
     def estimate_lead_legs(self, origin: Point, point: Point) -> FloatArray:
-        """Return the lead in any view. It uses the model's depth: fit for timing, not for size."""
-        yaw_rad = math.radians(self.throw.throw_yaw_deg)
-        image_legs = self.compute_offset_legs(origin, point)[:, 0]
-        depth_legs = self.compute_world_offset_m(origin, point)[:, 2] / WORLD_LEG_LENGTH_M
-        return image_legs * math.sin(yaw_rad) + depth_legs * math.cos(yaw_rad)
+        """Return the lead in any view. From behind it is the model's depth, fit only for timing."""
+        if self.throw.camera_view is CameraView.REAR:
+            return -self.compute_world_offset_m(origin, point)[:, 2] / WORLD_LEG_LENGTH_M
+        return self.compute_lead_legs(origin, point)
 
-    def trace_hip_height(self, *legs: tuple[Landmark, ...]) -> Signal:
+    def compute_chest_turn_deg(self, index: int) -> FloatArray:
+        """Return how far the chest faces to the right of the sector, wrapped as at index."""
+        turn_deg = self.throw.throw_yaw_deg - self.motion.chest_yaw_deg
+        full_turn_count = (turn_deg[index] + QUARTER_TURN_DEG) // FULL_TURN_DEG
+        return np.asarray(turn_deg - FULL_TURN_DEG * full_turn_count)
+
+    def trace_hip_height(self, *legs: Limb) -> Signal:
         """Trace the height of the hips above the lowest ankle of legs, in percent of a leg."""
         heights = [self.compute_offset_legs(leg[-1:], HIPS)[:, 1] for leg in legs]
         landmarks = tuple(landmark for leg in legs for landmark in leg)
@@ -78,9 +86,21 @@ class Body:
         lean_deg = np.degrees(np.arctan2(direction_sign * x_px, y_px))
         return self.create_signal(lean_deg, SHOULDERS + HIPS)
 
-    def trace_joint_angle(self, limb: tuple[Landmark, Landmark, Landmark]) -> Signal:
-        points_px = (self.motion.get_point_px(landmark) for landmark in limb)
-        return self.create_signal(compute_joint_angle_deg(*points_px), limb)
+    def trace_joint_angle(self, limb: Limb) -> Signal:
+        """Trace the angle of a knee or an elbow, except where a segment points at the camera."""
+        points_px = self.motion.xy_px[:, limb]
+        is_leg = limb in (LEFT_LEG, RIGHT_LEG)
+        half_length_px = (self.scale.leg_length_px if is_leg else self.scale.arm_length_px) / 2
+        shorter_segment_px = compute_length(np.diff(points_px, axis=1)).min(axis=1)
+        is_in_plane = shorter_segment_px >= MIN_PROJECTED_SHARE * half_length_px
+        angle_deg = compute_joint_angle_deg(*points_px.swapaxes(0, 1))
+        return self.create_signal(np.where(is_in_plane, angle_deg, np.nan), limb)
+
+    def trace_world_joint_angle(self, limb: Limb) -> Signal:
+        start_m, end_m = (self.compute_world_offset_m(limb[1:2], (end,)) for end in limb[::2])
+        cosines = (start_m * end_m).sum(axis=1)
+        sines = compute_length(np.cross(start_m, end_m))
+        return self.create_signal(np.degrees(np.arctan2(sines, cosines)), limb)
 
     def trace_lift_angle(self, origin: Point, point: Point, length_px: FloatArray) -> Signal:
         """Trace a segment's angle from hanging down.

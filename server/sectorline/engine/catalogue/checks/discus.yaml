@@ -104,9 +104,9 @@
   refinement_title: Keep your sweep wide
   refinement_advice: Lead with the inside of your thigh and draw a big, low circle with the foot.
   too_low:
-    elite_limit: 90
-    school_limit: 70
-    fault_value: 42
+    elite_limit: 80
+    school_limit: 58
+    fault_value: 25
     title: Sweep your $throw leg wider
     remark: too tight to build much turn
     explanation: >-
@@ -133,9 +133,9 @@
   refinement_title: Stay low through the entry
   refinement_advice: Keep the same bend in your $block knee until you face the sector.
   too_high:
-    elite_limit: 83
-    school_limit: 90
-    fault_value: 98
+    elite_limit: 77
+    school_limit: 86
+    fault_value: 96
     title: Sit lower into the turn
     remark: on legs too straight to drive
     explanation: >-
@@ -162,9 +162,9 @@
   refinement_title: Keep driving to the middle
   refinement_advice: Push off your $block foot as you face the sector, as a sprinter would.
   too_low:
-    elite_limit: 90
-    school_limit: 70
-    fault_value: 40
+    elite_limit: 115
+    school_limit: 88
+    fault_value: 48
     title: Drive to the middle
     remark: so you turned almost on the spot
     explanation: >-
@@ -191,9 +191,9 @@
   refinement_title: Keep the discus up as you cross
   refinement_advice: Let the turn lift your arm, and feel the discus rise as your $throw foot lands.
   too_low:
-    elite_limit: 78
-    school_limit: 62
-    fault_value: 35
+    elite_limit: 84
+    school_limit: 67
+    fault_value: 38
     title: Carry the discus higher
     remark: so the discus sagged towards your hip
     explanation: >-
@@ -231,27 +231,27 @@
     drills: [hip_lead, half_turn, standing_throw, turn_and_hold, half_turn_throw]
 
 - key: discus.upright_power_position
-  metric: power_hip_height
-  label: Hips on landing
+  metric: power_knee_angle
+  label: Back knee
   phase: power position
   focus_areas: [power_position]
   views: [side, rear, oblique]
   weight: 4
   cause: straight_legs
-  unit: percent
-  unit_description: of standing hip height
-  noise: 3
-  plausible_range: [50, 108]
+  unit: degrees
+  unit_description: 180° is straight
+  noise: 10
+  plausible_range: [60, 180]
   cue: Land low
-  observation: You landed at $value of your standing hip height
-  pass_remark: with your legs loaded to lift
+  observation: Your $throw knee bent to $value as you landed
+  pass_remark: loaded and ready to lift
   strength: You land low, with your legs loaded
   refinement_title: Keep landing low
   refinement_advice: Arrive in the middle with your $throw knee already bent, and turn before you rise.
   too_high:
-    elite_limit: 81
-    school_limit: 88
-    fault_value: 97
+    elite_limit: 120
+    school_limit: 135
+    fault_value: 160
     title: Land lower in the middle
     remark: too tall for your legs to lift
     explanation: >-
@@ -279,9 +279,9 @@
   refinement_title: Keep your weight back
   refinement_advice: Land with your chin, $throw knee and $throw toe in one line.
   too_high:
-    elite_limit: 18
-    school_limit: 35
-    fault_value: 60
+    elite_limit: 5
+    school_limit: 28
+    fault_value: 55
     title: Stay over your $throw leg
     remark: so your weight had already gone forwards
     explanation: >-
@@ -329,48 +329,6 @@
       Your feet land so far apart that your hips are stuck between them. You can't get up onto your
       $block leg, so the throw ends behind it.
     drills: [line_step_through, half_turn, turn_and_hold, south_african]
-
-- key: discus.misaligned_feet
-  metric: foot_offset
-  label: Foot line
-  phase: power position
-  focus_areas: [power_position, footwork, block]
-  views: [rear]
-  weight: 3
-  cause: foot_placement
-  unit: percent
-  unit_description: of leg length; minus is closed
-  noise: 14
-  plausible_range: [-90, 130]
-  cue: Heel to toe
-  observation: Your stance was $direction by $value of a leg length
-  direction_words: [closed, open]
-  pass_remark: leaving room for your hips
-  strength: Your feet land heel to toe
-  refinement_title: Keep landing heel to toe
-  refinement_advice: Picture a line to the sector through your $throw heel and your $block toe.
-  too_low:
-    elite_limit: 18
-    school_limit: 5
-    fault_value: -20
-    title: Open your stance
-    cue: Open the door
-    remark: which shut your hips out
-    explanation: >-
-      Your $block foot lands across the line of the throw. Your hips run into that leg before they
-      face the sector, and your arm has to finish on its own.
-    drills: [line_step_through, half_turn, turn_and_hold, half_turn_throw]
-  too_high:
-    elite_limit: 40
-    school_limit: 55
-    fault_value: 80
-    title: Land your $block foot on line
-    cue: Straight to the front
-    remark: too open to block against
-    explanation: >-
-      Your $block foot swings past the line of the throw. There is nothing in front of you to push
-      against, so you spin away from the discus.
-    drills: [line_step_through, half_turn, turn_and_hold, half_turn_throw]
 
 - key: discus.bent_block_leg
   metric: release_knee_angle
@@ -421,9 +379,9 @@
   refinement_title: Stay tall through the release
   refinement_advice: Lift your chest to the sky and keep your eyes up until the discus has gone.
   too_low:
-    elite_limit: -13
-    school_limit: -20
-    fault_value: -33
+    elite_limit: -15
+    school_limit: -22
+    fault_value: -35
     title: Get up over your front leg
     cue: Chase it out
     remark: falling away from the throw
@@ -432,9 +390,9 @@
       the throw goes up without going out.
     drills: [block_throw, standing_throw, half_turn_throw]
   too_high:
-    elite_limit: 4
-    school_limit: 13
-    fault_value: 28
+    elite_limit: 1
+    school_limit: 10
+    fault_value: 26
     title: Keep your chest up at release
     cue: Chest up
     remark: folding over your front leg

@@ -1,25 +1,25 @@
 - key: hammer.short_wind_radius
-  metric: wind_reach
-  label: Reach in the winds
+  metric: wind_elbow_angle
+  label: Arms in the winds
   phase: winds
   focus_areas: [winds]
-  views: [side, rear, oblique]
+  views: [side]
   weight: 2
   cause: tight_arms
-  unit: percent
-  unit_description: of arm length, from shoulders to hands
-  noise: 6
-  plausible_range: [35, 125]
+  unit: degrees
+  unit_description: at the elbow; 180° is straight
+  noise: 10
+  plausible_range: [60, 180]
   cue: Long in front
-  observation: Your hands reached $value of an arm's length in the last wind
+  observation: Your elbows opened to $value in the winds
   pass_remark: a long, wide swing
   strength: Long, wide winds
   refinement_title: Keep your winds wide
   refinement_advice: Push the ball out until your elbows straighten each time it passes in front.
   too_low:
-    elite_limit: 90
-    school_limit: 82
-    fault_value: 66
+    elite_limit: 160
+    school_limit: 145
+    fault_value: 112
     title: Reach long in your winds
     remark: so the ball stayed on a small circle
     explanation: >-
@@ -104,9 +104,9 @@
   refinement_title: Keep sitting into your entry
   refinement_advice: Bend your knees as the ball comes down from the last wind.
   too_high:
-    elite_limit: 85
-    school_limit: 91
-    fault_value: 99
+    elite_limit: 78
+    school_limit: 87
+    fault_value: 97
     title: Sit into your entry
     remark: too tall to hold the ball's pull
     explanation: >-
@@ -145,27 +145,27 @@
     drills: [counter_sit, stick_turns, one_arm_turns]
 
 - key: hammer.bent_arms
-  metric: turn_reach
-  label: Reach in the turns
+  metric: turn_elbow_angle
+  label: Arms in the turns
   phase: turns
   focus_areas: [turns, posture]
   views: [side, rear, oblique]
   weight: 5
   cause: tight_arms
-  unit: percent
-  unit_description: of arm length, from shoulders to hands
-  noise: 5
-  plausible_range: [45, 125]
+  unit: degrees
+  unit_description: at the elbow; 180° is straight
+  noise: 10
+  plausible_range: [60, 180]
   cue: Long, loose arms
-  observation: Your arms were at $value of their full length in the turns
+  observation: Your elbows were at $value in the turns
   pass_remark: giving the ball a wide circle
   strength: Long, relaxed arms in the turns
   refinement_title: Keep your arms long
   refinement_advice: Let the ball draw your shoulders forwards, as if your arms were part of the wire.
   too_low:
-    elite_limit: 94
-    school_limit: 86
-    fault_value: 73
+    elite_limit: 166
+    school_limit: 152
+    fault_value: 122
     title: Let your arms stay long
     remark: so you were pulling the ball in
     explanation: >-
@@ -192,9 +192,9 @@
   refinement_title: Keep sinking under the ball
   refinement_advice: Let your $block knee drop as the ball climbs to its high point.
   too_high:
-    elite_limit: 77
-    school_limit: 86
-    fault_value: 96
+    elite_limit: 70
+    school_limit: 81
+    fault_value: 94
     title: Stay lower in your turns
     remark: too tall to counter the ball
     explanation: >-
@@ -279,9 +279,9 @@
   refinement_title: Keep your turns compact
   refinement_advice: Squeeze your $throw knee in behind your $block as the foot lifts.
   too_high:
-    elite_limit: 58
-    school_limit: 72
-    fault_value: 96
+    elite_limit: 44
+    school_limit: 57
+    fault_value: 82
     title: Keep your knees closer
     remark: wide enough to slow you down
     explanation: >-
@@ -299,7 +299,7 @@
   cause: short_finish
   unit: percent
   unit_description: of leg length, from your last landing
-  noise: 4
+  noise: 5
   plausible_range: [0, 60]
   cue: Stand up through it
   observation: Your hips rose $value of a leg length in the delivery
@@ -308,9 +308,9 @@
   refinement_title: Keep lifting with your legs
   refinement_advice: Wait for the ball to pass its low point, then stand up as hard as you can.
   too_low:
-    elite_limit: 18
-    school_limit: 11
-    fault_value: 2
+    elite_limit: 26
+    school_limit: 15
+    fault_value: 3
     title: Lift with your legs
     remark: so your legs added little
     explanation: >-

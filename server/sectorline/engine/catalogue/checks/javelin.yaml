@@ -115,6 +115,35 @@
       shaft instead of along it.
     drills: [walking_withdrawal, continuous_crossovers, approach_run_through, five_step_throw]
 
+- key: javelin.open_shoulders
+  metric: crossover_shoulder_turn
+  label: Shoulder turn
+  phase: crossovers
+  focus_areas: [crossovers, arm]
+  views: [rear]
+  weight: 3
+  cause: short_pull
+  unit: degrees
+  unit_description: from the sector; 90° is side-on
+  noise: 15
+  plausible_range: [0, 170]
+  cue: Stay side-on
+  observation: Your chest was turned $value from the sector in the last crossover
+  pass_remark: side-on, with the javelin behind you
+  strength: Your shoulders stay side-on in the crossovers
+  refinement_title: Keep your shoulders side-on
+  refinement_advice: Point your $block shoulder down the runway and look over it.
+  too_low:
+    elite_limit: 80
+    school_limit: 60
+    fault_value: 25
+    title: Turn your shoulders side-on
+    remark: so you were still facing the front
+    explanation: >-
+      Your chest stays facing down the runway. Your hand can't get far behind you from there, and
+      your trunk has no twist to release into the throw.
+    drills: [walking_withdrawal, continuous_crossovers, approach_run_through]
+
 - key: javelin.short_impulse_step
   metric: drive_step_length
   label: Last crossover
@@ -205,9 +234,9 @@
   refinement_title: Keep your block leg braced
   refinement_advice: Land heel first with the thigh already tight, and throw over the top of it.
   too_low:
-    elite_limit: 168
-    school_limit: 152
-    fault_value: 126
+    elite_limit: 169
+    school_limit: 155
+    fault_value: 130
     title: Brace your $block leg
     remark: so you ran through the block
     explanation: >-
@@ -274,48 +303,6 @@
       so your shoulder does the work that your legs and trunk should do.
     drills: [band_hip_drive, standing_throw, three_step_throw, five_step_throw]
 
-- key: javelin.misaligned_feet
-  metric: foot_offset
-  label: Foot line
-  phase: block
-  focus_areas: [block, footwork]
-  views: [rear]
-  weight: 3
-  cause: foot_placement
-  unit: percent
-  unit_description: of leg length; minus is closed
-  noise: 18
-  plausible_range: [-100, 150]
-  cue: Plant on line
-  observation: Your plant was $direction by $value of a leg length
-  direction_words: [closed, open]
-  pass_remark: on the line of the throw
-  strength: Your plant is on line
-  refinement_title: Keep your plant on line
-  refinement_advice: Land your $block foot about a hip's width to the side of your $throw.
-  too_low:
-    elite_limit: 15
-    school_limit: 0
-    fault_value: -28
-    title: Open your plant
-    cue: Room for the hip
-    remark: which shut your hip out
-    explanation: >-
-      Your $block foot lands across your path. Your $throw hip can't come through, so your arm has
-      to swing round the side.
-    drills: [step_and_block, band_hip_drive, five_step_throw]
-  too_high:
-    elite_limit: 55
-    school_limit: 70
-    fault_value: 98
-    title: Plant closer to your line
-    cue: Step at the target
-    remark: too wide to block against
-    explanation: >-
-      Your $block foot lands far out to the side. Your body follows it, and part of your speed goes
-      across the runway.
-    drills: [step_and_block, standing_throw, five_step_throw]
-
 - key: javelin.low_elbow
   metric: release_elbow_angle
   label: Elbow height
@@ -350,12 +337,12 @@
   label: Trunk at release
   phase: release
   focus_areas: [release, block]
-  views: [side, oblique]
+  views: [side]
   weight: 3
   cause: release_posture
   unit: degrees
   unit_description: from upright; minus is leaning back
-  noise: 6
+  noise: 8
   plausible_range: [-45, 75]
   cue: Chest through, tall
   observation: You released leaning $value $direction
@@ -366,8 +353,8 @@
   refinement_advice: Drive your chest up and forwards, and watch the point as it leaves.
   too_low:
     elite_limit: 8
-    school_limit: -2
-    fault_value: -18
+    school_limit: -4
+    fault_value: -24
     title: Bring your chest through
     cue: Chest through
     remark: so your trunk never joined in

@@ -17,9 +17,9 @@
   refinement_title: Keep your start low
   refinement_advice: Sink to the same depth on every throw, and move off without bobbing up.
   too_high:
-    elite_limit: 78
-    school_limit: 87
-    fault_value: 97
+    elite_limit: 72
+    school_limit: 83
+    fault_value: 95
     title: Start lower
     remark: too high for your legs to push
     explanation: >-
@@ -56,35 +56,6 @@
       You start with your chest up, which puts the shot almost over your feet. Folding over your
       $throw thigh gives you a much longer path to push it along.
     drills: [start_hold, a_drill, repeated_glides]
-
-- key: shot.shot_off_neck
-  metric: hand_neck_distance
-  label: Hand to neck
-  phase: start
-  focus_areas: [start, release]
-  views: [side, rear, oblique]
-  weight: 2
-  cause: loose_hold
-  unit: percent
-  unit_description: of trunk length, from wrist to neck
-  noise: 9
-  plausible_range: [0, 130]
-  cue: Press it in
-  observation: Your wrist stayed $value of a trunk length from your neck
-  pass_remark: with the shot tucked in
-  strength: The shot stays tucked into your neck
-  refinement_title: Keep the shot tucked in
-  refinement_advice: Press it under your jaw firmly enough to feel it all the way across.
-  too_high:
-    elite_limit: 40
-    school_limit: 52
-    fault_value: 72
-    title: Keep the shot against your neck
-    remark: so your arm was carrying the shot
-    explanation: >-
-      Your hand drifts away from your neck before the put. Your arm then holds the weight, and the
-      drive from your legs doesn't reach the shot.
-    drills: [wrist_flip, start_hold, cross_and_hold]
 
 - key: shot.glide_short_kick
   shot_style: glide
@@ -166,9 +137,9 @@
   refinement_title: Keep your glide flat
   refinement_advice: Push towards the board, as if there were a low ceiling over the circle.
   too_high:
-    elite_limit: 82
-    school_limit: 90
-    fault_value: 100
+    elite_limit: 79
+    school_limit: 88
+    fault_value: 99
     title: Glide lower
     remark: riding up when you should drive across
     explanation: >-
@@ -226,9 +197,9 @@
   refinement_title: Keep your sweep wide
   refinement_advice: Hold your knees apart until you face the sector.
   too_low:
-    elite_limit: 85
-    school_limit: 65
-    fault_value: 40
+    elite_limit: 78
+    school_limit: 56
+    fault_value: 25
     title: Sweep your $throw leg wider
     remark: too tight to build much turn
     explanation: >-
@@ -267,27 +238,27 @@
     drills: [sweep_and_step, half_turn, south_african, cross_and_hold]
 
 - key: shot.upright_power_position
-  metric: power_hip_height
-  label: Hips on landing
+  metric: power_knee_angle
+  label: Back knee
   phase: power position
   focus_areas: [power_position]
   views: [side, rear, oblique]
   weight: 5
   cause: straight_legs
-  unit: percent
-  unit_description: of standing hip height
-  noise: 3
-  plausible_range: [45, 108]
+  unit: degrees
+  unit_description: 180° is straight
+  noise: 10
+  plausible_range: [60, 180]
   cue: Land low
-  observation: You landed at $value of your standing hip height
-  pass_remark: with your $throw leg loaded
+  observation: Your $throw knee bent to $value as you landed
+  pass_remark: loaded and ready to lift
   strength: You land low on a loaded $throw leg
   refinement_title: Keep landing low
   refinement_advice: Pull your $throw foot under you with the knee already bent.
   too_high:
-    elite_limit: 78
-    school_limit: 86
-    fault_value: 96
+    elite_limit: 116
+    school_limit: 132
+    fault_value: 157
     title: Land on a bent $throw leg
     remark: too tall for your legs to lift
     explanation: >-
@@ -344,9 +315,9 @@
   refinement_title: Keep your weight back
   refinement_advice: If you dropped the shot as you land, it should fall outside your $throw foot.
   too_high:
-    elite_limit: 12
-    school_limit: 32
-    fault_value: 58
+    elite_limit: 5
+    school_limit: 28
+    fault_value: 55
     title: Stay over your $throw leg
     remark: so your weight had already gone forwards
     explanation: >-
@@ -393,48 +364,6 @@
     explanation: >-
       Your $throw foot is left at the back of the circle. From so wide a stance it can only push
       you forwards, and your hips can't turn or rise.
-    drills: [step_back_put, hip_pop, cross_and_hold]
-
-- key: shot.misaligned_feet
-  metric: foot_offset
-  label: Foot line
-  phase: power position
-  focus_areas: [footwork, block]
-  views: [rear]
-  weight: 3
-  cause: foot_placement
-  unit: percent
-  unit_description: of leg length; minus is closed
-  noise: 14
-  plausible_range: [-90, 130]
-  cue: Heel to toe
-  observation: Your stance was $direction by $value of a leg length
-  direction_words: [closed, open]
-  pass_remark: leaving room for your hips
-  strength: Your feet land heel to toe
-  refinement_title: Keep landing heel to toe
-  refinement_advice: Picture a line to the sector through your $throw heel and your $block toe.
-  too_low:
-    elite_limit: 12
-    school_limit: 0
-    fault_value: -25
-    title: Open your stance
-    cue: Open the door
-    remark: which shut your hips out
-    explanation: >-
-      Your $block foot lands across the line of the put. Your hips can't turn past it, so you push
-      the shot across your body.
-    drills: [hip_pop, step_back_put, cross_and_hold]
-  too_high:
-    elite_limit: 32
-    school_limit: 45
-    fault_value: 70
-    title: Land your $block foot on line
-    cue: Straight to the board
-    remark: too open to block against
-    explanation: >-
-      Your $block foot lands far out to the side. Your hips open before you push, and you fall away
-      from the shot.
     drills: [step_back_put, hip_pop, cross_and_hold]
 
 - key: shot.bent_block_leg

@@ -16,7 +16,7 @@ from sectorline.engine.events.timeline import KeyMoment, Timeline
 from sectorline.engine.pose.sequence import FloatArray
 
 LANDED_STRIDE_FRACTION = 0.7
-LANDED_SPEED_FRACTION = 0.2
+LANDED_SPEED_FRACTION = 0.12
 MIN_RECOVERY_SEC = 0.25
 MAX_RECOVERY_SEC = 0.6
 BACKSWING_TOLERANCE_DEG = 10.0

@@ -2,7 +2,7 @@
 
 import numpy as np
 
-from sectorline.engine.enums import ThrowType
+from sectorline.engine.enums import CameraView, ThrowType
 from sectorline.engine.events.body import LEFT_ANKLE, RIGHT_ANKLE, Body
 from sectorline.engine.events.key_moments.delivery import (
     find_finish_indices,
@@ -19,6 +19,8 @@ from sectorline.engine.events.series import (
     smooth_series,
 )
 from sectorline.engine.events.timeline import KeyMoment, Timeline, interpolate_index
+from sectorline.engine.motion.geometry import compute_length
+from sectorline.engine.pose.sequence import FloatArray
 
 MAX_CROUCH_TO_RELEASE_SEC = 1.8
 MIN_PUT_SEC = 0.17
@@ -33,7 +35,7 @@ START_SEC = 0.8
 
 def find_glide_timeline(body: Body) -> Timeline:
     count_samples, release_index = body.motion.count_samples, body.throw.release_index
-    stride_legs = np.maximum(trace_stride_legs(body), 0.0)
+    stride_legs = _trace_split_legs(body)
     planted_index = max(release_index - count_samples(MIN_PUT_SEC), 0)
     first_index = release_index - count_samples(MAX_CROUCH_TO_RELEASE_SEC)
     gathered_index = find_min_index(stride_legs, first_index, planted_index)
@@ -58,6 +60,15 @@ def find_glide_timeline(body: Body) -> Timeline:
         **find_finish_indices(body),
     }
     return Timeline(indices, ThrowType.FULL, UnmeasuredReason.BEFORE_CLIP)
+
+
+def _trace_split_legs(body: Body) -> FloatArray:
+    """Return how far apart the feet are. From behind, the kick shows mostly as height."""
+    stride_legs = trace_stride_legs(body)
+    if body.throw.camera_view is not CameraView.REAR:
+        return np.maximum(stride_legs, 0.0)
+    gap_legs = compute_length(body.compute_offset_legs(RIGHT_ANKLE, LEFT_ANKLE))
+    return np.hypot(stride_legs, smooth_series(body.motion, gap_legs))
 
 
 def _find_left_touchdown_index(body: Body, open_index: int, planted_index: int) -> int:

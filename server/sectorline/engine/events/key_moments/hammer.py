@@ -3,76 +3,92 @@
 The orbit does not depend on left and right, which the pose model confuses in a fast turn.
 """
 
+from collections.abc import Callable
+from functools import partial
 from itertools import pairwise, takewhile
 
 import numpy as np
 
 from sectorline.engine.enums import ThrowType
-from sectorline.engine.events.body import HIPS, SHOULDERS, WRISTS, Body
+from sectorline.engine.events.body import HIPS, KNEES, SHOULDERS, WRISTS, Body
 from sectorline.engine.events.key_moments.delivery import find_finish_indices
 from sectorline.engine.events.observation import UnmeasuredReason
 from sectorline.engine.events.orbit import FULL_TURN_DEG, trace_remaining_sweep_deg
 from sectorline.engine.events.series import find_max_index, smooth_series
-from sectorline.engine.events.timeline import KeyMoment, Timeline
-from sectorline.engine.pose.sequence import FloatArray, Landmark
+from sectorline.engine.events.timeline import KeyMoment, Timeline, interpolate_index
+from sectorline.engine.pose.sequence import FloatArray
 
-FRONT_OF_BODY = (*WRISTS, Landmark.LEFT_ELBOW, Landmark.RIGHT_ELBOW, Landmark.NOSE)
-"""It swings with the hands, and stays in sight when they pass behind the trunk."""
-ORBIT_SIGMA_SEC = 0.05
-MIN_ORBIT_SWING_LEGS = 0.25
+ORBIT_SIGMA_SEC = 0.04
+MIN_ORBIT_SWING_LEGS = 0.3
 LOW_POINT_SWEEP_DEG = 90.0
 TOUCHDOWN_SWEEP_DEG = 200.0
 """The right foot lands about this far before the point of the orbit at which it lifts."""
-MIN_WIND_HAND_HEIGHT_ARMS = 0.45
-MAX_WIND_CHEST_TURN_DEG = 180.0
+MIN_WIND_HAND_HEIGHT_ARMS = 0.35
+MAX_WIND_CHEST_TURN_DEG = 60.0
+MAX_WIND_KNEE_SWING_LEGS = 0.3
 ENTRY_SEC = 0.6
+
+Orbit = tuple[int, int]
+"""The first and last index of one circle of the hands, from the release point."""
 
 
 def find_hammer_timeline(body: Body) -> Timeline:
-    motion = body.motion
-    offsets_legs = body.compute_offset_legs(HIPS, FRONT_OF_BODY)[:, 0]
-    sweeps_deg = trace_remaining_sweep_deg(
-        body.throw, smooth_series(motion, offsets_legs, ORBIT_SIGMA_SEC), MIN_ORBIT_SWING_LEGS
-    )
-    hand_heights_arms = smooth_series(
-        motion, body.compute_offset_px(SHOULDERS, WRISTS)[:, 1] / body.scale.arm_length_px
-    )
-
-    def is_wind(orbit: tuple[int, int]) -> bool:
-        peak_index = find_max_index(hand_heights_arms, *orbit)
-        chest_turn_deg = motion.chest_yaw_deg[orbit[1]] - motion.chest_yaw_deg[orbit[0]]
-        return bool(
-            peak_index not in orbit
-            and hand_heights_arms[peak_index] >= MIN_WIND_HAND_HEIGHT_ARMS
-            and abs(chest_turn_deg) < MAX_WIND_CHEST_TURN_DEG
-        )
-
+    sweeps_deg = _trace_sweeps_deg(body)
     orbits = list(pairwise(_find_pass_indices(sweeps_deg, 0.0)))
-    turn_count = len(list(takewhile(lambda orbit: not is_wind(orbit), reversed(orbits))))
-    winds = list(takewhile(is_wind, reversed(orbits[: len(orbits) - turn_count])))[::-1]
+    turns = _take_last_orbits(orbits, lambda orbit: not _is_wind(body, orbit))
+    winds = _take_last_orbits(orbits[: len(orbits) - len(turns)], partial(_is_wind, body))
+    # Durations are taken between low points, which do not depend on the estimate of the release.
     low_point_indices = _find_pass_indices(sweeps_deg, LOW_POINT_SWEEP_DEG)
 
     indices = find_finish_indices(body)
     if touchdown_indices := _find_pass_indices(sweeps_deg, TOUCHDOWN_SWEEP_DEG):
         indices[KeyMoment.RIGHT_TOUCHDOWN] = touchdown_indices[-1]
     if winds:
+        peak_index = find_max_index(_trace_hand_heights_arms(body), *winds[-1])
         indices[KeyMoment.START] = winds[0][0]
-        peak_index = find_max_index(hand_heights_arms, *winds[-1])
         indices[KeyMoment.WIND_PEAK] = min(peak_index, touchdown_indices[-1])
-        if len(low_point_indices) > turn_count + 1:
-            indices[KeyMoment.LAST_WIND_START] = low_point_indices[-turn_count - 2]
-    if turn_count:
-        indices[KeyMoment.RIGHT_TOE_OFF] = toe_off_index = orbits[-turn_count][0]
-        indices[KeyMoment.ENTRY_START] = indices.get(
-            KeyMoment.WIND_PEAK, max(toe_off_index - motion.count_samples(ENTRY_SEC), 0)
-        )
-    return Timeline(
-        indices,
-        ThrowType.FULL if turn_count else ThrowType.PARTIAL,
-        UnmeasuredReason.BEFORE_CLIP if turn_count else UnmeasuredReason.NOT_PERFORMED,
-        turn_count,
-        turn_ranges=tuple(pairwise(low_point_indices[-turn_count - 1 :])),
+        if len(low_point_indices) > len(turns) + 1:
+            indices[KeyMoment.LAST_WIND_START] = low_point_indices[-len(turns) - 2]
+            indices[KeyMoment.START] = min(winds[0][0], indices[KeyMoment.LAST_WIND_START])
+    if not turns:
+        return Timeline(indices, ThrowType.PARTIAL, UnmeasuredReason.NOT_PERFORMED, turn_count=0)
+
+    indices[KeyMoment.RIGHT_TOE_OFF] = turns[0][0]
+    indices[KeyMoment.ENTRY_START] = indices.get(
+        KeyMoment.WIND_PEAK, max(turns[0][0] - body.motion.count_samples(ENTRY_SEC), 0)
     )
+    turn_ranges = tuple(pairwise(low_point_indices[-len(turns) - 1 :]))
+    return Timeline(indices, ThrowType.FULL, UnmeasuredReason.BEFORE_CLIP, len(turns), turn_ranges)
+
+
+def _trace_sweeps_deg(body: Body) -> FloatArray:
+    """The knees point the same way as the hands, and stay in sight when the trunk hides those."""
+    offsets_legs = body.compute_offset_legs(SHOULDERS, WRISTS) + body.compute_offset_legs(
+        HIPS, KNEES
+    )
+    swing_legs = smooth_series(body.motion, offsets_legs[:, 0], ORBIT_SIGMA_SEC)
+    return trace_remaining_sweep_deg(body.throw, swing_legs, MIN_ORBIT_SWING_LEGS)
+
+
+def _trace_hand_heights_arms(body: Body) -> FloatArray:
+    heights_px = body.compute_offset_px(SHOULDERS, WRISTS)[:, 1]
+    return smooth_series(body.motion, heights_px / body.scale.arm_length_px)
+
+
+def _is_wind(body: Body, orbit: Orbit) -> bool:
+    """In the first half of a wind the hands pass overhead, and the body does not follow them."""
+    first_half = slice(orbit[0], interpolate_index(*orbit, 0.5) + 1)
+    chest_yaw_deg = body.motion.chest_yaw_deg[first_half]
+    knees_legs = smooth_series(body.motion, body.compute_offset_legs(HIPS, KNEES)[:, 0])
+    return bool(
+        _trace_hand_heights_arms(body)[first_half].max() >= MIN_WIND_HAND_HEIGHT_ARMS
+        and chest_yaw_deg[-1] - chest_yaw_deg[0] < MAX_WIND_CHEST_TURN_DEG
+        and np.ptp(knees_legs[first_half]) < MAX_WIND_KNEE_SWING_LEGS
+    )
+
+
+def _take_last_orbits(orbits: list[Orbit], predicate: Callable[[Orbit], bool]) -> list[Orbit]:
+    return list(takewhile(predicate, reversed(orbits)))[::-1]
 
 
 def _find_pass_indices(sweeps_deg: FloatArray, sweep_deg: float) -> list[int]:

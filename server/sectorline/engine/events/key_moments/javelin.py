@@ -20,10 +20,8 @@ from sectorline.engine.events.timeline import KeyMoment, Timeline, interpolate_i
 from sectorline.engine.pose.sequence import FloatArray
 
 MIN_STEP_LEGS = 0.45
-MAX_STEP_SEC = 1.0
-MAX_STEP_SLOWING = 3.0
-"""A clip may change speed, so a longer step still counts if the next lasts this share of it."""
-MAX_DELIVERY_SEC = 0.5
+MIN_STOP_SEC = 0.6
+MAX_DELIVERY_SEC = 0.6
 STANDING_DELIVERY_SEC = 0.25
 MIN_FULL_STEP_COUNT = 4
 RIGHT_TOUCHDOWN_STRIDE_FRACTION = 0.4
@@ -61,21 +59,17 @@ def _find_step_indices(body: Body, stride_legs: FloatArray) -> list[int]:
     """Return the start of each step of the unbroken run that ends in the plant."""
     count_samples, release_index = body.motion.count_samples, body.throw.release_index
     earliest_plant_index = release_index - count_samples(MAX_DELIVERY_SEC)
-    plant_index = find_max_index(stride_legs, earliest_plant_index, release_index)
+    end_index = find_max_index(stride_legs, earliest_plant_index, release_index)
     step_indices: list[int] = []
-    end_index, max_sample_count = plant_index, len(stride_legs)
-    for reversal_index in find_reversal_indices(stride_legs[: plant_index + 1], MIN_STEP_LEGS)[
-        ::-1
-    ]:
-        is_waiting = abs(stride_legs - stride_legs[reversal_index]) < STEP_START_LEGS
-        start_index = find_last_index(is_waiting, reversal_index, end_index)
-        if end_index - start_index > max_sample_count:
-            break
+    for reversal_index in find_reversal_indices(stride_legs[: end_index + 1], MIN_STEP_LEGS)[::-1]:
+        is_moving = np.abs(stride_legs - stride_legs[reversal_index]) >= STEP_START_LEGS
+        start_index = find_last_index(~is_moving, reversal_index, end_index)
         step_indices.insert(0, start_index)
-        max_sample_count = max(
-            count_samples(MAX_STEP_SEC), round(MAX_STEP_SLOWING * (end_index - start_index))
-        )
-        end_index = start_index
+        # A stop is judged against the next step too, because a clip may change speed.
+        pause_sample_count = start_index - find_last_index(is_moving, 0, start_index)
+        if pause_sample_count > max(count_samples(MIN_STOP_SEC), end_index - start_index):
+            break
+        end_index = reversal_index
     if not step_indices:
         return []
     touchdown_index = find_left_touchdown_index(body, stride_legs, step_indices[-1])

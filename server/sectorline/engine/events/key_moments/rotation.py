@@ -31,7 +31,7 @@ MIN_WIND_UP_SEC = 0.1
 RIGHT_TOUCHDOWN_STRIDE_FRACTION = 0.15
 RIGHT_TOE_OFF_SWEEP_FRACTION = -0.5
 LEFT_TOE_OFF_SWEEP_FRACTION = 0.8
-"""Toe-offs are too small to see, so they are timed on a scale from the sweep (0) to the step (1)."""
+"""Toe-offs are too small to see, so they are timed from the sweep (0) to the step (1)."""
 
 
 def find_rotation_timeline(body: Body) -> Timeline:

@@ -1,5 +1,7 @@
 """Metrics of the last step, the release and the recovery, which several events share."""
 
+from dataclasses import replace
+
 import numpy as np
 
 from sectorline.engine.events.body import (
@@ -21,6 +23,8 @@ from sectorline.engine.events.timeline import KeyMoment, Timeline, interpolate_i
 LANDING_FRACTION = 0.4
 """The share of the delivery in which both feet are still where they landed."""
 IMAGE_LEFT_SIGN = -1.0
+STRAIGHT_DEG = 180.0
+MAX_HIDDEN_BEND_DEG = 25.0
 
 
 def measure_drive_step_length(body: Body, timeline: Timeline) -> Observation:
@@ -31,9 +35,18 @@ def measure_drive_step_length(body: Body, timeline: Timeline) -> Observation:
     )
 
 
-def measure_power_hip_height(body: Body, timeline: Timeline) -> Observation:
-    """The height of the hips above the right ankle as the left foot lands."""
-    return body.trace_hip_height(RIGHT_LEG).observe_at(timeline.get_index(KeyMoment.LEFT_TOUCHDOWN))
+def measure_power_knee_angle(body: Body, timeline: Timeline) -> Observation:
+    """The deepest bend of the right knee from its landing into the delivery.
+
+    A knee that points at the camera looks straighter than it is. The model's depth is too rough to
+    correct that, but good enough to detect it.
+    """
+    landing = (timeline.get_index(KeyMoment.RIGHT_TOUCHDOWN), _get_landing_range(timeline)[1])
+    observation = body.trace_joint_angle(RIGHT_LEG).observe_min(*landing)
+    world_angle_deg = body.trace_world_joint_angle(RIGHT_LEG).observe_min(*landing).value
+    if observation.value - world_angle_deg > MAX_HIDDEN_BEND_DEG:
+        raise UnmeasurableError(UnmeasuredReason.FORESHORTENED)
+    return observation
 
 
 def measure_stance_length(body: Body, timeline: Timeline) -> Observation:
@@ -52,16 +65,13 @@ def measure_shoulder_position(body: Body, timeline: Timeline) -> Observation:
     return signal.observe_at(timeline.get_index(KeyMoment.LEFT_TOUCHDOWN))
 
 
-def measure_foot_offset(body: Body, timeline: Timeline) -> Observation:
-    """How far the left ankle lands to the left of the right one, seen from behind."""
-    offset_legs = body.compute_offset_legs(LEFT_ANKLE, RIGHT_ANKLE)[:, 0]
-    signal = body.create_signal(PERCENT * offset_legs, ANKLES)
-    return signal.observe_median(*_get_landing_range(timeline))
-
-
 def measure_release_knee_angle(body: Body, timeline: Timeline) -> Observation:
-    """The angle of the left knee at the release."""
-    return body.trace_joint_angle(LEFT_LEG).observe_at(timeline.get_index(KeyMoment.RELEASE))
+    """The angle of the left knee at the release. One that seems to bend backwards is straight."""
+    signal = body.trace_joint_angle(LEFT_LEG)
+    thigh_px, shank_px = np.diff(body.motion.xy_px[:, LEFT_LEG], axis=1).swapaxes(0, 1)
+    bend_px2 = thigh_px[:, 1] * shank_px[:, 0] - thigh_px[:, 0] * shank_px[:, 1]
+    angle_deg = np.where(body.throw.forward_sign * bend_px2 < 0, STRAIGHT_DEG, signal.values)
+    return replace(signal, values=angle_deg).observe_at(timeline.get_index(KeyMoment.RELEASE))
 
 
 def measure_release_trunk_lean(body: Body, timeline: Timeline) -> Observation:

@@ -3,6 +3,7 @@
 from collections.abc import Callable
 from contextlib import suppress
 from dataclasses import replace
+from functools import partial
 from statistics import median
 
 import numpy as np
@@ -21,18 +22,16 @@ from sectorline.engine.events.body import (
 )
 from sectorline.engine.events.observation import Observation, UnmeasurableError, UnmeasuredReason
 from sectorline.engine.events.series import find_max_index, smooth_series
-from sectorline.engine.events.signal import PERCENT, Signal
+from sectorline.engine.events.signal import PERCENT
 from sectorline.engine.events.timeline import KeyMoment, Timeline, interpolate_index
-from sectorline.engine.motion.geometry import compute_length
 
 MAX_TURN_TIME_CHANGE = 1.6
 """A larger factor between consecutive turns means that tracking lost or invented a turn."""
 
 
-def measure_wind_reach(body: Body, timeline: Timeline) -> Observation:
-    """The longest distance from shoulders to hands, from the last wind into the entry."""
-    last_wind = timeline.get_range(KeyMoment.LAST_WIND_START, KeyMoment.WIND_PEAK)
-    return _trace_reach(body).observe_max(*last_wind)
+def measure_wind_elbow_angle(body: Body, timeline: Timeline) -> Observation:
+    """The angle of the straighter elbow where the hands reach furthest out in the winds."""
+    return _observe_profile_elbow(body, *timeline.get_range(KeyMoment.START, KeyMoment.WIND_PEAK))
 
 
 def measure_wind_sway(body: Body, timeline: Timeline) -> Observation:
@@ -57,16 +56,15 @@ def measure_hammer_entry_hip_height(body: Body, timeline: Timeline) -> Observati
 
 def measure_entry_trunk_bend(body: Body, timeline: Timeline) -> Observation:
     """The trunk's lean towards the hands when the second half of the entry is most in profile."""
-    start_index, toe_off_index = timeline.get_range(KeyMoment.ENTRY_START, KeyMoment.RIGHT_TOE_OFF)
-    hands_px = smooth_series(body.motion, body.compute_offset_px(SHOULDERS, WRISTS)[:, 0])
-    middle_index = interpolate_index(start_index, toe_off_index, 0.5)
-    profile_index = find_max_index(np.abs(hands_px), middle_index, toe_off_index)
-    return body.trace_trunk_lean(np.sign(hands_px[profile_index])).observe_at(profile_index)
+    entry = timeline.get_range(KeyMoment.ENTRY_START, KeyMoment.RIGHT_TOE_OFF)
+    index = _find_profile_index(body, interpolate_index(*entry, 0.5), entry[1])
+    hands_sign = np.sign(body.compute_offset_px(SHOULDERS, WRISTS)[index, 0])
+    return body.trace_trunk_lean(hands_sign).observe_at(index)
 
 
-def measure_turn_reach(body: Body, timeline: Timeline) -> Observation:
-    """The longest distance from shoulders to hands in a typical turn."""
-    return _observe_typical_turn(timeline, _trace_reach(body).observe_max)
+def measure_turn_elbow_angle(body: Body, timeline: Timeline) -> Observation:
+    """The angle of the straighter elbow where the hands reach furthest out in a typical turn."""
+    return _observe_typical_turn(timeline, partial(_observe_profile_elbow, body))
 
 
 def measure_turn_hip_height(body: Body, timeline: Timeline) -> Observation:
@@ -117,9 +115,15 @@ def measure_finish_arm_angle(body: Body, timeline: Timeline) -> Observation:
     return signal.observe_max(*timeline.get_range(KeyMoment.RELEASE, KeyMoment.RECOVERY_END))
 
 
-def _trace_reach(body: Body) -> Signal:
-    reach_px = compute_length(body.compute_offset_px(SHOULDERS, WRISTS))
-    return body.create_signal(PERCENT * reach_px / body.scale.arm_length_px, LEFT_ARM + RIGHT_ARM)
+def _find_profile_index(body: Body, first_index: int, last_index: int) -> int:
+    hands_px = smooth_series(body.motion, body.compute_offset_px(SHOULDERS, WRISTS)[:, 0])
+    return find_max_index(np.abs(hands_px), first_index, last_index)
+
+
+def _observe_profile_elbow(body: Body, first_index: int, last_index: int) -> Observation:
+    index = _find_profile_index(body, first_index, last_index)
+    signals = [body.trace_joint_angle(arm) for arm in (LEFT_ARM, RIGHT_ARM)]
+    return max(signals, key=lambda signal: np.nan_to_num(signal.values[index])).observe_at(index)
 
 
 def _get_turn_ranges(timeline: Timeline, min_count: int) -> tuple[tuple[int, int], ...]:
@@ -149,4 +153,6 @@ def _observe_duration_ratio(
     body: Body, turn_range: tuple[int, int], reference_range: tuple[int, int]
 ) -> Observation:
     ratio = (turn_range[1] - turn_range[0]) / (reference_range[1] - reference_range[0])
-    return replace(_trace_reach(body).observe_max(*turn_range), value=PERCENT * ratio)
+    return replace(
+        body.trace_hip_height(LEFT_LEG, RIGHT_LEG).observe_at(turn_range[1]), value=PERCENT * ratio
+    )

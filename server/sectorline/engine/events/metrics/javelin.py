@@ -1,21 +1,28 @@
 """Metrics of the javelin throw."""
 
-
-from sectorline.engine.events.body import RIGHT_ARM, RIGHT_SHOULDER, RIGHT_WRIST, Body
-from sectorline.engine.events.observation import Observation
+from sectorline.engine.events.body import RIGHT_ARM, RIGHT_SHOULDER, RIGHT_WRIST, SHOULDERS, Body
+from sectorline.engine.events.observation import Observation, UnmeasurableError
+from sectorline.engine.events.series import smooth_series
 from sectorline.engine.events.signal import PERCENT
 from sectorline.engine.events.timeline import KeyMoment, Timeline
 
 CARRY_SEC = 0.8
 """The last strides before the withdrawal."""
+PICK_UP_SEC = 0.3
+"""The first step, in which the athlete may still be lifting the javelin."""
+CARRY_TREND_SIGMA_SEC = 0.2
+STANDING_WIND_UP_SEC = 0.5
 RELEASE_RADIUS_SEC = 0.05
 
 
 def measure_carry_range(body: Body, timeline: Timeline) -> Observation:
-    """How far the hand moves up and down beside the shoulder in the run."""
-    height_px = body.compute_offset_px(RIGHT_SHOULDER, RIGHT_WRIST)[:, 1]
-    signal = body.create_signal(PERCENT * height_px / body.scale.torso_length_px, RIGHT_ARM)
-    return signal.observe_spread(*_get_carry_range(body, timeline))
+    """How far the hand bounces beside the shoulder in the run, apart from any slow lift."""
+    first_index, last_index = _get_carry_range(body, timeline)
+    if first_index - timeline.get_index(KeyMoment.START) < body.motion.count_samples(PICK_UP_SEC):
+        raise UnmeasurableError(timeline.missing_reason)
+    height = body.compute_offset_px(RIGHT_SHOULDER, RIGHT_WRIST)[:, 1] / body.scale.torso_length_px
+    bounce = height - smooth_series(body.motion, height, CARRY_TREND_SIGMA_SEC)
+    return body.create_signal(PERCENT * bounce, RIGHT_ARM).observe_spread(first_index, last_index)
 
 
 def measure_approach_trunk_lean(body: Body, timeline: Timeline) -> Observation:
@@ -26,12 +33,19 @@ def measure_approach_trunk_lean(body: Body, timeline: Timeline) -> Observation:
 
 def measure_withdrawn_elbow_angle(body: Body, timeline: Timeline) -> Observation:
     """The usual angle of the throwing elbow in the last crossover."""
-    return body.trace_joint_angle(RIGHT_ARM).observe_median(*_get_crossover_range(timeline))
+    return body.trace_joint_angle(RIGHT_ARM).observe_median(*_get_crossover_range(body, timeline))
 
 
 def measure_withdrawn_arm_angle(body: Body, timeline: Timeline) -> Observation:
     """The usual lift of the throwing arm in the last crossover."""
-    return body.trace_arm_lift().observe_median(*_get_crossover_range(timeline))
+    return body.trace_arm_lift().observe_median(*_get_crossover_range(body, timeline))
+
+
+def measure_crossover_shoulder_turn(body: Body, timeline: Timeline) -> Observation:
+    """How far the chest faces from the sector in the last crossover. It uses the model's depth."""
+    crossover = _get_crossover_range(body, timeline)
+    signal = body.create_signal(body.compute_chest_turn_deg(crossover[1]), SHOULDERS)
+    return signal.observe_median(*crossover)
 
 
 def measure_landing_trunk_lean(body: Body, timeline: Timeline) -> Observation:
@@ -61,5 +75,9 @@ def _get_carry_range(body: Body, timeline: Timeline) -> tuple[int, int]:
     ), withdrawal_index
 
 
-def _get_crossover_range(timeline: Timeline) -> tuple[int, int]:
-    return timeline.get_range(KeyMoment.RIGHT_TOE_OFF, KeyMoment.RIGHT_TOUCHDOWN)
+def _get_crossover_range(body: Body, timeline: Timeline) -> tuple[int, int]:
+    """Return the last crossover, or the wind-up of a throw that has none."""
+    if KeyMoment.RIGHT_TOUCHDOWN in timeline.indices:
+        return timeline.get_range(KeyMoment.RIGHT_TOE_OFF, KeyMoment.RIGHT_TOUCHDOWN)
+    touchdown_index = timeline.get_index(KeyMoment.LEFT_TOUCHDOWN)
+    return touchdown_index - body.motion.count_samples(STANDING_WIND_UP_SEC), touchdown_index

@@ -21,7 +21,7 @@ from sectorline.engine.events.orbit import (
     QUARTER_TURN_DEG,
     trace_remaining_sweep_deg,
 )
-from sectorline.engine.events.series import smooth_series
+from sectorline.engine.events.series import find_max_index, smooth_series
 from sectorline.engine.events.signal import PERCENT
 from sectorline.engine.events.timeline import KeyMoment, Timeline
 
@@ -60,13 +60,17 @@ def measure_entry_weight_shift(body: Body, timeline: Timeline) -> Observation:
 
 
 def measure_sweep_width(body: Body, timeline: Timeline) -> Observation:
-    """The widest gap between the ankles while the right foot swings round the left."""
-    if body.throw.camera_view is CameraView.REAR:
-        gap_legs = body.compute_offset_legs(LEFT_ANKLE, RIGHT_ANKLE)[:, 0]
-    else:
-        gap_legs = body.compute_lead_legs(RIGHT_ANKLE, LEFT_ANKLE)
-    signal = body.create_signal(PERCENT * gap_legs, ANKLES)
-    return signal.observe_max(*timeline.get_range(KeyMoment.RIGHT_TOE_OFF, KeyMoment.LEFT_TOE_OFF))
+    """The distance between the ankles when the right foot's swing is square to the camera."""
+    offset_legs = body.compute_offset_legs(LEFT_ANKLE, RIGHT_ANKLE)
+    # From behind, that is on the right of the image. From the side, it is behind the circle.
+    outward_sign = 1.0 if body.throw.camera_view is CameraView.REAR else -body.throw.forward_sign
+    widest_index = find_max_index(
+        smooth_series(body.motion, outward_sign * offset_legs[:, 0]),
+        *timeline.get_range(KeyMoment.RIGHT_TOE_OFF, KeyMoment.LEFT_TOE_OFF),
+    )
+    return body.create_signal(PERCENT * compute_length(offset_legs), ANKLES).observe_at(
+        widest_index
+    )
 
 
 def measure_entry_hip_height(body: Body, timeline: Timeline) -> Observation:

@@ -13,8 +13,7 @@ from sectorline.engine.events.body import (
     SHOULDERS,
     Body,
 )
-from sectorline.engine.events.observation import Observation
-from sectorline.engine.events.orbit import FULL_TURN_DEG
+from sectorline.engine.events.observation import Observation, UnmeasurableError, UnmeasuredReason
 from sectorline.engine.events.series import find_max_index, smooth_series
 from sectorline.engine.events.signal import HIGH_QUANTILE, LOW_QUANTILE, PERCENT
 from sectorline.engine.events.timeline import KeyMoment, Timeline
@@ -23,6 +22,8 @@ from sectorline.engine.motion.geometry import compute_length
 ARM_STRIKE_START_SEC, ARM_STRIKE_END_SEC = 0.16, 0.06
 """Before the release."""
 ARM_EXTENSION_RADIUS_SEC = 0.06
+MIN_EXTENDED_REACH_ARMS = 0.75
+"""Every put ends with a long arm, so a shorter one is a blurred arm that tracking lost."""
 
 
 def measure_start_hip_height(body: Body, timeline: Timeline) -> Observation:
@@ -35,15 +36,6 @@ def measure_crouch_trunk_lean(body: Body, timeline: Timeline) -> Observation:
     """The trunk's deepest lean away from the sector before the glide."""
     start = timeline.get_range(KeyMoment.START, KeyMoment.RIGHT_TOE_OFF)
     return body.trace_trunk_lean(-body.throw.forward_sign).observe_quantile(*start, HIGH_QUANTILE)
-
-
-def measure_hand_neck_distance(body: Body, timeline: Timeline) -> Observation:
-    """The usual distance from the wrist to the base of the neck before the delivery."""
-    distance_px = compute_length(body.compute_offset_px(SHOULDERS, RIGHT_WRIST))
-    signal = body.create_signal(
-        PERCENT * distance_px / body.scale.torso_length_px, RIGHT_SHOULDER + RIGHT_WRIST
-    )
-    return signal.observe_median(*timeline.get_range(KeyMoment.START, KeyMoment.LEFT_TOUCHDOWN))
 
 
 def measure_glide_split(body: Body, timeline: Timeline) -> Observation:
@@ -66,10 +58,9 @@ def measure_glide_hip_height(body: Body, timeline: Timeline) -> Observation:
 
 def measure_shoulder_closure(body: Body, timeline: Timeline) -> Observation:
     """How far the chest faces from the sector as the left foot lands. It uses the model's depth."""
-    closure_deg = body.throw.throw_yaw_deg - body.motion.chest_yaw_deg
     touchdown_index = timeline.get_index(KeyMoment.LEFT_TOUCHDOWN)
-    closure_deg -= closure_deg[touchdown_index] // FULL_TURN_DEG * FULL_TURN_DEG
-    return body.create_signal(closure_deg, SHOULDERS).observe_at(touchdown_index)
+    signal = body.create_signal(body.compute_chest_turn_deg(touchdown_index), SHOULDERS)
+    return signal.observe_at(touchdown_index)
 
 
 def measure_put_elbow_angle(body: Body, timeline: Timeline) -> Observation:
@@ -86,11 +77,11 @@ def measure_put_arm_elevation(body: Body, timeline: Timeline) -> Observation:
     offset_px = body.compute_offset_px(RIGHT_SHOULDER, RIGHT_WRIST)
     release_index = timeline.get_index(KeyMoment.RELEASE)
     radius = body.motion.count_samples(ARM_EXTENSION_RADIUS_SEC)
-    reach_px = smooth_series(body.motion, compute_length(offset_px))
-    extended_index = find_max_index(reach_px, release_index - radius, release_index + radius)
-    elevation_deg = np.degrees(
-        np.arctan2(offset_px[:, 1], body.throw.forward_sign * offset_px[:, 0])
-    )
-    return body.create_signal(elevation_deg, RIGHT_SHOULDER + RIGHT_WRIST).observe_at(
-        extended_index
-    )
+    reach_arms = smooth_series(body.motion, compute_length(offset_px) / body.scale.arm_length_px)
+    extended_index = find_max_index(reach_arms, release_index - radius, release_index + radius)
+    if reach_arms[extended_index] < MIN_EXTENDED_REACH_ARMS:
+        raise UnmeasurableError(UnmeasuredReason.NOT_TRACKED)
+    x_px, y_px = offset_px.T
+    elevation_deg = np.degrees(np.arctan2(y_px, body.throw.forward_sign * x_px))
+    signal = body.create_signal(elevation_deg, RIGHT_SHOULDER + RIGHT_WRIST)
+    return signal.observe_at(extended_index)
