@@ -1,5 +1,7 @@
 """The key moments of a javelin throw. Each step of the run is one reversal of the stride."""
 
+import numpy as np
+
 from sectorline.engine.enums import ThrowType
 from sectorline.engine.events.body import RIGHT_SHOULDER, RIGHT_WRIST, Body
 from sectorline.engine.events.key_moments.delivery import (

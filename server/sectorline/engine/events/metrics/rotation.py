@@ -24,7 +24,9 @@ from sectorline.engine.events.orbit import (
 from sectorline.engine.events.series import find_max_index, smooth_series
 from sectorline.engine.events.signal import PERCENT
 from sectorline.engine.events.timeline import KeyMoment, Timeline
+from sectorline.engine.motion.geometry import compute_length
 
+RELEASE_RADIUS_SEC = 0.06
 MIN_ARM_SWING_LEGS = 0.3
 BACKSWING_RADIUS_SEC = 0.15
 
@@ -97,6 +99,15 @@ def measure_remaining_arm_sweep(body: Body, timeline: Timeline) -> Observation:
     sweeps_deg = trace_remaining_sweep_deg(body.throw, offsets_legs, MIN_ARM_SWING_LEGS)
     signal = body.create_signal(sweeps_deg, RIGHT_SHOULDER + RIGHT_WRIST)
     return signal.observe_at(timeline.get_index(KeyMoment.LEFT_TOUCHDOWN))
+
+
+def measure_release_arm_angle(body: Body, timeline: Timeline) -> Observation:
+    """The lift of the throwing arm where it is widest at the release, seen from behind."""
+    width_px = smooth_series(body.motion, body.compute_offset_px(SHOULDERS, RIGHT_WRIST)[:, 0])
+    release_index = timeline.get_index(KeyMoment.RELEASE)
+    radius = body.motion.count_samples(RELEASE_RADIUS_SEC)
+    widest_index = find_max_index(width_px, release_index - radius, release_index + radius)
+    return body.trace_arm_lift().observe_at(widest_index)
 
 
 def _get_backswing_range(body: Body, timeline: Timeline) -> tuple[int, int]:
