@@ -30,6 +30,7 @@ RIGHT_ARM = (Landmark.RIGHT_SHOULDER, Landmark.RIGHT_ELBOW, Landmark.RIGHT_WRIST
 LEFT_LEG = (Landmark.LEFT_HIP, Landmark.LEFT_KNEE, Landmark.LEFT_ANKLE)
 RIGHT_LEG = (Landmark.RIGHT_HIP, Landmark.RIGHT_KNEE, Landmark.RIGHT_ANKLE)
 
+RELEASE_UNCERTAINTY_SEC = 0.06
 UPPER_ARM_SHARE = 0.52
 MIN_PROJECTED_SHARE = 0.6
 MIN_STANCE_LEGS = 0.35
@@ -46,6 +47,11 @@ class Body:
 
     def create_signal(self, values: FloatArray, landmarks: tuple[Landmark, ...]) -> Signal:
         return Signal(self.motion, values, landmarks)
+
+    def get_release_range(self) -> tuple[int, int]:
+        """Return the samples that may hold the release, whose estimate is a frame or two out."""
+        radius = self.motion.count_samples(RELEASE_UNCERTAINTY_SEC)
+        return self.throw.release_index - radius, self.throw.release_index + radius
 
     def compute_offset_px(self, origin: Point, point: Point) -> FloatArray:
         return self.motion.get_point_px(*point) - self.motion.get_point_px(*origin)

@@ -211,7 +211,7 @@
   cause: upper_body_leads
   unit: degrees
   unit_description: of arm swing left when your $block foot lands
-  noise: 25
+  noise: 28
   plausible_range: [40, 360]
   cue: Leave it behind
   observation: The discus had $value left to travel when your $block foot landed
@@ -220,9 +220,9 @@
   refinement_title: Keep your pull long
   refinement_advice: Look at the back of the circle for a moment longer as your feet land.
   too_low:
-    elite_limit: 220
+    elite_limit: 210
     school_limit: 170
-    fault_value: 110
+    fault_value: 100
     title: Keep the discus back longer
     remark: so your arm had already caught up
     explanation: >-
@@ -331,7 +331,7 @@
     drills: [line_step_through, half_turn, turn_and_hold, south_african]
 
 - key: discus.bent_block_leg
-  metric: release_knee_angle
+  metric: block_knee_extension
   label: Block knee
   phase: release
   focus_areas: [block, release]
@@ -349,9 +349,9 @@
   refinement_title: Keep your block leg firm
   refinement_advice: Push the ground away with your $block foot as your hip comes round.
   too_low:
-    elite_limit: 170
-    school_limit: 156
-    fault_value: 136
+    elite_limit: 172
+    school_limit: 158
+    fault_value: 138
     title: Firm up your block leg
     remark: so the block gave way
     explanation: >-

@@ -367,7 +367,7 @@
     drills: [step_back_put, hip_pop, cross_and_hold]
 
 - key: shot.bent_block_leg
-  metric: release_knee_angle
+  metric: block_knee_extension
   label: Block knee
   phase: release
   focus_areas: [block, release]
@@ -385,9 +385,9 @@
   refinement_title: Keep your block leg firm
   refinement_advice: Time your $block leg to lock just as your arm does.
   too_low:
-    elite_limit: 171
-    school_limit: 158
-    fault_value: 138
+    elite_limit: 173
+    school_limit: 160
+    fault_value: 140
     title: Firm up your block leg
     remark: so the block gave way
     explanation: >-

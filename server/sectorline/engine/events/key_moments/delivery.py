@@ -15,14 +15,12 @@ from sectorline.engine.events.series import (
 from sectorline.engine.events.timeline import KeyMoment, Timeline
 from sectorline.engine.pose.sequence import FloatArray
 
-LANDED_STRIDE_FRACTION = 0.7
-LANDED_SPEED_FRACTION = 0.12
 MIN_RECOVERY_SEC = 0.25
 MAX_RECOVERY_SEC = 0.6
 BACKSWING_TOLERANCE_DEG = 10.0
 """The shoulders rest at the end of a backswing, so it ends when they have left by this much."""
 MAX_STANDING_DELIVERY_SEC = 1.0
-MIN_DELIVERY_SEC = 0.1
+MIN_DELIVERY_SEC = 0.07
 STANDING_WIND_UP_SEC = 0.8
 STANDING_POWER_POSITION_SEC = 0.15
 MIN_LEAD_IN_SEC = 0.4
@@ -48,15 +46,14 @@ def find_stride_fraction_index(
     return find_first_index(stride_legs >= threshold, first_index, widest_index)
 
 
-def find_left_touchdown_index(body: Body, stride_legs: FloatArray, crossed_index: int) -> int:
-    """Return when the left foot, which was furthest behind at crossed_index, stops in front."""
-    release_index = body.throw.release_index
-    speeds = np.gradient(stride_legs)
-    is_slow = speeds <= LANDED_SPEED_FRACTION * speeds[crossed_index : release_index + 1].max()
-    open_index = find_stride_fraction_index(
-        stride_legs, crossed_index, release_index, LANDED_STRIDE_FRACTION
-    )
-    return find_first_index(is_slow, open_index, max(get_last_touchdown_index(body), open_index))
+def estimate_left_touchdown_index(body: Body, open_index: int, descent_sec: float) -> int:
+    """Return when the left foot lands, descent_sec after the stride is nearly open.
+
+    The landing itself is the corner of a plateau, which noise moves far more than the steep slope
+    before it.
+    """
+    touchdown_index = open_index + body.motion.count_samples(descent_sec)
+    return max(min(touchdown_index, get_last_touchdown_index(body)), open_index)
 
 
 def find_backswing_index(body: Body, last_index: int, max_duration_sec: float) -> int:

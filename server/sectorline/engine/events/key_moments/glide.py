@@ -26,8 +26,8 @@ MAX_CROUCH_TO_RELEASE_SEC = 1.8
 MIN_PUT_SEC = 0.17
 MIN_KICK_LEGS = 0.4
 GATHERED_TOLERANCE_LEGS = 0.1
-TOE_OFF_STRIDE_FRACTION = 0.75
-LANDED_LIFT_FRACTION = 0.2
+TOE_OFF_STRIDE_FRACTION = 0.9
+LANDED_LIFT_FRACTION = 0.14
 RIGHT_TOUCHDOWN_FRACTION = 0.65
 """The right foot skims the ground, so its landing is timed between toe-off and left touchdown."""
 START_SEC = 0.8
@@ -45,16 +45,20 @@ def find_glide_timeline(body: Body) -> Timeline:
         return find_standing_timeline(body)
 
     crouch_index = find_last_index(kick_legs < GATHERED_TOLERANCE_LEGS, gathered_index, split_index)
-    open_index = find_stride_fraction_index(
-        stride_legs, crouch_index, split_index, TOE_OFF_STRIDE_FRACTION
+    # A pan is sideways, so the ankle's own height is steadier than its height above the other.
+    height_px = smooth_series(body.motion, body.motion.get_point_px(*LEFT_ANKLE)[:, 1])
+    top_index = find_max_index(height_px, crouch_index, planted_index)
+    left_touchdown_index = _find_left_touchdown_index(height_px, top_index, planted_index)
+    toe_off_index = min(
+        find_stride_fraction_index(stride_legs, crouch_index, split_index, TOE_OFF_STRIDE_FRACTION),
+        top_index,
     )
-    left_touchdown_index = _find_left_touchdown_index(body, open_index, planted_index)
     indices = {
         KeyMoment.START: max(crouch_index - count_samples(START_SEC), 0),
         KeyMoment.CROUCH: crouch_index,
-        KeyMoment.RIGHT_TOE_OFF: open_index,
+        KeyMoment.RIGHT_TOE_OFF: toe_off_index,
         KeyMoment.RIGHT_TOUCHDOWN: interpolate_index(
-            open_index, left_touchdown_index, RIGHT_TOUCHDOWN_FRACTION
+            toe_off_index, left_touchdown_index, RIGHT_TOUCHDOWN_FRACTION
         ),
         KeyMoment.LEFT_TOUCHDOWN: left_touchdown_index,
         **find_finish_indices(body),
@@ -71,11 +75,8 @@ def _trace_split_legs(body: Body) -> FloatArray:
     return np.hypot(stride_legs, smooth_series(body.motion, gap_legs))
 
 
-def _find_left_touchdown_index(body: Body, open_index: int, planted_index: int) -> int:
-    """Return when the left ankle has dropped from the top of the kick to its planted height."""
-    lift_legs = smooth_series(body.motion, body.compute_offset_legs(RIGHT_ANKLE, LEFT_ANKLE)[:, 1])
-    top_index = find_max_index(
-        lift_legs, open_index, interpolate_index(open_index, planted_index, 0.5)
-    )
-    threshold = np.interp(LANDED_LIFT_FRACTION, (0, 1), lift_legs[[planted_index, top_index]])
-    return find_first_index(lift_legs <= threshold, top_index, planted_index)
+def _find_left_touchdown_index(height_px: FloatArray, top_index: int, planted_index: int) -> int:
+    """Return when the left ankle has dropped from the top of the kick to the ground."""
+    ground_index = find_min_index(height_px, top_index, planted_index)
+    threshold_px = np.interp(LANDED_LIFT_FRACTION, (0, 1), height_px[[ground_index, top_index]])
+    return find_first_index(height_px <= threshold_px, top_index, ground_index)

@@ -5,9 +5,9 @@ import numpy as np
 from sectorline.engine.enums import ThrowType
 from sectorline.engine.events.body import RIGHT_SHOULDER, RIGHT_WRIST, Body
 from sectorline.engine.events.key_moments.delivery import (
+    estimate_left_touchdown_index,
     explain_missing_start,
     find_finish_indices,
-    find_left_touchdown_index,
     find_stride_fraction_index,
     trace_stride_legs,
 )
@@ -27,9 +27,12 @@ MAX_DELIVERY_SEC = 0.6
 STANDING_DELIVERY_SEC = 0.25
 MIN_FULL_STEP_COUNT = 4
 RIGHT_TOUCHDOWN_STRIDE_FRACTION = 0.4
+OPEN_STRIDE_FRACTION = 0.8
+DESCENT_SEC = 0.085
 STEP_START_LEGS = 0.1
 CARRY_REACH_LEGS = 0.25
 """A hand that is less than this behind the shoulder is carrying the javelin, not drawing it."""
+WITHDRAWAL_SIGMA_SEC = 0.1
 MIN_APPROACH_SEC = 0.3
 
 
@@ -39,7 +42,7 @@ def find_javelin_timeline(body: Body) -> Timeline:
     step_indices = _find_step_indices(body, stride_legs)
     left_touchdown_index = max(release_index - count_samples(STANDING_DELIVERY_SEC), 0)
     if step_indices:
-        left_touchdown_index = find_left_touchdown_index(body, stride_legs, step_indices[-1])
+        left_touchdown_index = _find_plant_index(body, stride_legs, step_indices[-1])
     indices = {
         KeyMoment.LEFT_TOUCHDOWN: left_touchdown_index,
         KeyMoment.ARM_STRIKE: interpolate_index(left_touchdown_index, release_index, 0.5),
@@ -55,6 +58,13 @@ def find_javelin_timeline(body: Body) -> Timeline:
     is_run_cut_off = len(step_indices) > 1 and missing_reason is UnmeasuredReason.BEFORE_CLIP
     is_full = is_run_cut_off or len(step_indices) >= MIN_FULL_STEP_COUNT
     return Timeline(indices, ThrowType.FULL if is_full else ThrowType.PARTIAL, missing_reason)
+
+
+def _find_plant_index(body: Body, stride_legs: FloatArray, step_index: int) -> int:
+    open_index = find_stride_fraction_index(
+        stride_legs, step_index, body.throw.release_index, OPEN_STRIDE_FRACTION
+    )
+    return estimate_left_touchdown_index(body, open_index, DESCENT_SEC)
 
 
 def _find_step_indices(body: Body, stride_legs: FloatArray) -> list[int]:
@@ -74,13 +84,15 @@ def _find_step_indices(body: Body, stride_legs: FloatArray) -> list[int]:
         end_index = reversal_index
     if not step_indices:
         return []
-    touchdown_index = find_left_touchdown_index(body, stride_legs, step_indices[-1])
+    touchdown_index = _find_plant_index(body, stride_legs, step_indices[-1])
     return step_indices if touchdown_index >= earliest_plant_index else []
 
 
 def _find_run_indices(body: Body, step_indices: list[int]) -> dict[KeyMoment, int]:
     start_index, impulse_index = step_indices[0], step_indices[-2]
-    reach_legs = smooth_series(body.motion, body.estimate_lead_legs(RIGHT_WRIST, RIGHT_SHOULDER))
+    reach_legs = smooth_series(
+        body.motion, body.estimate_lead_legs(RIGHT_WRIST, RIGHT_SHOULDER), WITHDRAWAL_SIGMA_SEC
+    )
     withdrawal_index = find_last_index(reach_legs < CARRY_REACH_LEGS, start_index, impulse_index)
     indices = {KeyMoment.WITHDRAWAL: withdrawal_index, KeyMoment.RIGHT_TOE_OFF: impulse_index}
     if withdrawal_index - start_index >= body.motion.count_samples(MIN_APPROACH_SEC):

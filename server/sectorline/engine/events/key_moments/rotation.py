@@ -7,10 +7,10 @@ left foot goes to the front. So the stride has a maximum, a minimum and a final 
 from sectorline.engine.enums import ThrowType
 from sectorline.engine.events.body import Body
 from sectorline.engine.events.key_moments.delivery import (
+    estimate_left_touchdown_index,
     explain_missing_start,
     find_backswing_index,
     find_finish_indices,
-    find_left_touchdown_index,
     find_standing_timeline,
     find_stride_fraction_index,
     get_last_touchdown_index,
@@ -28,6 +28,10 @@ MAX_SWEEP_SEC = 0.8
 MAX_ENTRY_SEC = 1.8
 MAX_WIND_UP_SEC = 1.2
 MIN_WIND_UP_SEC = 0.1
+PLANTED_FRACTION = 0.75
+"""Of the time from the step to the release. Later, the pivot of the right foot moves its ankle."""
+OPEN_STRIDE_FRACTION = 0.9
+DESCENT_SEC = 0.035
 RIGHT_TOUCHDOWN_STRIDE_FRACTION = 0.15
 RIGHT_TOE_OFF_SWEEP_FRACTION = -0.5
 LEFT_TOE_OFF_SWEEP_FRACTION = 0.8
@@ -41,7 +45,11 @@ def find_rotation_timeline(body: Body) -> Timeline:
     if step_index is None:
         return find_standing_timeline(body)
 
-    left_touchdown_index = find_left_touchdown_index(body, stride_legs, step_index)
+    planted_index = interpolate_index(step_index, body.throw.release_index, PLANTED_FRACTION)
+    open_index = find_stride_fraction_index(
+        stride_legs, step_index, planted_index, OPEN_STRIDE_FRACTION
+    )
+    left_touchdown_index = estimate_left_touchdown_index(body, open_index, DESCENT_SEC)
     indices = {
         KeyMoment.RIGHT_TOUCHDOWN: find_stride_fraction_index(
             stride_legs, step_index, left_touchdown_index, RIGHT_TOUCHDOWN_STRIDE_FRACTION

@@ -17,13 +17,14 @@ from sectorline.engine.events.body import (
     Body,
 )
 from sectorline.engine.events.observation import Observation, UnmeasurableError, UnmeasuredReason
-from sectorline.engine.events.signal import HIGH_QUANTILE, PERCENT
+from sectorline.engine.events.signal import HIGH_QUANTILE, PERCENT, Signal
 from sectorline.engine.events.timeline import KeyMoment, Timeline, interpolate_index
 
 LANDING_FRACTION = 0.4
 """The share of the delivery in which both feet are still where they landed."""
 IMAGE_LEFT_SIGN = -1.0
 STRAIGHT_DEG = 180.0
+MIN_REVERSED_KNEE_DEG = 140.0
 MAX_HIDDEN_BEND_DEG = 25.0
 
 
@@ -66,12 +67,13 @@ def measure_shoulder_position(body: Body, timeline: Timeline) -> Observation:
 
 
 def measure_release_knee_angle(body: Body, timeline: Timeline) -> Observation:
-    """The angle of the left knee at the release. One that seems to bend backwards is straight."""
-    signal = body.trace_joint_angle(LEFT_LEG)
-    thigh_px, shank_px = np.diff(body.motion.xy_px[:, LEFT_LEG], axis=1).swapaxes(0, 1)
-    bend_px2 = thigh_px[:, 1] * shank_px[:, 0] - thigh_px[:, 0] * shank_px[:, 1]
-    angle_deg = np.where(body.throw.forward_sign * bend_px2 < 0, STRAIGHT_DEG, signal.values)
-    return replace(signal, values=angle_deg).observe_at(timeline.get_index(KeyMoment.RELEASE))
+    """The angle of the left knee at the release."""
+    return _trace_block_knee(body).observe_at(timeline.get_index(KeyMoment.RELEASE))
+
+
+def measure_block_knee_extension(body: Body, timeline: Timeline) -> Observation:
+    """The straightest that the left knee gets within a frame or two of the release."""
+    return _trace_block_knee(body).observe_max(*body.get_release_range())
 
 
 def measure_release_trunk_lean(body: Body, timeline: Timeline) -> Observation:
@@ -104,3 +106,12 @@ def measure_recovery_drift(body: Body, timeline: Timeline) -> Observation:
 def _get_landing_range(timeline: Timeline) -> tuple[int, int]:
     touchdown_index, release_index = timeline.get_range(KeyMoment.LEFT_TOUCHDOWN, KeyMoment.RELEASE)
     return touchdown_index, interpolate_index(touchdown_index, release_index, LANDING_FRACTION)
+
+
+def _trace_block_knee(body: Body) -> Signal:
+    """A knee that seems to bend backwards is straight, with its landmark misplaced."""
+    signal = body.trace_joint_angle(LEFT_LEG)
+    thigh_px, shank_px = np.diff(body.motion.xy_px[:, LEFT_LEG], axis=1).swapaxes(0, 1)
+    bend_px2 = thigh_px[:, 1] * shank_px[:, 0] - thigh_px[:, 0] * shank_px[:, 1]
+    is_reversed = (body.throw.forward_sign * bend_px2 < 0) & (signal.values > MIN_REVERSED_KNEE_DEG)
+    return replace(signal, values=np.where(is_reversed, STRAIGHT_DEG, signal.values))

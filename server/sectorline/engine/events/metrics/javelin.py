@@ -1,28 +1,27 @@
 """Metrics of the javelin throw."""
 
 from sectorline.engine.events.body import RIGHT_ARM, RIGHT_SHOULDER, RIGHT_WRIST, SHOULDERS, Body
-from sectorline.engine.events.observation import Observation, UnmeasurableError
+from sectorline.engine.events.observation import Observation, UnmeasurableError, UnmeasuredReason
 from sectorline.engine.events.series import smooth_series
 from sectorline.engine.events.signal import PERCENT
 from sectorline.engine.events.timeline import KeyMoment, Timeline
 
 CARRY_SEC = 0.8
 """The last strides before the withdrawal."""
-PICK_UP_SEC = 0.3
-"""The first step, in which the athlete may still be lifting the javelin."""
+MIN_CARRY_HEIGHT_TORSOS = -0.2
 CARRY_TREND_SIGMA_SEC = 0.2
 STANDING_WIND_UP_SEC = 0.5
-RELEASE_RADIUS_SEC = 0.05
 
 
 def measure_carry_range(body: Body, timeline: Timeline) -> Observation:
-    """How far the hand bounces beside the shoulder in the run, apart from any slow lift."""
-    first_index, last_index = _get_carry_range(body, timeline)
-    if first_index - timeline.get_index(KeyMoment.START) < body.motion.count_samples(PICK_UP_SEC):
-        raise UnmeasurableError(timeline.missing_reason)
+    """How far the hand bounces above the shoulder in the run, apart from any slow lift."""
+    carry = _get_carry_range(body, timeline)
     height = body.compute_offset_px(RIGHT_SHOULDER, RIGHT_WRIST)[:, 1] / body.scale.torso_length_px
+    # A hand that swings below the shoulder is the free one, which tracking took for the other.
+    if body.create_signal(height, RIGHT_ARM).observe_min(*carry).value < MIN_CARRY_HEIGHT_TORSOS:
+        raise UnmeasurableError(UnmeasuredReason.NOT_TRACKED)
     bounce = height - smooth_series(body.motion, height, CARRY_TREND_SIGMA_SEC)
-    return body.create_signal(PERCENT * bounce, RIGHT_ARM).observe_spread(first_index, last_index)
+    return body.create_signal(PERCENT * bounce, RIGHT_ARM).observe_spread(*carry)
 
 
 def measure_approach_trunk_lean(body: Body, timeline: Timeline) -> Observation:
@@ -63,9 +62,7 @@ def measure_plant_reach(body: Body, timeline: Timeline) -> Observation:
 
 def measure_release_elbow_angle(body: Body, timeline: Timeline) -> Observation:
     """The highest lift of the upper arm as it passes the shoulder."""
-    release_index = timeline.get_index(KeyMoment.RELEASE)
-    radius = body.motion.count_samples(RELEASE_RADIUS_SEC)
-    return body.trace_upper_arm_lift().observe_max(release_index - radius, release_index + radius)
+    return body.trace_upper_arm_lift().observe_max(*body.get_release_range())
 
 
 def _get_carry_range(body: Body, timeline: Timeline) -> tuple[int, int]:

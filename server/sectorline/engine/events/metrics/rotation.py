@@ -26,7 +26,6 @@ from sectorline.engine.events.signal import PERCENT
 from sectorline.engine.events.timeline import KeyMoment, Timeline
 from sectorline.engine.motion.geometry import compute_length
 
-RELEASE_RADIUS_SEC = 0.06
 MIN_ARM_SWING_LEGS = 0.3
 BACKSWING_RADIUS_SEC = 0.15
 
@@ -104,9 +103,7 @@ def measure_remaining_arm_sweep(body: Body, timeline: Timeline) -> Observation:
 def measure_release_arm_angle(body: Body, timeline: Timeline) -> Observation:
     """The lift of the throwing arm where it is widest at the release, seen from behind."""
     width_px = smooth_series(body.motion, body.compute_offset_px(SHOULDERS, RIGHT_WRIST)[:, 0])
-    release_index = timeline.get_index(KeyMoment.RELEASE)
-    radius = body.motion.count_samples(RELEASE_RADIUS_SEC)
-    widest_index = find_max_index(width_px, release_index - radius, release_index + radius)
+    widest_index = find_max_index(width_px, *body.get_release_range())
     return body.trace_arm_lift().observe_at(widest_index)
 
 

@@ -21,7 +21,6 @@ from sectorline.engine.motion.geometry import compute_length
 
 ARM_STRIKE_START_SEC, ARM_STRIKE_END_SEC = 0.16, 0.06
 """Before the release."""
-ARM_EXTENSION_RADIUS_SEC = 0.06
 MIN_EXTENDED_REACH_ARMS = 0.75
 """Every put ends with a long arm, so a shorter one is a blurred arm that tracking lost."""
 
@@ -75,10 +74,8 @@ def measure_put_elbow_angle(body: Body, timeline: Timeline) -> Observation:
 def measure_put_arm_elevation(body: Body, timeline: Timeline) -> Observation:
     """The elevation of the line from shoulder to wrist where the arm is longest, at the release."""
     offset_px = body.compute_offset_px(RIGHT_SHOULDER, RIGHT_WRIST)
-    release_index = timeline.get_index(KeyMoment.RELEASE)
-    radius = body.motion.count_samples(ARM_EXTENSION_RADIUS_SEC)
     reach_arms = smooth_series(body.motion, compute_length(offset_px) / body.scale.arm_length_px)
-    extended_index = find_max_index(reach_arms, release_index - radius, release_index + radius)
+    extended_index = find_max_index(reach_arms, *body.get_release_range())
     if reach_arms[extended_index] < MIN_EXTENDED_REACH_ARMS:
         raise UnmeasurableError(UnmeasuredReason.NOT_TRACKED)
     x_px, y_px = offset_px.T
