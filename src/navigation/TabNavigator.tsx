@@ -36,7 +36,11 @@ export function TabNavigator() {
         tabBarLabelStyle: typography.caption,
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, elevation: 0 },
         tabBarIcon: ({ focused }) => (
-          <Icon name={TAB_ICONS[route.name]} size={24} color={focused ? 'actionText' : 'onSurfaceVariant'} />
+          <Icon
+            name={TAB_ICONS[route.name]}
+            size={24}
+            color={focused ? 'actionText' : 'onSurfaceVariant'}
+          />
         ),
       })}
     >

@@ -6,3 +6,4 @@ export function Image(imageProps: ViewProps) {
 
 Image.clearDiskCache = jest.fn(async () => true);
 Image.clearMemoryCache = jest.fn(async () => true);
+Image.loadAsync = jest.fn(async () => ({ release: jest.fn() }));

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { notifyManager, onlineManager } from '@tanstack/react-query';
+import { notifyManager, onlineManager, timeoutManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
 
 import { apiMock } from './apiMock';
@@ -28,6 +28,14 @@ configure({ asyncUtilTimeout: 10_000 });
 
 // React Query notifies its observers from a timer, outside the test's own act scope.
 notifyManager.setNotifyFunction((notify) => act(notify));
+
+// Its garbage collection timers run for minutes, and would keep Jest's process alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  clearInterval: (timer) => clearInterval(timer),
+});
 
 beforeEach(async () => {
   apiMock.reset();

@@ -32,13 +32,6 @@ export function AnalysisRow({ analysis, onPress, hasDay = false, badge }: Analys
   return (
     <ThrowRow
       {...describeThrow(analysis, units, hasDay)}
-      details={[
-        title && EVENT_LABELS[event],
-        hasDay ? formatDayAndTime(thrownAt) : formatTime(thrownAt),
-        analysis.athleteLabel,
-        distance !== null && formatDistance(distance, units),
-        analysis.throwType === 'partial' && 'Partial',
-      ]}
       statusText={getStatusText(analysis)}
       badge={badge}
       outcome={analysis.score ?? (status === 'failed' ? 'failed' : 'pending')}

@@ -7,7 +7,7 @@ const fixedColors = {
   onHeroVariant: '#E9E3FF',
   heroControlFill: 'rgba(255, 255, 255, 0.14)',
   heroLine: 'rgba(255, 255, 255, 0.16)',
-  heroSuccess: '#A7F3C4',
+  heroSuccess: '#BBF7D0',
 
   videoBackground: '#0B0B14',
   overlayFill: 'rgba(11, 11, 20, 0.7)',
