@@ -57,10 +57,17 @@ def create_bucket(settings: S3Settings) -> None:
         client.create_bucket(Bucket=settings.bucket)
 
 
-def delete_bucket(settings: S3Settings) -> None:
-    object_store = S3ObjectStore(settings)
-    object_store.delete_objects(object_store.list_keys(""))
-    create_s3_client(settings, settings.endpoint_url).delete_bucket(Bucket=settings.bucket)
+@contextmanager
+def create_temporary_bucket(store_settings: S3Settings) -> Iterator[S3Settings]:
+    """Yield the settings of a new, empty bucket in the store of store_settings."""
+    settings = store_settings.model_copy(update={"bucket": f"sectorline-test-{uuid4().hex}"})
+    create_bucket(settings)
+    try:
+        yield settings
+    finally:
+        object_store = S3ObjectStore(settings)
+        object_store.delete_objects(object_store.list_keys(""))
+        create_s3_client(settings, settings.endpoint_url).delete_bucket(Bucket=settings.bucket)
 
 
 def _connect_to_cluster(database_url: str) -> Connection:

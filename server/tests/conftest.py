@@ -5,6 +5,7 @@ Redis key prefix and object directory. A test that requests none of these fixtur
 """
 
 from contextlib import ExitStack
+from datetime import timedelta
 from functools import partial
 from uuid import uuid4
 
@@ -13,8 +14,15 @@ import pytest
 from sqlalchemy import NullPool, create_engine
 
 from dev.app import create_dev_app
-from dev.provisioning import create_temporary_database, delete_redis_keys
+from dev.provisioning import (
+    create_temporary_bucket,
+    create_temporary_database,
+    delete_redis_keys,
+    find_free_port,
+)
 from dev.settings import DevSettings
+from sectorline.clock import get_utc_now
+from sectorline.config import S3Settings
 from sectorline.database import db
 from sectorline.extensions import get_object_store
 from tests.factories import create_user
@@ -118,3 +126,34 @@ def anonymous_client(create_client):
 @pytest.fixture
 def run_jobs(app):
     return partial(run_queued_jobs, app)
+
+
+@pytest.fixture
+def clock(time_machine):
+    """A clock for shift and move_to. It starts at noon UTC tomorrow, far from a quota reset."""
+    time_machine.move_to((get_utc_now() + timedelta(days=1)).replace(hour=12))
+    return time_machine
+
+
+@pytest.fixture
+def closed_port():
+    """A loopback port that refuses connections."""
+    return find_free_port()
+
+
+@pytest.fixture(scope="session")
+def s3_settings():
+    if not DevSettings().s3_endpoint_url:
+        pytest.skip("S3_ENDPOINT_URL is not set")
+    with create_temporary_bucket(S3Settings()) as settings:
+        yield settings
+
+
+@pytest.fixture
+def unreachable_s3_settings(closed_port):
+    return S3Settings(
+        endpoint_url=f"http://127.0.0.1:{closed_port}",
+        public_endpoint_url=None,
+        access_key_id="unused",
+        secret_access_key="unused",
+    )

@@ -1,8 +1,10 @@
 from concurrent.futures import ThreadPoolExecutor
-from threading import Barrier
+from contextlib import contextmanager
+from threading import Barrier, Thread
 
 from flask import has_app_context
 from flask.testing import FlaskClient
+from werkzeug.serving import make_server
 
 from sectorline.auth.tokens import create_session_token
 from sectorline.database import db
@@ -41,3 +43,14 @@ def run_concurrently(function, arguments):
 
     with ThreadPoolExecutor(len(arguments)) as executor:
         return list(executor.map(call_after_barrier, arguments))
+
+
+@contextmanager
+def serve_app(app):
+    """Serve app on a free loopback port, for a client that needs a socket, and yield its URL."""
+    server = make_server("127.0.0.1", 0, app, threaded=True)
+    Thread(target=server.serve_forever, kwargs={"poll_interval": 0.01}).start()
+    try:
+        yield f"http://127.0.0.1:{server.port}"
+    finally:
+        server.shutdown()

@@ -1,0 +1,31 @@
+"""Points one of the current application's dependencies at a closed loopback port."""
+
+from contextlib import contextmanager
+from dataclasses import replace
+from unittest.mock import patch
+
+from flask import current_app
+from sqlalchemy import event
+
+from sectorline.database import db
+from sectorline.storage.s3 import S3ObjectStore
+
+
+def simulate_object_store_outage(unreachable_s3_settings):
+    object_store = S3ObjectStore(unreachable_s3_settings)
+    dependencies = replace(current_app.extensions["dependencies"], object_store=object_store)
+    return patch.dict(current_app.extensions, dependencies=dependencies)
+
+
+@contextmanager
+def simulate_database_outage(closed_port):
+    def redirect_connection(_dialect, _record, _arguments, parameters):
+        parameters.update(host="127.0.0.1", port=closed_port)
+
+    engine = db.engine
+    event.listen(engine, "do_connect", redirect_connection)
+    engine.dispose()
+    try:
+        yield
+    finally:
+        event.remove(engine, "do_connect", redirect_connection)

@@ -1,0 +1,188 @@
+"""Each fault ends in a result, or in a reason and a way to retry, and is charged at most once."""
+
+import socket
+import sys
+from contextlib import ExitStack
+
+import pytest
+import requests
+from sqlalchemy.exc import OperationalError
+
+from dev.processes import build_environment, run_process, run_production_api, wait_until
+from sectorline.clock import get_utc_now
+from sectorline.job_queue import RECOVERY_INTERVAL, TaskName
+from tests.support.api import (
+    get_error,
+    get_outcome,
+    get_used_count,
+    post_analysis,
+    script_engine,
+    submit_analysis,
+    upload_video,
+)
+from tests.support.clients import create_client
+from tests.support.database import list_populated_tables
+from tests.support.jobs import pop_job, run_task
+from tests.support.outages import simulate_database_outage, simulate_object_store_outage
+
+
+@pytest.fixture
+def run_recovery(app, run_jobs, time_machine):
+    def run():
+        time_machine.move_to(get_utc_now() + RECOVERY_INTERVAL)
+        run_task(app, TaskName.RECOVER_ANALYSES)
+        run_jobs()
+
+    return run
+
+
+def assert_complete_and_charged_once(client, path):
+    assert get_outcome(client, path) == ("complete", None)
+    assert get_used_count(client) == 1
+
+
+def test_analysis_of_a_killed_worker_is_run_again(client, run_recovery, settings, tmp_path):
+    script_engine(client, {"kind": "no_answer"})
+    path = submit_analysis(client)
+    environment = build_environment(settings) | {"TMPDIR": str(tmp_path)}
+    with run_process([sys.executable, "-m", "dev", "worker"], environment, tmp_path / "log"):
+        wait_until(lambda: client.get(path).json["thumbnailUrl"])
+    script_engine(client)
+    assert get_outcome(client, path) == ("analysing", None)
+
+    run_recovery()
+
+    assert_complete_and_charged_once(client, path)
+
+
+def test_analysis_of_a_live_worker_is_not_run_again(client, engine, run_jobs, run_recovery):
+    engine.side_effects = [lambda _: run_recovery()]
+    path = submit_analysis(client)
+
+    run_jobs()
+
+    assert len(engine.requests) == 1
+    assert_complete_and_charged_once(client, path)
+
+
+def test_deleting_an_analysis_during_its_job_leaves_nothing(client, engine, object_store, run_jobs):
+    path = submit_analysis(client)
+
+    def delete_analysis(_request):
+        client.delete(path)
+        run_jobs()
+
+    engine.side_effects = [delete_analysis]
+
+    run_jobs()
+
+    assert list_populated_tables() == {"users", "quota_charges"}
+    assert list(object_store.list_keys("")) == []
+
+
+def test_submission_during_a_redis_outage_runs_afterwards(
+    client, closed_port, create_test_app, run_recovery, user
+):
+    video_id = upload_video(client)
+    app_without_redis = create_test_app(redis_url=f"redis://127.0.0.1:{closed_port}")
+    path = submit_analysis(create_client(app_without_redis, user), video_id)
+
+    run_recovery()
+
+    assert_complete_and_charged_once(client, path)
+
+
+@pytest.mark.usefixtures("app")
+def test_codes_are_sent_and_limited_during_a_redis_outage(
+    closed_port, settings, unreachable_s3_settings, tmp_path
+):
+    environment = build_environment(settings, unreachable_s3_settings) | {
+        "REDIS_URL": f"redis://127.0.0.1:{closed_port}",
+        "CODE_ADDRESS_RATE_LIMIT": "1 per hour",
+    }
+
+    with run_production_api(environment, tmp_path / "log") as api_url:
+        body = {"email": "sam@example.com"}
+        responses = [requests.post(f"{api_url}/auth/code", json=body) for _ in range(2)]
+
+    assert [response.status_code for response in responses] == [204, 429]
+
+
+def test_submission_during_an_object_store_outage_is_not_charged(client, unreachable_s3_settings):
+    video_id = upload_video(client)
+
+    with simulate_object_store_outage(unreachable_s3_settings):
+        response = post_analysis(client, video_id)
+
+    assert get_error(response) == (503, "service_unavailable")
+    assert get_used_count(client) == 0
+
+
+def test_job_during_an_object_store_outage_can_be_retried(
+    app, client, run_jobs, unreachable_s3_settings
+):
+    path = submit_analysis(client)
+    with simulate_object_store_outage(unreachable_s3_settings):
+        run_task(app, *pop_job(app))
+    assert get_outcome(client, path) == ("failed", "service_unavailable")
+
+    client.post(f"{path}/retry")
+    run_jobs()
+
+    assert_complete_and_charged_once(client, path)
+
+
+def test_submission_during_a_database_outage_can_be_repeated(client, closed_port):
+    video_id = upload_video(client)
+
+    with simulate_database_outage(closed_port):
+        response = post_analysis(client, video_id)
+
+    assert get_error(response) == (503, "service_unavailable")
+    assert post_analysis(client, video_id).status_code == 200
+
+
+def test_job_that_loses_the_database_is_run_again(
+    client, closed_port, engine, run_jobs, run_recovery
+):
+    path = submit_analysis(client)
+    with ExitStack() as outage:
+        engine.side_effects = [
+            lambda _: outage.enter_context(simulate_database_outage(closed_port))
+        ]
+        with pytest.raises(OperationalError):
+            run_jobs()
+
+    run_recovery()
+
+    assert_complete_and_charged_once(client, path)
+
+
+def test_earlier_code_survives_a_mail_outage(anonymous_client, closed_port, create_test_app, inbox):
+    body = {"email": "sam@example.com"}
+    anonymous_client.post("/auth/code", json=body)
+    client = create_client(create_test_app(mail_port=closed_port))
+
+    response = client.post("/auth/code", json=body)
+
+    assert get_error(response) == (503, "service_unavailable")
+    verification = body | {"code": inbox.get_latest_code()}
+    assert client.post("/auth/verify", json=verification).status_code == 200
+
+
+def test_silent_mail_server_times_out(create_test_app):
+    with socket.create_server(("127.0.0.1", 0)) as silent_server:
+        app = create_test_app(mail_port=silent_server.getsockname()[1], mail_timeout_sec=0.1)
+
+        response = create_client(app).post("/auth/code", json={"email": "sam@example.com"})
+
+    assert get_error(response) == (503, "service_unavailable")
+
+
+def test_code_is_not_sent_in_clear_text_when_starttls_is_unavailable(create_test_app, inbox):
+    client = create_client(create_test_app(mail_security="starttls"))
+
+    response = client.post("/auth/code", json={"email": "sam@example.com"})
+
+    assert get_error(response) == (503, "service_unavailable")
+    assert inbox.messages == []
