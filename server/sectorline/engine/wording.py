@@ -11,7 +11,7 @@ from sectorline.engine.report import CheckStatus, MeasurementUnit
 from sectorline.engine.scoring import ScoredCheck
 
 UNIT_SYMBOLS = {MeasurementUnit.DEGREES: "°", MeasurementUnit.PERCENT: "%"}
-BORDERLINE_REMARK = "close to the edge of the target"
+BORDERLINE_REMARK = "just outside the target"
 CAMERA_POSITIONS = {CameraView.SIDE: "side-on", CameraView.REAR: "from behind"}
 UNMEASURED_TEXTS = {
     UnmeasuredReason.UNSUPPORTED_VIEW: (
@@ -72,7 +72,7 @@ def describe_strength(scored: ScoredCheck, handedness: Handedness) -> str:
     """Praise a passed check. Name any other as the strongest part, without praise."""
     if scored.status is CheckStatus.PASSED:
         return render_text(scored.check.strength, handedness)
-    return f"{scored.check.label} was the strongest part of this throw, though not yet on target"
+    return f"Your strongest part, though not yet on target: {scored.check.label.lower()}"
 
 
 def describe_measurement(scored: ScoredCheck, handedness: Handedness) -> str:

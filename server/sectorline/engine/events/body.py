@@ -24,6 +24,8 @@ RIGHT_ELBOW = (Landmark.RIGHT_ELBOW,)
 RIGHT_WRIST = (Landmark.RIGHT_WRIST,)
 LEFT_ANKLE = (Landmark.LEFT_ANKLE,)
 RIGHT_ANKLE = (Landmark.RIGHT_ANKLE,)
+LEFT_TOE = (Landmark.LEFT_TOE,)
+RIGHT_TOE = (Landmark.RIGHT_TOE,)
 
 LEFT_ARM = (Landmark.LEFT_SHOULDER, Landmark.LEFT_ELBOW, Landmark.LEFT_WRIST)
 RIGHT_ARM = (Landmark.RIGHT_SHOULDER, Landmark.RIGHT_ELBOW, Landmark.RIGHT_WRIST)
@@ -123,3 +125,9 @@ class Body:
     def trace_upper_arm_lift(self) -> Signal:
         upper_arm_length_px = UPPER_ARM_SHARE * self.scale.arm_length_px
         return self.trace_lift_angle(RIGHT_SHOULDER, RIGHT_ELBOW, upper_arm_length_px)
+
+    def drop_lost_arm(self, signal: Signal) -> Signal:
+        """Leave out samples in which the pose model lost a blurred arm and drew a stump for it."""
+        segments_px = compute_length(np.diff(self.motion.xy_px[:, RIGHT_ARM], axis=1))
+        is_tracked = segments_px.sum(axis=1) >= MIN_PROJECTED_SHARE * self.scale.arm_length_px
+        return self.create_signal(np.where(is_tracked, signal.values, np.nan), signal.landmarks)

@@ -10,7 +10,7 @@ from sectorline.engine.recognition.recognised_throw import RecognisedThrow
 
 FULL_TURN_DEG = 360.0
 QUARTER_TURN_DEG = 90.0
-MIN_FINAL_SWEEP_DEG = 45.0
+YAW_TOLERANCE_DEG = 45.0
 """A quarter-turn mark that is closer than this to the release is timed by the release itself."""
 
 
@@ -23,32 +23,36 @@ def trace_remaining_sweep_deg(
     crosses the middle of each swing a quarter of a turn after an extreme.
     """
     release_index = throw.release_index
-    extreme_indices = find_reversal_indices(offsets[: release_index + 1], min_swing)
-    if not extreme_indices:
+    mark_indices = _find_quarter_turn_indices(offsets[: release_index + 1], min_swing)
+    if len(mark_indices) < 2:
         return np.full_like(offsets, np.nan)
-
-    mark_indices = []
-    for first_index, last_index in pairwise(extreme_indices):
-        middle = offsets[[first_index, last_index]].mean()
-        has_crossed = (offsets > middle) != (offsets[first_index] > middle)
-        mark_indices += [first_index, find_first_index(has_crossed, first_index, last_index)]
-    mark_indices.append(extreme_indices[-1])
 
     # The implement leaves on a tangent, so the hands are a quarter turn short of the sector.
     release_yaw_deg = throw.throw_yaw_deg - QUARTER_TURN_DEG
     last_yaw_deg = np.copysign(QUARTER_TURN_DEG, offsets[mark_indices[-1]] - offsets[release_index])
-    final_sweep_deg = (release_yaw_deg - last_yaw_deg + MIN_FINAL_SWEEP_DEG) % FULL_TURN_DEG
-    sweeps_deg = (
-        final_sweep_deg
-        - MIN_FINAL_SWEEP_DEG
-        + QUARTER_TURN_DEG * np.arange(len(mark_indices))[::-1]
-    )
-    # The first sample is where the clip begins, not an extreme of the orbit.
-    is_kept = (sweeps_deg >= MIN_FINAL_SWEEP_DEG) & (np.array(mark_indices) > 0)
+    final_sweep_deg = (release_yaw_deg - last_yaw_deg + YAW_TOLERANCE_DEG) % FULL_TURN_DEG
+    quarter_turn_counts = np.arange(len(mark_indices))[::-1]
+    sweeps_deg = final_sweep_deg - YAW_TOLERANCE_DEG + QUARTER_TURN_DEG * quarter_turn_counts
+    is_before_release = sweeps_deg >= YAW_TOLERANCE_DEG
     return np.interp(
         np.arange(len(offsets)),
-        np.append(np.array(mark_indices)[is_kept], release_index),
-        np.append(sweeps_deg[is_kept], 0.0),
+        np.append(np.compress(is_before_release, mark_indices), release_index),
+        np.append(sweeps_deg[is_before_release], 0.0),
         left=np.nan,
         right=np.nan,
     )
+
+
+def _find_quarter_turn_indices(offsets: FloatArray, min_swing: float) -> list[int]:
+    """Return marks a quarter turn apart that end on an extreme. The first is extrapolated."""
+    extreme_indices = find_reversal_indices(offsets, min_swing)
+    mark_indices = extreme_indices[:1]
+    for first_index, last_index in pairwise(extreme_indices):
+        middle = offsets[[first_index, last_index]].mean()
+        has_crossed = (offsets > middle) != (offsets[first_index] > middle)
+        mark_indices += [find_first_index(has_crossed, first_index, last_index), last_index]
+    # The first sample is where the clip begins, not an extreme of the orbit.
+    mark_indices = [index for index in mark_indices if index > 0]
+    if len(mark_indices) < 2:
+        return mark_indices
+    return [2 * mark_indices[0] - mark_indices[1], *mark_indices]

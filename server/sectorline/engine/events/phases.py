@@ -62,7 +62,7 @@ PHASE_DEFINITIONS_BY_EVENT = {
     ),
     ThrowEvent.JAVELIN: (
         PhaseDefinition((KeyMoment.START,), (KeyMoment.WITHDRAWAL,)),
-        PhaseDefinition((KeyMoment.WITHDRAWAL,), (KeyMoment.RIGHT_TOUCHDOWN,)),
+        PhaseDefinition((KeyMoment.WITHDRAWAL,), (KeyMoment.RIGHT_TOUCHDOWN, KeyMoment.WITHDRAWAL)),
         PhaseDefinition(
             (KeyMoment.RIGHT_TOUCHDOWN, KeyMoment.LEFT_TOUCHDOWN), (KeyMoment.LEFT_TOUCHDOWN,)
         ),

@@ -192,9 +192,9 @@
   refinement_title: Keep sinking under the ball
   refinement_advice: Let your $block knee drop as the ball climbs to its high point.
   too_high:
-    elite_limit: 70
-    school_limit: 81
-    fault_value: 94
+    elite_limit: 69
+    school_limit: 79
+    fault_value: 90
     title: Stay lower in your turns
     remark: too tall to counter the ball
     explanation: >-

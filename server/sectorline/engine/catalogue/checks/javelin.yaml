@@ -70,8 +70,8 @@
   noise: 10
   plausible_range: [30, 180]
   cue: Long arm
-  observation: Your elbow was at $value in the last crossover
-  pass_remark: with the javelin well back
+  observation: Your elbow was at $value with the javelin drawn back
+  pass_remark: ready for a long pull
   strength: A long arm through the crossovers
   refinement_title: Keep your arm long
   refinement_advice: Turn your palm up and run away from your hand.
@@ -80,9 +80,9 @@
     school_limit: 145
     fault_value: 112
     title: Straighten your throwing arm
-    remark: so the javelin was never fully back
+    remark: which cut your pull short
     explanation: >-
-      Your elbow is bent in the last crossover, which leaves the javelin close to your head. A
+      Your elbow stays bent before the throw, which leaves the javelin close to your head. A
       straight arm gives you a far longer pull, and lets your body start it.
     drills: [walking_withdrawal, continuous_crossovers, approach_run_through, five_step_throw]
 
@@ -99,7 +99,7 @@
   noise: 6
   plausible_range: [10, 160]
   cue: Hand high
-  observation: Your throwing arm was lifted $value in the last crossover
+  observation: Your drawn arm was lifted $value
   pass_remark: holding the javelin on line
   strength: Your hand stays high in the crossovers
   refinement_title: Keep your hand high
@@ -128,7 +128,7 @@
   noise: 15
   plausible_range: [0, 170]
   cue: Stay side-on
-  observation: Your chest was turned $value from the sector in the last crossover
+  observation: Your chest was turned $value from the sector before the plant
   pass_remark: side-on, with the javelin behind you
   strength: Your shoulders stay side-on in the crossovers
   refinement_title: Keep your shoulders side-on
@@ -245,7 +245,7 @@
     drills: [step_and_block, overhead_throw, three_step_throw, five_step_throw]
 
 - key: javelin.short_delivery_stride
-  metric: stance_length
+  metric: delivery_stride
   label: Throwing stride
   phase: block
   focus_areas: [block, footwork]
@@ -263,9 +263,9 @@
   refinement_title: Keep your plant long
   refinement_advice: Have your $block leg reaching ahead before your $throw foot lands.
   too_low:
-    elite_limit: 145
-    school_limit: 122
-    fault_value: 88
+    elite_limit: 138
+    school_limit: 120
+    fault_value: 86
     title: Plant further out in front
     remark: too short to stop you
     explanation: >-

@@ -137,9 +137,9 @@
   refinement_title: Keep your glide flat
   refinement_advice: Push towards the board, as if there were a low ceiling over the circle.
   too_high:
-    elite_limit: 79
-    school_limit: 88
-    fault_value: 99
+    elite_limit: 77
+    school_limit: 85
+    fault_value: 95
     title: Glide lower
     remark: riding up when you should drive across
     explanation: >-

@@ -25,6 +25,7 @@ MIN_STEP_LEGS = 0.45
 MIN_STOP_SEC = 0.6
 MAX_DELIVERY_SEC = 0.6
 STANDING_DELIVERY_SEC = 0.25
+STANDING_DRAW_SEC = 0.5
 MIN_FULL_STEP_COUNT = 4
 RIGHT_TOUCHDOWN_STRIDE_FRACTION = 0.4
 OPEN_STRIDE_FRACTION = 0.8
@@ -46,6 +47,7 @@ def find_javelin_timeline(body: Body) -> Timeline:
     indices = {
         KeyMoment.LEFT_TOUCHDOWN: left_touchdown_index,
         KeyMoment.ARM_STRIKE: interpolate_index(left_touchdown_index, release_index, 0.5),
+        KeyMoment.WITHDRAWAL: max(left_touchdown_index - count_samples(STANDING_DRAW_SEC), 0),
         **find_finish_indices(body),
     }
     if len(step_indices) > 1:

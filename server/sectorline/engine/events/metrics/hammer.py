@@ -104,8 +104,8 @@ def measure_delivery_hip_rise(body: Body, timeline: Timeline) -> Observation:
         KeyMoment.RIGHT_TOUCHDOWN, KeyMoment.RELEASE
     )
     radius = (release_index - touchdown_index) // 2
-    low = signal.observe_min(touchdown_index - radius, touchdown_index + radius)
-    high = signal.observe_max(release_index - radius, release_index + radius)
+    low = signal.observe_min(touchdown_index - radius, release_index)
+    high = signal.observe_max(*body.get_release_range())
     return replace(high, value=max(high.value - low.value, 0.0))
 
 

@@ -1,6 +1,7 @@
 """Metrics of the javelin throw."""
 
 from sectorline.engine.events.body import RIGHT_ARM, RIGHT_SHOULDER, RIGHT_WRIST, SHOULDERS, Body
+from sectorline.engine.events.metrics import delivery
 from sectorline.engine.events.observation import Observation, UnmeasurableError, UnmeasuredReason
 from sectorline.engine.events.series import smooth_series
 from sectorline.engine.events.signal import PERCENT
@@ -10,7 +11,6 @@ CARRY_SEC = 0.8
 """The last strides before the withdrawal."""
 MIN_CARRY_HEIGHT_TORSOS = -0.2
 CARRY_TREND_SIGMA_SEC = 0.2
-STANDING_WIND_UP_SEC = 0.5
 
 
 def measure_carry_range(body: Body, timeline: Timeline) -> Observation:
@@ -32,17 +32,17 @@ def measure_approach_trunk_lean(body: Body, timeline: Timeline) -> Observation:
 
 def measure_withdrawn_elbow_angle(body: Body, timeline: Timeline) -> Observation:
     """The usual angle of the throwing elbow in the last crossover."""
-    return body.trace_joint_angle(RIGHT_ARM).observe_median(*_get_crossover_range(body, timeline))
+    return body.trace_joint_angle(RIGHT_ARM).observe_median(*_get_crossover_range(timeline))
 
 
 def measure_withdrawn_arm_angle(body: Body, timeline: Timeline) -> Observation:
     """The usual lift of the throwing arm in the last crossover."""
-    return body.trace_arm_lift().observe_median(*_get_crossover_range(body, timeline))
+    return body.trace_arm_lift().observe_median(*_get_crossover_range(timeline))
 
 
 def measure_crossover_shoulder_turn(body: Body, timeline: Timeline) -> Observation:
     """How far the chest faces from the sector in the last crossover. It uses the model's depth."""
-    crossover = _get_crossover_range(body, timeline)
+    crossover = _get_crossover_range(timeline)
     signal = body.create_signal(body.compute_chest_turn_deg(crossover[1]), SHOULDERS)
     return signal.observe_median(*crossover)
 
@@ -53,16 +53,23 @@ def measure_landing_trunk_lean(body: Body, timeline: Timeline) -> Observation:
     return signal.observe_at(timeline.get_index(KeyMoment.RIGHT_TOUCHDOWN))
 
 
+def measure_delivery_stride(body: Body, timeline: Timeline) -> Observation:
+    """How far the left ankle lands ahead of the right, in a throw with a run-up to stop."""
+    if KeyMoment.RIGHT_TOUCHDOWN not in timeline.indices:
+        raise UnmeasurableError(timeline.missing_reason)
+    return delivery.measure_stance_length(body, timeline)
+
+
 def measure_plant_reach(body: Body, timeline: Timeline) -> Observation:
     """How far the hand is behind the shoulder as the left foot lands."""
     reach_px = body.throw.forward_sign * body.compute_offset_px(RIGHT_WRIST, RIGHT_SHOULDER)[:, 0]
     signal = body.create_signal(PERCENT * reach_px / body.scale.arm_length_px, RIGHT_ARM)
-    return signal.observe_at(timeline.get_index(KeyMoment.LEFT_TOUCHDOWN))
+    return body.drop_lost_arm(signal).observe_at(timeline.get_index(KeyMoment.LEFT_TOUCHDOWN))
 
 
 def measure_release_elbow_angle(body: Body, timeline: Timeline) -> Observation:
     """The highest lift of the upper arm as it passes the shoulder."""
-    return body.trace_upper_arm_lift().observe_max(*body.get_release_range())
+    return body.drop_lost_arm(body.trace_upper_arm_lift()).observe_max(*body.get_release_range())
 
 
 def _get_carry_range(body: Body, timeline: Timeline) -> tuple[int, int]:
@@ -72,9 +79,8 @@ def _get_carry_range(body: Body, timeline: Timeline) -> tuple[int, int]:
     ), withdrawal_index
 
 
-def _get_crossover_range(body: Body, timeline: Timeline) -> tuple[int, int]:
-    """Return the last crossover, or the wind-up of a throw that has none."""
+def _get_crossover_range(timeline: Timeline) -> tuple[int, int]:
+    """Return the last crossover, or the draw of a throw that has none."""
     if KeyMoment.RIGHT_TOUCHDOWN in timeline.indices:
         return timeline.get_range(KeyMoment.RIGHT_TOE_OFF, KeyMoment.RIGHT_TOUCHDOWN)
-    touchdown_index = timeline.get_index(KeyMoment.LEFT_TOUCHDOWN)
-    return touchdown_index - body.motion.count_samples(STANDING_WIND_UP_SEC), touchdown_index
+    return timeline.get_range(KeyMoment.WITHDRAWAL, KeyMoment.LEFT_TOUCHDOWN)

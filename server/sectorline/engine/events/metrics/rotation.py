@@ -8,11 +8,14 @@ from sectorline.engine.events.body import (
     HIPS,
     LEFT_ANKLE,
     LEFT_LEG,
+    LEFT_TOE,
     MIN_STANCE_LEGS,
     RIGHT_ANKLE,
     RIGHT_SHOULDER,
+    RIGHT_TOE,
     RIGHT_WRIST,
     SHOULDERS,
+    TOES,
     Body,
 )
 from sectorline.engine.events.observation import Observation, UnmeasurableError, UnmeasuredReason
@@ -47,17 +50,14 @@ def measure_backswing_arm_angle(body: Body, timeline: Timeline) -> Observation:
 
 
 def measure_entry_weight_shift(body: Body, timeline: Timeline) -> Observation:
-    """The furthest that the hips move from the right ankle to the left, seen from behind."""
-    backswing_index, toe_off_index = timeline.get_range(
-        KeyMoment.BACKSWING, KeyMoment.RIGHT_TOE_OFF
-    )
-    stance = body.create_signal(body.compute_offset_legs(RIGHT_ANKLE, LEFT_ANKLE)[:, 0], ANKLES)
-    stance_legs = stance.observe_at(backswing_index).value
+    """The furthest that the hips move from the right toe to the left, seen from behind."""
+    double_support = timeline.get_range(KeyMoment.BACKSWING, KeyMoment.RIGHT_TOE_OFF)
+    stance = body.create_signal(body.compute_offset_legs(RIGHT_TOE, LEFT_TOE)[:, 0], TOES)
+    stance_legs = stance.observe_at(double_support[0]).value
     if stance_legs < MIN_STANCE_LEGS:
         raise UnmeasurableError(UnmeasuredReason.FORESHORTENED)
-    shift = 1 + body.compute_offset_legs(LEFT_ANKLE, HIPS)[:, 0] / stance_legs
-    signal = body.create_signal(PERCENT * shift, HIPS + ANKLES)
-    return signal.observe_max(backswing_index, toe_off_index)
+    shift = 1 + body.compute_offset_legs(LEFT_TOE, HIPS)[:, 0] / stance_legs
+    return body.create_signal(PERCENT * shift, HIPS + TOES).observe_max(*double_support)
 
 
 def measure_sweep_width(body: Body, timeline: Timeline) -> Observation:
