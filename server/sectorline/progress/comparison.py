@@ -61,15 +61,16 @@ def compare_analyses(first: Analysis, second: Analysis) -> Comparison:
     _check_comparable(first, second)
     earlier, later = sorted((first, second), key=lambda item: (item.thrown_at, item.created_at))
     earlier_measurements = {(item.fix_key, item.unit): item for item in earlier.measurements}
+    changes = [
+        _compare_measurements(earlier_measurements[item.fix_key, item.unit], item)
+        for item in later.measurements
+        if (item.fix_key, item.unit) in earlier_measurements
+    ]
     return Comparison(
         earlier_analysis_id=earlier.id,
         later_analysis_id=later.id,
         is_like_for_like=_get_conditions(earlier) == _get_conditions(later),
-        changes=[
-            _compare_measurements(earlier_measurements[item.fix_key, item.unit], item)
-            for item in later.measurements
-            if (item.fix_key, item.unit) in earlier_measurements
-        ],
+        changes=sorted(changes, key=lambda change: change.direction == ChangeDirection.SAME),
     )
 
 
