@@ -1,6 +1,10 @@
 /** `npm run dev`: prepares the database, then runs the server, the mail inbox and Expo. */
+import { spawn } from 'node:child_process';
+
 import { findMissingPrerequisite, isPortFree } from './prerequisites';
-import { listServerProcesses, runDevCommand, runProcesses, type StackPorts } from './serverStack';
+import { listServerProcesses, prepareDatabase, runProcesses, type StackPorts } from './serverStack';
+
+const DEMO_EMAIL = 'demo@example.com';
 
 const ports: StackPorts = {
   api: Number(process.env.API_PORT ?? 5100),
@@ -25,13 +29,18 @@ async function main(): Promise<void> {
     }
   }
 
-  runDevCommand('prepare');
-  runDevCommand('seed-demo');
+  prepareDatabase();
   console.log(`Preview       http://localhost:${ports.app}`);
   console.log(`Mail inbox    http://localhost:${ports.inbox}`);
+  console.log(`Demo account  sign in as ${DEMO_EMAIL}; its code arrives in the mail inbox`);
   console.log('On a phone    scan the QR code below with Expo Go, on the same network\n');
 
-  runProcesses([
+  // On the first run this analyses the sample clips, so the other processes do not wait for it.
+  const demoSeed = spawn('poetry', ['run', 'python', '-m', 'dev.demo', DEMO_EMAIL], {
+    cwd: 'server',
+    stdio: ['ignore', 'inherit', 'inherit'],
+  });
+  await runProcesses([
     ...listServerProcesses(ports, '--reload'),
     {
       name: 'app',
@@ -42,6 +51,7 @@ async function main(): Promise<void> {
       raw: true,
     },
   ]);
+  demoSeed.kill();
 }
 
 void main();

@@ -10,9 +10,9 @@ export interface StackPorts {
   inbox: number;
 }
 
-/** Runs a command of server/dev to its end. It prints its own error, so a failure only exits. */
-export function runDevCommand(...commandArguments: string[]): void {
-  const { status } = spawnSync('poetry', ['run', 'python', '-m', 'dev', ...commandArguments], {
+/** Creates and migrates the database. The command prints its own error, so a failure only exits. */
+export function prepareDatabase(...options: string[]): void {
+  const { status } = spawnSync('poetry', ['run', 'python', '-m', 'dev', 'prepare', ...options], {
     cwd: 'server',
     stdio: 'inherit',
   });
@@ -36,13 +36,13 @@ export function listServerProcesses(
 }
 
 /** Runs the processes until one ends or Ctrl-C is pressed, and then stops the others. */
-export function runProcesses(processes: ConcurrentlyCommandInput[]): void {
+export async function runProcesses(processes: ConcurrentlyCommandInput[]): Promise<void> {
   const { result } = concurrently(processes, {
     prefixColors: 'auto',
     killOthersOn: ['success', 'failure'],
     killTimeout: 3000,
   });
-  result.catch(() => {
+  await result.catch(() => {
     process.exitCode = 1;
   });
 }

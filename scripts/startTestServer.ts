@@ -1,7 +1,7 @@
 /** Starts the server for the end-to-end tests, on an empty database of its own. */
 import path from 'node:path';
 
-import { listServerProcesses, runDevCommand, runProcesses } from './serverStack';
+import { listServerProcesses, prepareDatabase, runProcesses } from './serverStack';
 import { TEST_PORTS } from './testStack';
 
 function replaceUrlPath(address: string, pathname: string): string {
@@ -23,5 +23,5 @@ Object.assign(process.env, {
   VERIFICATION_CLIENT_RATE_LIMIT: '10000 per hour',
 });
 
-runDevCommand('prepare', '--recreate');
-runProcesses(listServerProcesses(TEST_PORTS));
+prepareDatabase('--recreate');
+void runProcesses(listServerProcesses(TEST_PORTS));
