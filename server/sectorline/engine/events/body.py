@@ -4,7 +4,7 @@ import numpy as np
 
 from sectorline.engine.enums import CameraView
 from sectorline.engine.events.orbit import FULL_TURN_DEG, QUARTER_TURN_DEG
-from sectorline.engine.events.signal import PERCENT, Signal
+from sectorline.engine.events.signal import Signal
 from sectorline.engine.motion.geometry import compute_joint_angle_deg, compute_length
 from sectorline.engine.pose.sequence import FloatArray, Landmark
 from sectorline.engine.recognition.recognised_throw import RecognisedThrow
@@ -31,6 +31,7 @@ LEFT_ARM = (Landmark.LEFT_SHOULDER, Landmark.LEFT_ELBOW, Landmark.LEFT_WRIST)
 RIGHT_ARM = (Landmark.RIGHT_SHOULDER, Landmark.RIGHT_ELBOW, Landmark.RIGHT_WRIST)
 LEFT_LEG = (Landmark.LEFT_HIP, Landmark.LEFT_KNEE, Landmark.LEFT_ANKLE)
 RIGHT_LEG = (Landmark.RIGHT_HIP, Landmark.RIGHT_KNEE, Landmark.RIGHT_ANKLE)
+LEGS = (LEFT_LEG, RIGHT_LEG)
 
 RELEASE_UNCERTAINTY_SEC = 0.06
 UPPER_ARM_SHARE = 0.52
@@ -82,12 +83,6 @@ class Body:
         full_turn_count = (turn_deg[index] + QUARTER_TURN_DEG) // FULL_TURN_DEG
         return np.asarray(turn_deg - FULL_TURN_DEG * full_turn_count)
 
-    def trace_hip_height(self, *legs: Limb) -> Signal:
-        """Trace the height of the hips above the lowest ankle of legs, in percent of a leg."""
-        heights = [self.compute_offset_legs(leg[-1:], HIPS)[:, 1] for leg in legs]
-        landmarks = tuple(landmark for leg in legs for landmark in leg)
-        return self.create_signal(PERCENT * np.max(heights, axis=0), landmarks)
-
     def trace_trunk_lean(self, direction_sign: float) -> Signal:
         """Trace the trunk's angle from vertical, positive towards direction_sign on the x axis."""
         x_px, y_px = self.compute_offset_px(HIPS, SHOULDERS).T
@@ -103,12 +98,6 @@ class Body:
         is_in_plane = shorter_segment_px >= MIN_PROJECTED_SHARE * half_length_px
         angle_deg = compute_joint_angle_deg(*points_px.swapaxes(0, 1))
         return self.create_signal(np.where(is_in_plane, angle_deg, np.nan), limb)
-
-    def trace_world_joint_angle(self, limb: Limb) -> Signal:
-        start_m, end_m = (self.compute_world_offset_m(limb[1:2], (end,)) for end in limb[::2])
-        cosines = (start_m * end_m).sum(axis=1)
-        sines = compute_length(np.cross(start_m, end_m))
-        return self.create_signal(np.degrees(np.arctan2(sines, cosines)), limb)
 
     def trace_lift_angle(self, origin: Point, point: Point, length_px: FloatArray) -> Signal:
         """Trace a segment's angle from hanging down.

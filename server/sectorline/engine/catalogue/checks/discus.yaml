@@ -115,29 +115,29 @@
     drills: [cone_sweep, quarter_turn, south_african, pivot_360]
 
 - key: discus.upright_entry
-  metric: entry_hip_height
-  label: Hips at entry
+  metric: entry_knee_angle
+  label: Knee at entry
   phase: entry
   focus_areas: [entry]
   views: [side, rear, oblique]
   weight: 3
   cause: straight_legs
-  unit: percent
-  unit_description: of standing hip height
-  noise: 3
-  plausible_range: [50, 108]
+  unit: degrees
+  unit_description: 180° is straight
+  noise: 9
+  plausible_range: [45, 180]
   cue: Sit, then turn
-  observation: You entered the turn at $value of your standing hip height
+  observation: You turned out of the back with your $block knee bent to $value
   pass_remark: low enough to push across the circle
   strength: A low, athletic entry
   refinement_title: Stay low through the entry
   refinement_advice: Keep the same bend in your $block knee until you face the sector.
   too_high:
-    elite_limit: 77
-    school_limit: 86
-    fault_value: 96
+    elite_limit: 115
+    school_limit: 130
+    fault_value: 157
     title: Sit lower into the turn
-    remark: on legs too straight to drive
+    remark: too straight to drive
     explanation: >-
       You turn out of the back almost standing up. A straight $block leg has no push left in it, so
       you spin on the spot when you should be sprinting to the middle.

@@ -86,27 +86,27 @@
     drills: [wind_and_turn, counted_turns, multiple_turns]
 
 - key: hammer.upright_entry
-  metric: hammer_entry_hip_height
-  label: Hips at entry
+  metric: hammer_entry_knee_angle
+  label: Knees at entry
   phase: entry
   focus_areas: [entry, posture]
   views: [side, rear, oblique]
   weight: 3
   cause: straight_legs
-  unit: percent
-  unit_description: of standing hip height
-  noise: 3
-  plausible_range: [50, 108]
+  unit: degrees
+  unit_description: 180° is straight
+  noise: 9
+  plausible_range: [45, 180]
   cue: Sit into it
-  observation: You entered the first turn at $value of your standing hip height
+  observation: You entered the first turn with your knees bent to $value
   pass_remark: sitting against the ball
   strength: A low, stable entry
   refinement_title: Keep sitting into your entry
   refinement_advice: Bend your knees as the ball comes down from the last wind.
   too_high:
-    elite_limit: 78
-    school_limit: 87
-    fault_value: 97
+    elite_limit: 120
+    school_limit: 137
+    fault_value: 163
     title: Sit into your entry
     remark: too tall to hold the ball's pull
     explanation: >-
@@ -174,27 +174,27 @@
     drills: [walk_around_turns, counter_sit, one_arm_turns, multiple_turns]
 
 - key: hammer.upright_turns
-  metric: turn_hip_height
-  label: Hips in the turns
+  metric: turn_knee_angle
+  label: Knees in the turns
   phase: turns
   focus_areas: [turns, posture]
   views: [side, rear, oblique]
   weight: 4
   cause: straight_legs
-  unit: percent
-  unit_description: of standing hip height
-  noise: 3
-  plausible_range: [45, 108]
+  unit: degrees
+  unit_description: 180° is straight
+  noise: 9
+  plausible_range: [45, 180]
   cue: Drop the knee
-  observation: You sank to $value of your standing hip height in each turn
+  observation: Your knees bent to $value in a typical turn
   pass_remark: dropping as the ball rose
   strength: You sit low against the ball in the turns
   refinement_title: Keep sinking under the ball
   refinement_advice: Let your $block knee drop as the ball climbs to its high point.
   too_high:
-    elite_limit: 69
-    school_limit: 79
-    fault_value: 90
+    elite_limit: 110
+    school_limit: 128
+    fault_value: 156
     title: Stay lower in your turns
     remark: too tall to counter the ball
     explanation: >-
@@ -290,31 +290,31 @@
     drills: [early_catch, stick_turns, multiple_turns]
 
 - key: hammer.no_leg_extension
-  metric: delivery_hip_rise
+  metric: delivery_knee_extension
   label: Leg lift
   phase: release
   focus_areas: [release]
   views: [side, rear, oblique]
   weight: 4
   cause: short_finish
-  unit: percent
-  unit_description: of leg length, from your last landing
-  noise: 5
-  plausible_range: [0, 60]
+  unit: degrees
+  unit_description: of knee straightening in the delivery
+  noise: 11
+  plausible_range: [0, 120]
   cue: Stand up through it
-  observation: Your hips rose $value of a leg length in the delivery
+  observation: Your knees straightened by $value in the delivery
   pass_remark: a strong lift from your legs
   strength: A strong leg drive at the finish
   refinement_title: Keep lifting with your legs
   refinement_advice: Wait for the ball to pass its low point, then stand up as hard as you can.
   too_low:
-    elite_limit: 26
-    school_limit: 15
-    fault_value: 3
+    elite_limit: 48
+    school_limit: 30
+    fault_value: 5
     title: Lift with your legs
     remark: so your legs added little
     explanation: >-
-      Your hips stay at one height as you deliver. Straightening your legs gives the hammer its
+      Your knees hardly move as you deliver. Straightening your legs gives the hammer its
       last burst of speed and most of its height.
     drills: [hammer_style_toss, turn_and_finish, turn_and_toss]
 

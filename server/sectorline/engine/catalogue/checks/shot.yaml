@@ -1,27 +1,27 @@
 - key: shot.upright_start
-  metric: start_hip_height
-  label: Hips at the start
+  metric: start_knee_angle
+  label: Knees at the start
   phase: start
   focus_areas: [start]
   views: [side, rear, oblique]
   weight: 3
   cause: straight_legs
-  unit: percent
-  unit_description: of standing hip height
-  noise: 3
-  plausible_range: [30, 108]
+  unit: degrees
+  unit_description: 180° is straight
+  noise: 9
+  plausible_range: [45, 180]
   cue: Sit down first
-  observation: You sank to $value of your standing hip height at the back
+  observation: Your knees bent to $value at the back of the circle
   pass_remark: deep enough to load your legs
   strength: A low, loaded start
   refinement_title: Keep your start low
   refinement_advice: Sink to the same depth on every throw, and move off without bobbing up.
   too_high:
-    elite_limit: 72
-    school_limit: 83
-    fault_value: 95
+    elite_limit: 98
+    school_limit: 118
+    fault_value: 150
     title: Start lower
-    remark: too high for your legs to push
+    remark: too straight to push from
     explanation: >-
       Your knees barely bend at the back of the circle. A straight leg can't drive you across, and
       the shot has less height to climb through on its way out.
@@ -116,36 +116,6 @@
       You stand up while you are crossing the circle. The lift that should go into the shot is
       spent before your feet are down to push against.
     drills: [a_drill, step_back_put, repeated_glides, cross_and_hold]
-
-- key: shot.glide_high_hips
-  shot_style: glide
-  metric: glide_hip_height
-  label: Hips in the glide
-  phase: drive
-  focus_areas: [drive]
-  views: [side, rear, oblique]
-  weight: 2
-  cause: straight_legs
-  unit: percent
-  unit_description: of standing hip height
-  noise: 3
-  plausible_range: [50, 110]
-  cue: Skim the circle
-  observation: You crossed the circle at $value of your standing hip height
-  pass_remark: low and flat
-  strength: A low, flat glide
-  refinement_title: Keep your glide flat
-  refinement_advice: Push towards the board, as if there were a low ceiling over the circle.
-  too_high:
-    elite_limit: 77
-    school_limit: 85
-    fault_value: 95
-    title: Glide lower
-    remark: riding up when you should drive across
-    explanation: >-
-      Your hips ride high as you leave the back. The push goes upwards instead of towards the
-      board, and you have to sink again before you can put.
-    drills: [kick_to_target, a_drill, repeated_glides]
 
 - key: shot.rotational_incomplete_weight_shift
   shot_style: rotational

@@ -16,6 +16,7 @@ from sectorline.engine.events.body import (
     TOES,
     Body,
 )
+from sectorline.engine.events.knee_bend import observe_knee_bend
 from sectorline.engine.events.observation import Observation, UnmeasurableError, UnmeasuredReason
 from sectorline.engine.events.signal import HIGH_QUANTILE, PERCENT, Signal
 from sectorline.engine.events.timeline import KeyMoment, Timeline, interpolate_index
@@ -25,7 +26,6 @@ LANDING_FRACTION = 0.4
 IMAGE_LEFT_SIGN = -1.0
 STRAIGHT_DEG = 180.0
 MIN_REVERSED_KNEE_DEG = 140.0
-MAX_HIDDEN_BEND_DEG = 25.0
 
 
 def measure_drive_step_length(body: Body, timeline: Timeline) -> Observation:
@@ -37,17 +37,9 @@ def measure_drive_step_length(body: Body, timeline: Timeline) -> Observation:
 
 
 def measure_power_knee_angle(body: Body, timeline: Timeline) -> Observation:
-    """The deepest bend of the right knee from its landing into the delivery.
-
-    A knee that points at the camera looks straighter than it is. The model's depth is too rough to
-    correct that, but good enough to detect it.
-    """
+    """The deepest bend of the right knee from its landing into the delivery."""
     landing = (timeline.get_index(KeyMoment.RIGHT_TOUCHDOWN), _get_landing_range(timeline)[1])
-    observation = body.trace_joint_angle(RIGHT_LEG).observe_min(*landing)
-    world_angle_deg = body.trace_world_joint_angle(RIGHT_LEG).observe_min(*landing).value
-    if observation.value - world_angle_deg > MAX_HIDDEN_BEND_DEG:
-        raise UnmeasurableError(UnmeasuredReason.FORESHORTENED)
-    return observation
+    return observe_knee_bend(body, [RIGHT_LEG], *landing)
 
 
 def measure_stance_length(body: Body, timeline: Timeline) -> Observation:

@@ -13,6 +13,7 @@ from sectorline.engine.events.body import (
     LEFT_ANKLE,
     LEFT_ARM,
     LEFT_LEG,
+    LEGS,
     RIGHT_ANKLE,
     RIGHT_ARM,
     RIGHT_LEG,
@@ -20,11 +21,14 @@ from sectorline.engine.events.body import (
     WRISTS,
     Body,
 )
+from sectorline.engine.events.knee_bend import observe_knee_bend
 from sectorline.engine.events.observation import Observation, UnmeasurableError, UnmeasuredReason
 from sectorline.engine.events.series import find_max_index, smooth_series
 from sectorline.engine.events.signal import PERCENT
 from sectorline.engine.events.timeline import KeyMoment, Timeline, interpolate_index
 
+SINKING_FRACTION = -0.5
+"""The knees are deepest up to half a delivery before the right foot lands."""
 MAX_TURN_TIME_CHANGE = 1.6
 """A larger factor between consecutive turns means that tracking lost or invented a turn."""
 
@@ -48,10 +52,10 @@ def measure_entry_tempo(body: Body, timeline: Timeline) -> Observation:
     return _observe_duration_ratio(body, first_turn, last_wind)
 
 
-def measure_hammer_entry_hip_height(body: Body, timeline: Timeline) -> Observation:
-    """The low point of the hips in the entry."""
+def measure_hammer_entry_knee_angle(body: Body, timeline: Timeline) -> Observation:
+    """The deepest bend of the straighter knee in the entry."""
     entry = timeline.get_range(KeyMoment.ENTRY_START, KeyMoment.RIGHT_TOE_OFF)
-    return body.trace_hip_height(LEFT_LEG, RIGHT_LEG).observe_min(*entry)
+    return observe_knee_bend(body, LEGS, *entry)
 
 
 def measure_entry_trunk_bend(body: Body, timeline: Timeline) -> Observation:
@@ -67,9 +71,9 @@ def measure_turn_elbow_angle(body: Body, timeline: Timeline) -> Observation:
     return _observe_typical_turn(timeline, partial(_observe_profile_elbow, body))
 
 
-def measure_turn_hip_height(body: Body, timeline: Timeline) -> Observation:
-    """The low point of the hips in a typical turn."""
-    return _observe_typical_turn(timeline, body.trace_hip_height(LEFT_LEG, RIGHT_LEG).observe_min)
+def measure_turn_knee_angle(body: Body, timeline: Timeline) -> Observation:
+    """The deepest bend of the straighter knee in a typical turn."""
+    return _observe_typical_turn(timeline, partial(observe_knee_bend, body, LEGS))
 
 
 def measure_turn_tempo(body: Body, timeline: Timeline) -> Observation:
@@ -97,16 +101,15 @@ def measure_turn_foot_gap(body: Body, timeline: Timeline) -> Observation:
     )
 
 
-def measure_delivery_hip_rise(body: Body, timeline: Timeline) -> Observation:
-    """How far the hips rise from their low point in the last turn to the release."""
-    signal = body.trace_hip_height(LEFT_LEG, RIGHT_LEG)
-    touchdown_index, release_index = timeline.get_range(
-        KeyMoment.RIGHT_TOUCHDOWN, KeyMoment.RELEASE
-    )
-    radius = (release_index - touchdown_index) // 2
-    low = signal.observe_min(touchdown_index - radius, release_index)
-    high = signal.observe_max(*body.get_release_range())
-    return replace(high, value=max(high.value - low.value, 0.0))
+def measure_delivery_knee_extension(body: Body, timeline: Timeline) -> Observation:
+    """How far the left knee straightens from the last landing to the release."""
+    delivery = timeline.get_range(KeyMoment.RIGHT_TOUCHDOWN, KeyMoment.RELEASE)
+    sinking_index = interpolate_index(*delivery, SINKING_FRACTION)
+    bent = observe_knee_bend(body, LEGS, sinking_index, delivery[1])
+    extended = body.trace_joint_angle(LEFT_LEG).observe_max(*body.get_release_range())
+    extension_deg = max(extended.value - bent.value, 0.0)
+    # With both legs marked, the app does not draw the difference as if it were one knee's angle.
+    return replace(extended, value=extension_deg, landmarks=LEFT_LEG + RIGHT_LEG)
 
 
 def measure_finish_arm_angle(body: Body, timeline: Timeline) -> Observation:
@@ -153,6 +156,7 @@ def _observe_duration_ratio(
     body: Body, turn_range: tuple[int, int], reference_range: tuple[int, int]
 ) -> Observation:
     ratio = (turn_range[1] - turn_range[0]) / (reference_range[1] - reference_range[0])
-    return replace(
-        body.trace_hip_height(LEFT_LEG, RIGHT_LEG).observe_at(turn_range[1]), value=PERCENT * ratio
+    signal = body.create_signal(
+        np.full_like(body.motion.times_sec, PERCENT * ratio), SHOULDERS + WRISTS
     )
+    return signal.observe_at(turn_range[1])

@@ -18,6 +18,7 @@ from sectorline.engine.events.body import (
     TOES,
     Body,
 )
+from sectorline.engine.events.knee_bend import observe_knee_bend
 from sectorline.engine.events.observation import Observation, UnmeasurableError, UnmeasuredReason
 from sectorline.engine.events.orbit import (
     FULL_TURN_DEG,
@@ -74,10 +75,10 @@ def measure_sweep_width(body: Body, timeline: Timeline) -> Observation:
     )
 
 
-def measure_entry_hip_height(body: Body, timeline: Timeline) -> Observation:
-    """The usual height of the hips while the athlete turns on the left foot."""
+def measure_entry_knee_angle(body: Body, timeline: Timeline) -> Observation:
+    """The deepest bend of the left knee while the athlete turns on that foot."""
     single_support = timeline.get_range(KeyMoment.RIGHT_TOE_OFF, KeyMoment.LEFT_TOE_OFF)
-    return body.trace_hip_height(LEFT_LEG).observe_median(*single_support)
+    return observe_knee_bend(body, [LEFT_LEG], *single_support)
 
 
 def measure_carry_arm_angle(body: Body, timeline: Timeline) -> Observation:

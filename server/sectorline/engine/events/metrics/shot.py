@@ -5,17 +5,17 @@ import numpy as np
 from sectorline.engine.events.body import (
     ANKLES,
     LEFT_ANKLE,
-    LEFT_LEG,
+    LEGS,
     RIGHT_ANKLE,
-    RIGHT_LEG,
     RIGHT_SHOULDER,
     RIGHT_WRIST,
     SHOULDERS,
     Body,
 )
+from sectorline.engine.events.knee_bend import observe_knee_bend
 from sectorline.engine.events.observation import Observation, UnmeasurableError, UnmeasuredReason
 from sectorline.engine.events.series import find_max_index, smooth_series
-from sectorline.engine.events.signal import HIGH_QUANTILE, LOW_QUANTILE, PERCENT
+from sectorline.engine.events.signal import HIGH_QUANTILE, PERCENT
 from sectorline.engine.events.timeline import KeyMoment, Timeline
 from sectorline.engine.motion.geometry import compute_length
 
@@ -25,10 +25,11 @@ MIN_EXTENDED_REACH_ARMS = 0.75
 """Every put ends with a long arm, so a shorter one is a blurred arm that tracking lost."""
 
 
-def measure_start_hip_height(body: Body, timeline: Timeline) -> Observation:
-    """The low point of the hips before the right foot leaves the back of the circle."""
-    start = timeline.get_range(KeyMoment.START, KeyMoment.RIGHT_TOE_OFF)
-    return body.trace_hip_height(LEFT_LEG, RIGHT_LEG).observe_quantile(*start, LOW_QUANTILE)
+def measure_start_knee_angle(body: Body, timeline: Timeline) -> Observation:
+    """The deepest bend of the straighter knee before the right foot leaves the back."""
+    return observe_knee_bend(
+        body, LEGS, *timeline.get_range(KeyMoment.START, KeyMoment.RIGHT_TOE_OFF)
+    )
 
 
 def measure_crouch_trunk_lean(body: Body, timeline: Timeline) -> Observation:
@@ -47,12 +48,6 @@ def measure_glide_trunk_lean(body: Body, timeline: Timeline) -> Observation:
     """The trunk's usual lean away from the sector while the right foot travels."""
     glide = timeline.get_range(KeyMoment.RIGHT_TOE_OFF, KeyMoment.RIGHT_TOUCHDOWN)
     return body.trace_trunk_lean(-body.throw.forward_sign).observe_median(*glide)
-
-
-def measure_glide_hip_height(body: Body, timeline: Timeline) -> Observation:
-    """The usual height of the hips while the right foot travels."""
-    glide = timeline.get_range(KeyMoment.RIGHT_TOE_OFF, KeyMoment.RIGHT_TOUCHDOWN)
-    return body.trace_hip_height(LEFT_LEG, RIGHT_LEG).observe_median(*glide)
 
 
 def measure_shoulder_closure(body: Body, timeline: Timeline) -> Observation:
