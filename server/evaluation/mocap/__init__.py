@@ -1,0 +1,1 @@
+"""Motion-capture recordings of the rotational shot put as ground truth."""
