@@ -1,5 +1,6 @@
-import { useCalendars } from 'expo-localization';
-import { useEffect } from 'react';
+import { focusManager } from '@tanstack/react-query';
+import { getCalendars } from 'expo-localization';
+import { useEffect, useSyncExternalStore } from 'react';
 
 import { saveSessionProfile } from '@/lib/storedSession';
 
@@ -7,11 +8,15 @@ import { useIsOnline } from './useIsOnline';
 import { useProfile } from './useProfile';
 import { useUpdateProfile } from './useUpdateProfile';
 
+// A phone changes time zone while the app is away, so each return to the foreground reads it again.
+const subscribeToFocus = (onChange: () => void) => focusManager.subscribe(onChange);
+const getTimeZone = () => getCalendars()[0].timeZone;
+
 /** Stores the latest profile for the next launch, and keeps its timeZone equal to the phone's. */
 export function useProfileSync(): void {
   const profile = useProfile();
   const isOnline = useIsOnline();
-  const [{ timeZone }] = useCalendars();
+  const timeZone = useSyncExternalStore(subscribeToFocus, getTimeZone);
   const { mutate: updateProfile } = useUpdateProfile();
 
   useEffect(() => {

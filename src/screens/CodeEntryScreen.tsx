@@ -57,7 +57,11 @@ export function CodeEntryScreen({ route }: RootStackScreenProps<'CodeEntry'>) {
           onPress={() => submitCode(code)}
         />
       )}
-      <ResendCode email={email} onResent={() => changeCode('')} />
+      <ResendCode
+        email={email}
+        isMailReceived={code !== '' || verification.isError}
+        onResent={() => changeCode('')}
+      />
     </Screen>
   );
 }

@@ -14,8 +14,8 @@ export function CrashScreen({ resetErrorBoundary }: FallbackProps) {
       <EmptyState
         icon="warning"
         tone="warning"
-        title="Sectorline hit a snag"
-        message="Something unexpected went wrong. Your throws and any waiting clips are safe."
+        title="Something went wrong"
+        message="Restart to carry on. Your throws and any waiting clips are safe."
         actionLabel="Restart"
         onAction={resetErrorBoundary}
       />

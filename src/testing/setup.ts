@@ -19,7 +19,7 @@ jest.mock('expo-video', () => jest.requireActual('./expoVideoMock'));
 jest.mock('expo-image', () => jest.requireActual('./expoImageMock'));
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
-jest.mock('expo-localization', () => ({ useCalendars: () => [{ timeZone: 'Europe/London' }] }));
+jest.mock('expo-localization', () => ({ getCalendars: () => [{ timeZone: 'Europe/London' }] }));
 jest.mock('socket.io-client', () => ({
   io: jest.fn(() => ({ on: jest.fn(), disconnect: jest.fn() })),
 }));

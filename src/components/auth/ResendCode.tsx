@@ -8,6 +8,8 @@ import { spacing } from '@/utils/theme';
 
 interface ResendCodeProps {
   email: string;
+  /** Hides the advice on finding the mail. */
+  isMailReceived: boolean;
   onResent: () => void;
 }
 
@@ -15,7 +17,7 @@ function formatCountdown(totalSec: number): string {
   return `${Math.floor(totalSec / 60)}:${String(totalSec % 60).padStart(2, '0')}`;
 }
 
-export function ResendCode({ email, onResent }: ResendCodeProps) {
+export function ResendCode({ email, isMailReceived, onResent }: ResendCodeProps) {
   const showToast = useToast();
   const codeRequest = useRequestCode();
   const { remainingSec, restartCountdown } = useResendCountdown();
@@ -28,27 +30,31 @@ export function ResendCode({ email, onResent }: ResendCodeProps) {
 
   if (remainingSec > 0) {
     return (
-      <AppText variant="detail" color="onSurfaceVariant" align="center" style={styles.note}>
+      <AppText variant="detail" color="onSurfaceVariant" align="center" style={styles.countdown}>
         Resend in {formatCountdown(remainingSec)}
       </AppText>
     );
   }
   return (
     <>
-      <AppText variant="detail" color="onSurfaceVariant" align="center" style={styles.note}>
-        Nothing yet? Look in your junk folder too.
-      </AppText>
       <Button
         label="Resend code"
         variant="secondary"
         isLoading={codeRequest.isPending}
         onPress={() => codeRequest.mutate({ email }, { onSuccess: handleResent })}
+        style={styles.button}
       />
       <ErrorBanner error={codeRequest.error} />
+      {!isMailReceived && (
+        <AppText variant="detail" color="onSurfaceVariant" align="center">
+          Nothing yet? Look in your junk folder too.
+        </AppText>
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  note: { marginTop: spacing.md, fontVariant: ['tabular-nums'] },
+  button: { marginTop: spacing.xs },
+  countdown: { marginTop: spacing.md, fontVariant: ['tabular-nums'] },
 });

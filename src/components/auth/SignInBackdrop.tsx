@@ -2,15 +2,19 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { SectorMotif } from '@/components/ui';
+import { clamp } from '@/utils/geometry';
 import { backdropGradient } from '@/utils/theme';
 
-const MOTIF_HEIGHT_FRACTION = 0.38;
+/** The motif takes the space above the title and the form, which need about this height. */
+const CONTENT_HEIGHT = 430;
+const MOTIF_SIZE = { minimum: 120, maximum: 330 };
 
 export function SignInBackdrop() {
   const { height } = useWindowDimensions();
+  const motifSize = clamp(height - CONTENT_HEIGHT, MOTIF_SIZE.minimum, MOTIF_SIZE.maximum);
   return (
     <LinearGradient {...backdropGradient} style={StyleSheet.absoluteFill}>
-      <SectorMotif size={height * MOTIF_HEIGHT_FRACTION} strokeWidth={2} />
+      <SectorMotif size={motifSize} strokeWidth={2} />
     </LinearGradient>
   );
 }

@@ -1,6 +1,7 @@
 import { useProfile } from '@/hooks/useProfile';
 import { ERROR_WORDING } from '@/lib/api/errorWording';
 import type { AnalysisSummary } from '@/lib/api/types';
+import { createImageSource } from '@/utils/imageSource';
 
 import { describeThrow } from './describeThrow';
 import { ThrowRow } from './ThrowRow';
@@ -28,15 +29,14 @@ function getStatusText({ status, errorCode }: AnalysisSummary): string | undefin
 
 export function AnalysisRow({ analysis, onPress, hasDay = false, badge }: AnalysisRowProps) {
   const { units } = useProfile();
-  const { id, status, thumbnailUrl } = analysis;
+  const { status, thumbnailUrl } = analysis;
   return (
     <ThrowRow
       {...describeThrow(analysis, units, hasDay)}
       statusText={getStatusText(analysis)}
       badge={badge}
       outcome={analysis.score ?? (status === 'failed' ? 'failed' : 'pending')}
-      // The signed URL changes with every response, so it cannot be the cache key.
-      thumbnail={thumbnailUrl ? { uri: thumbnailUrl, cacheKey: `thumbnail:${id}:${status}` } : null}
+      thumbnail={thumbnailUrl ? createImageSource(thumbnailUrl) : null}
       onPress={onPress}
     />
   );

@@ -26,6 +26,11 @@ interface ThrowRowProps {
   onPress: () => void;
 }
 
+/** A no-break space after each digit keeps a distance on one line with its unit. */
+function joinDetails(details: ThrowRowProps['details']): string {
+  return details.filter(Boolean).join(' · ').replace(/(\d) /g, '$1\u00a0');
+}
+
 /** The layout of a throw in a list, whether it is on the server or in the upload queue. */
 export function ThrowRow({
   event,
@@ -56,11 +61,11 @@ export function ThrowRow({
             {badge}
           </AppText>
         )}
-        <AppText variant="bodyStrong" numberOfLines={1}>
+        <AppText variant="bodyStrong" numberOfLines={2}>
           {title}
         </AppText>
         <AppText variant="detail" color="onSurfaceVariant" numberOfLines={2}>
-          {details.filter(Boolean).join(' · ')}
+          {joinDetails(details)}
         </AppText>
         {!!statusText && (
           <AppText

@@ -25,7 +25,7 @@ export const ERROR_WORDING: Record<ApiErrorCode, ErrorWording> = {
   },
   unauthorised: {
     title: 'Your sign-in has expired',
-    message: 'Sign in again to carry on. Your throws and any waiting clips are safe.',
+    message: 'Sign in again. Your throws and any waiting clips are safe.',
   },
   account_deleted: {
     title: 'Account deleted',
@@ -53,7 +53,7 @@ export const ERROR_WORDING: Record<ApiErrorCode, ErrorWording> = {
   },
   wrong_code: {
     title: 'Wrong code',
-    message: "That code isn't right. Check the latest e-mail and try again.",
+    message: "That code isn't right. Check the latest e-mail.",
   },
   code_expired: { title: 'Code expired', message: 'That code has expired. Ask for a new one.' },
   too_many_attempts: {

@@ -60,7 +60,7 @@ export const lightColors: ThemeColors = {
   onSurface: '#1A1625',
   onSurfaceVariant: '#564E6E',
   actionText: '#A84C00',
-  actionTint: 'rgba(255, 122, 0, 0.08)',
+  actionTint: 'rgba(255, 214, 170, 0.36)',
   phaseTrack: '#B794E8',
   statusInfo: '#6D28D9',
   statusSuccess: '#15753A',
