@@ -7,7 +7,13 @@ import { fetchBlob } from './blobs';
 import { readSwitch } from './controls';
 
 const DEFAULT_CLIP_URL = '/samples/discus.mp4';
-const VIDEO_STYLE = { width: '100%', height: '100%', objectFit: 'cover' } as const;
+// A portrait window shows the part of the landscape clip in which the thrower starts.
+const VIDEO_STYLE = {
+  width: '100%',
+  height: '100%',
+  objectFit: 'cover',
+  objectPosition: '26%',
+} as const;
 
 /** Returns a camera that shows a sample clip, and gives that clip as each recording. */
 export function createCamera(): Camera {
@@ -18,6 +24,7 @@ export function createCamera(): Camera {
 
   function Preview({ ref, style, onReady, onError }: CameraPreviewProps): ReactElement {
     const [clipUri, setClipUri] = useState<string>();
+    const videoRef = useRef<HTMLVideoElement>(null);
     const stopRecordingRef = useRef<() => void>(null);
 
     useEffect(() => void clipUriPromise.then(setClipUri), []);
@@ -27,10 +34,13 @@ export function createCamera(): Camera {
       () => ({
         async recordVideo(maxDurationSec) {
           const durationSec = Number(readSwitch('recordingDurationSec') ?? maxDurationSec);
+          // play() rejects when load() interrupts it.
+          videoRef.current?.play().catch(() => {});
           await new Promise<void>((resolve) => {
             stopRecordingRef.current = resolve;
             setTimeout(resolve, durationSec * 1000);
           });
+          videoRef.current?.load();
           if (readSwitch('camera') === 'failing') {
             throw new Error('dev.camera=failing');
           }
@@ -46,7 +56,8 @@ export function createCamera(): Camera {
         <video
           src={clipUri}
           style={VIDEO_STYLE}
-          autoPlay
+          ref={videoRef}
+          preload="auto"
           loop
           muted
           onLoadedData={readSwitch('camera') === 'unavailable' ? onError : onReady}

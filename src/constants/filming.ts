@@ -37,7 +37,7 @@ export const FILMING_ADVICE: Record<ThrowEvent, FilmingAdvice> = {
   },
   javelin: {
     caption: 'Side-on, behind the arc',
-    position: '10 to 12 m from the runway, 6 m behind the arc',
+    position: '6 m behind the arc, 10 to 12 m away',
     timing: 'Catch the crossovers and the release',
     safety:
       'Never film from ahead of the arc. Prop the phone up and stand well behind the thrower.',

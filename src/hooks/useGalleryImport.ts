@@ -30,7 +30,8 @@ export function useGalleryImport(): GalleryImport {
       return video && queue.importVideo(video, 'gallery');
     },
     onSuccess: (inspection) => {
-      if (inspection) navigation.navigate('Trim', inspection);
+      // If the user has moved on during a slow import, the clip waits on Analyse as a draft.
+      if (inspection && navigation.isFocused()) navigation.navigate('Trim', inspection);
     },
   });
 

@@ -52,7 +52,8 @@ export function useSetupForm(initialValues?: SetupValues): SetupForm {
     if (athlete !== getSelectedAthlete()) {
       const values = getAthleteValues(athlete, profile, getValues('event'));
       setValue('handedness', values.handedness);
-      setValue('shotStyle', values.shotStyle);
+      // The style is above the athlete in the form, so it may have been chosen already.
+      if (!form.getFieldState('shotStyle').isTouched) setValue('shotStyle', values.shotStyle);
       setValue('implementWeightKg', values.implementWeightKg);
       clearErrors(['shotStyle', 'implementWeightKg']);
     }

@@ -69,7 +69,10 @@ export function useThrowRecorder(onClipSaved: (clip: StoredClip) => void): Throw
 
   const advanceClock = useEffectEvent(() => {
     if (phase.name === 'recording') {
-      setPhase({ name: 'recording', elapsedSec: phase.elapsedSec + 1 });
+      // The recording may have ended since the last render.
+      setPhase((latest) =>
+        latest.name === 'recording' ? { ...latest, elapsedSec: latest.elapsedSec + 1 } : latest,
+      );
     } else if (phase.name === 'countdown') {
       startRecording(phase.remainingSec - 1);
       // An athlete who set the timer is in the circle and cannot see the screen.

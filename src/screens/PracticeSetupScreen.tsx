@@ -61,7 +61,7 @@ export function PracticeSetupScreen({ navigation }: RootStackScreenProps<'Practi
       <Banner
         tone="info"
         icon="shield-checkmark"
-        message="School athletes need supervision, and hammer needs a cage. Only you can see that the sector is clear."
+        message="School athletes need supervision, and hammer needs a cage. The app cannot see the sector, so check it before every throw."
       />
       <OfflineBanner message="You're offline. Throws will be saved, and scored when you have signal." />
       <QuotaBanner advice="You can practise hands-free again then." />

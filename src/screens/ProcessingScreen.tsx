@@ -4,6 +4,7 @@ import { AnalysisStatus } from '@/components/processing/AnalysisStatus';
 import { UnsentItemStatus } from '@/components/processing/UnsentItemStatus';
 import { QueryFallback, Screen, Skeleton, SkeletonGroup, StackHeader } from '@/components/ui';
 import { useSubmittedThrow } from '@/hooks/useSubmittedThrow';
+import { hasErrorCode } from '@/lib/api/ApiError';
 import type { RootStackScreenProps } from '@/navigation/types';
 import { radii, spacing } from '@/utils/theme';
 
@@ -11,7 +12,9 @@ export function ProcessingScreen({ route }: RootStackScreenProps<'Processing'>) 
   const { item, unsentItem, analysisQuery } = useSubmittedThrow(route.params.analysisId);
 
   if (unsentItem) return <UnsentItemStatus item={unsentItem} />;
-  if (analysisQuery.data) return <AnalysisStatus analysis={analysisQuery.data} item={item} />;
+  if (analysisQuery.data && !hasErrorCode(analysisQuery.error, 'not_found')) {
+    return <AnalysisStatus analysis={analysisQuery.data} item={item} />;
+  }
   return (
     <Screen header={<StackHeader />} contentStyle={styles.content}>
       <QueryFallback

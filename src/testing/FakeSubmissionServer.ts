@@ -30,9 +30,11 @@ export class FakeSubmissionServer {
       const analysis = this.analyses.get(getId(request));
       return analysis ? [200, analysis] : [404, createErrorResponse('not_found')];
     });
-    apiMock.onDelete(/^\/analyses\//).reply((request) =>
-      this.analyses.delete(getId(request)) ? [204] : [404, createErrorResponse('not_found')],
-    );
+    apiMock
+      .onDelete(/^\/analyses\//)
+      .reply((request) =>
+        this.analyses.delete(getId(request)) ? [204] : [404, createErrorResponse('not_found')],
+      );
     apiMock.onDelete(/^\/videos\//).reply((request) => {
       this.videos.delete(getId(request));
       return [204];
@@ -65,7 +67,12 @@ export class FakeSubmissionServer {
 
   completeAnalysis(id: string) {
     const result = createAnalysisResult();
-    return this.addAnalysis({ ...this.analyses.get(id), status: 'complete', score: result.score, result });
+    return this.addAnalysis({
+      ...this.analyses.get(id),
+      status: 'complete',
+      score: result.score,
+      result,
+    });
   }
 
   failAnalysis(id: string, errorCode: ErrorCode) {
@@ -82,12 +89,17 @@ export class FakeSubmissionServer {
 
   private getProfile() {
     const pendingAnalyses = [...this.analyses.values()].filter(({ status }) => status === 'queued');
-    return { ...createProfileWithUsedCount(this.usedCount), pendingAnalysisCount: pendingAnalyses.length };
+    return {
+      ...createProfileWithUsedCount(this.usedCount),
+      pendingAnalysisCount: pendingAnalyses.length,
+    };
   }
 
   private getQuotaRefusal(): Reply | null {
     const { dailyLimit, resetsAt } = this.getProfile().quota;
-    return this.usedCount < dailyLimit ? null : [429, createErrorResponse('quota_exceeded', { resetsAt })];
+    return this.usedCount < dailyLimit
+      ? null
+      : [429, createErrorResponse('quota_exceeded', { resetsAt })];
   }
 
   private createVideo(video: VideoCreation): Reply {

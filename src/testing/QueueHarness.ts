@@ -21,7 +21,11 @@ export class QueueHarness {
   }
 
   async submitThrow(overrides: Partial<Submission>) {
-    const id = await this.queue.submitThrow({ details: createThrowDetails(), editedClip: null, ...overrides });
+    const id = await this.queue.submitThrow({
+      details: createThrowDetails(),
+      editedClip: null,
+      ...overrides,
+    });
     await jest.advanceTimersByTimeAsync(0);
     return id;
   }

@@ -1,4 +1,4 @@
-import { act } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 export async function sendAppToBackground() {
@@ -11,4 +11,14 @@ export async function advanceTime(durationMs = 0) {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
   // The render at the end of act can start more requests.
   await act(() => jest.advanceTimersByTimeAsync(1));
+}
+
+export async function pressButton(name: string | RegExp) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await advanceTime();
+}
+
+export async function selectOption(name: string) {
+  fireEvent.press(screen.getByRole('radio', { name }));
+  await advanceTime();
 }

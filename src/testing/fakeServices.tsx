@@ -9,10 +9,13 @@ export const PICKED_VIDEO = { uri: 'file:///cache/picked.mp4', contentType: 'vid
 function createFakeCamera() {
   let finishRecording = (_video: VideoFile) => {};
   const recorder = {
-    recordVideo: jest.fn((maxDurationSec) => new Promise<VideoFile>((resolve) => {
-      finishRecording = resolve;
-      setTimeout(resolve, maxDurationSec * 1000, RECORDED_VIDEO);
-    })),
+    recordVideo: jest.fn(
+      (maxDurationSec) =>
+        new Promise<VideoFile>((resolve) => {
+          finishRecording = resolve;
+          setTimeout(resolve, maxDurationSec * 1000, RECORDED_VIDEO);
+        }),
+    ),
     stopRecording: jest.fn(() => finishRecording(RECORDED_VIDEO)),
   };
 

@@ -57,7 +57,7 @@ export function CameraLayout({
           <View style={styles.viewfinder}>
             <View style={styles.header}>
               <View style={styles.headerSide}>{headerLeft}</View>
-              <View style={styles.headerCentre}>{headerCentre}</View>
+              <View style={styles.headerCentre}>{!isUnavailable && headerCentre}</View>
               <View style={styles.headerSide}>{headerRight}</View>
             </View>
             {isUnavailable ? (

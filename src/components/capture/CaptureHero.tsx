@@ -24,7 +24,7 @@ export function CaptureHero({ isFirstUse }: { isFirstUse: boolean }) {
             One throw, {minimum} to {maximum} seconds.
           </AppText>
         </View>
-        <Button label="Record throw" icon="videocam" disabled={isImporting} onPress={openCamera} />
+        <Button label="Record throw" icon="videocam" onPress={openCamera} />
         <Button
           label={isImporting ? 'Importing your clip…' : 'Choose from gallery'}
           icon="images"
@@ -37,7 +37,7 @@ export function CaptureHero({ isFirstUse }: { isFirstUse: boolean }) {
         <Banner
           tone="error"
           title="That clip couldn't be imported"
-          message="Check that your phone has free space, and signal if the clip is in the cloud. Then choose it again."
+          message="It needs free space, and signal if it's in the cloud. Check both and choose it again."
         />
       )}
       <PermissionDialog gate={cameraGate} />

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { describeOutcome } from '@/lib/practice/announcements';
 import type { ThrowOutcome } from '@/lib/practice/types';
 import { formatScore } from '@/utils/score';
@@ -12,6 +13,7 @@ interface LastThrowSummaryProps {
 }
 
 export function LastThrowSummary({ throwNumber, outcome }: LastThrowSummaryProps) {
+  const isLandscape = useIsLandscape();
   const isScored = outcome.kind === 'scored';
   return (
     <View style={styles.summary}>
@@ -20,7 +22,7 @@ export function LastThrowSummary({ throwNumber, outcome }: LastThrowSummaryProps
         {isScored && ` scored ${formatScore(outcome.score)}`}
       </AppText>
       {isScored ? (
-        <AppText variant="title" color="onOverlay" align="center">
+        <AppText variant={isLandscape ? 'heading' : 'title'} color="onOverlay" align="center">
           “{outcome.cue}”
         </AppText>
       ) : (

@@ -1,10 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
-import { QuotaBanner } from '@/components/capture/QuotaBanner';
 import { AppText, Icon, ProgressRing } from '@/components/ui';
 import { RECORDING_ANNOUNCEMENT } from '@/constants/filming';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
+import { useProfile } from '@/hooks/useProfile';
 import type { PauseReason, PracticePhase } from '@/lib/practice/types';
-import { spacing, type ColorToken } from '@/utils/theme';
+import { formatResetTime } from '@/utils/dates';
+import { getCurrentQuota } from '@/utils/quota';
+import type { ColorToken } from '@/utils/theme';
 
 const PAUSE_MESSAGES: Record<PauseReason, string> = {
   user: 'Paused. Resume when you are ready.',
@@ -17,7 +20,7 @@ export function PhaseStatus({ phase }: { phase: PracticePhase }) {
   switch (phase.name) {
     case 'framing':
       return (
-        <Message text="Prop the phone side-on with the whole throw in frame. Turn silent mode off and the volume up." />
+        <Message text="Prop the phone side-on, with the whole throw in frame. Volume up, silent mode off." />
       );
     case 'resting':
       return (
@@ -44,12 +47,17 @@ export function PhaseStatus({ phase }: { phase: PracticePhase }) {
     case 'paused':
       return <Message text={PAUSE_MESSAGES[phase.reason]} />;
     case 'quotaReached':
-      return (
-        <View style={styles.banner}>
-          <QuotaBanner advice="Practice has stopped." />
-        </View>
-      );
+      return <QuotaMessage />;
   }
+}
+
+function QuotaMessage() {
+  const { dailyLimit, resetsAt } = getCurrentQuota(useProfile().quota);
+  return (
+    <Message
+      text={`Practice has stopped. You've used today's ${dailyLimit} analyses. They reset ${formatResetTime(resetsAt)}.`}
+    />
+  );
 }
 
 function Message({ text }: { text: string }) {
@@ -67,6 +75,7 @@ interface CountdownProps {
 }
 
 function Countdown({ text, remainingSec, color }: CountdownProps) {
+  const isLandscape = useIsLandscape();
   return (
     <View accessible role="timer">
       <Message text={text} />
@@ -75,7 +84,7 @@ function Countdown({ text, remainingSec, color }: CountdownProps) {
         color={color}
         align="center"
         allowFontScaling={false}
-        style={styles.digits}
+        style={!isLandscape && styles.largeDigits}
       >
         {remainingSec}
       </AppText>
@@ -84,6 +93,5 @@ function Countdown({ text, remainingSec, color }: CountdownProps) {
 }
 
 const styles = StyleSheet.create({
-  digits: { fontSize: 96, lineHeight: 104 },
-  banner: { alignSelf: 'stretch', marginTop: spacing.xs },
+  largeDigits: { fontSize: 96, lineHeight: 104 },
 });

@@ -11,6 +11,8 @@ import { radii, spacing, type Theme } from '@/utils/theme';
 import { LastThrowSummary } from './LastThrowSummary';
 import { PhaseStatus } from './PhaseStatus';
 
+const LANDSCAPE_WIDTH = 288;
+
 interface PracticePanelProps {
   practice: Practice;
   isCameraReady: boolean;
@@ -75,7 +77,6 @@ const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     panel: {
       flexShrink: 1,
-      maxHeight: '100%',
       gap: spacing.md,
       padding: spacing.lg,
       borderRadius: radii.card,
@@ -83,7 +84,13 @@ const createStyles = ({ colors }: Theme) =>
       borderColor: colors.divider,
       backgroundColor: colors.overlayPanel,
     },
-    landscapePanel: { alignSelf: 'flex-end', width: 288 },
+    // The panel lies over the picture, so that the framing guide keeps its full width.
+    landscapePanel: {
+      alignSelf: 'flex-end',
+      width: LANDSCAPE_WIDTH,
+      maxHeight: '85%',
+      marginLeft: -(LANDSCAPE_WIDTH + spacing.lg),
+    },
     content: { alignItems: 'center', gap: spacing.md },
     buttons: { flexDirection: 'row', gap: spacing.sm },
     button: { flex: 1, paddingHorizontal: spacing.xs },

@@ -29,7 +29,10 @@ export function SetupFields({ form: { control }, selectEvent, selectAthlete }: S
                   label="Shot style"
                   options={SHOT_STYLE_OPTIONS}
                   value={field.value}
-                  onChange={field.onChange}
+                  onChange={(shotStyle) => {
+                    field.onChange(shotStyle);
+                    field.onBlur();
+                  }}
                 />
                 {!!error?.message && <FieldError message={error.message} />}
               </>

@@ -1,3 +1,4 @@
+import type { StoredClip } from '@/lib/clips/types';
 import type { ClipFiles } from '@/services/types';
 
 import { loadQueueState, saveQueueState } from './persistence';
@@ -35,6 +36,21 @@ export class QueueStore {
         // In this order, a crash between the two steps leaves no file without an entry.
         await this.deleteUnreferencedFiles(state, nextState);
         await saveQueueState(this.userId, nextState);
+      }
+      return nextState;
+    });
+  }
+
+  /** Moves the file at sourceUri to clip.fileName. Listeners see the draft once the file is there. */
+  addDraft(clip: StoredClip, sourceUri: string): Promise<void> {
+    return this.updateState(async (state) => {
+      const nextState = reduceQueue(state, { type: 'draftAdded', clip });
+      await saveQueueState(this.userId, nextState);
+      try {
+        await this.clipFiles.storeFile(sourceUri, clip.fileName);
+      } catch (error) {
+        await saveQueueState(this.userId, state);
+        throw error;
       }
       return nextState;
     });

@@ -60,18 +60,8 @@ export class UploadQueue {
 
   /** Moves video to the documents directory as a draft, unless it is outside the limits. */
   async importVideo(video: VideoFile, source: ClipSource): Promise<ClipInspection> {
-    const { clipFiles, videoMetadata } = this.dependencies.services;
-    const inspection = await inspectVideo(video, source, videoMetadata);
-    if ('clip' in inspection) {
-      const { clip } = inspection;
-      await this.store.dispatch({ type: 'draftAdded', clip });
-      try {
-        await clipFiles.storeFile(video.uri, clip.fileName);
-      } catch (error) {
-        await this.discardDraft(clip.fileName);
-        throw error;
-      }
-    }
+    const inspection = await inspectVideo(video, source, this.dependencies.services.videoMetadata);
+    if ('clip' in inspection) await this.store.addDraft(inspection.clip, video.uri);
     return inspection;
   }
 

@@ -23,7 +23,10 @@ it("opens the app's page in the system settings", async () => {
 it('requests a thumbnail at a whole number of milliseconds', async () => {
   await services.thumbnails.createThumbnail('file:///1.mp4', 1.23456);
 
-  expect(getThumbnailAsync).toHaveBeenCalledWith('file:///1.mp4', expect.objectContaining({ time: 1235 }));
+  expect(getThumbnailAsync).toHaveBeenCalledWith(
+    'file:///1.mp4',
+    expect.objectContaining({ time: 1235 }),
+  );
 });
 
 it('plays success as a notification', () => {

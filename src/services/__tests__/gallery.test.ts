@@ -15,7 +15,10 @@ function pickAssets(assets) {
 it('offers only videos, including those in iCloud', async () => {
   await pickAssets(null);
 
-  expect(launchImageLibraryAsync).toHaveBeenCalledWith({ mediaTypes: ['videos'], shouldDownloadFromNetwork: true });
+  expect(launchImageLibraryAsync).toHaveBeenCalledWith({
+    mediaTypes: ['videos'],
+    shouldDownloadFromNetwork: true,
+  });
 });
 
 it('resolves to null when the picker is closed', async () => {

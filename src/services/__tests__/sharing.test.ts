@@ -35,11 +35,15 @@ it('deletes the previously shared file', async () => {
 });
 
 it('shares a remote clip as a local file, which Android requires', async () => {
-  jest.spyOn(File, 'downloadFileAsync').mockImplementation(async (_url, destination) => destination);
+  jest
+    .spyOn(File, 'downloadFileAsync')
+    .mockImplementation(async (_url, destination) => destination);
 
   await sharing.shareRemoteClip(REMOTE_CLIP);
 
-  expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/^file:.*discus\.mp4$/), { mimeType: 'video/mp4' });
+  expect(shareAsync).toHaveBeenCalledWith(expect.stringMatching(/^file:.*discus\.mp4$/), {
+    mimeType: 'video/mp4',
+  });
 });
 
 it('rejects when the download fails', async () => {

@@ -8,7 +8,10 @@ jest.useFakeTimers();
 it('speaks British English', () => {
   void speech.speakText('Firm left side');
 
-  expect(speak).toHaveBeenCalledWith('Firm left side', expect.objectContaining({ language: 'en-GB' }));
+  expect(speak).toHaveBeenCalledWith(
+    'Firm left side',
+    expect.objectContaining({ language: 'en-GB' }),
+  );
 });
 
 it.each(['onDone', 'onStopped', 'onError'])('resolves on %s', async (callbackName) => {

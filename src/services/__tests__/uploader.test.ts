@@ -1,15 +1,12 @@
-import axios from 'axios';
 import AxiosMockAdapter from 'axios-mock-adapter';
 import NativeFormData from 'react-native/Libraries/Network/FormData';
 
-import { setApiCredentials } from '@/lib/api/client';
-
-import { uploader } from '../uploader';
-
-const objectStoreMock = new AxiosMockAdapter(axios);
-
-// Jest's global FormData is Node's, which turns a file descriptor into a string.
+// Jest's global FormData is Node's. axios reads the global on import, so it is loaded again.
 globalThis.FormData = NativeFormData;
+jest.resetModules();
+const { setApiCredentials } = jest.requireActual('@/lib/api/client');
+const { uploader } = jest.requireActual('../uploader');
+const objectStoreMock = new AxiosMockAdapter(jest.requireActual('axios'));
 
 function uploadClip(overrides = {}) {
   return uploader.uploadFile({

@@ -27,6 +27,9 @@ describe('moveTrimPart on 2 to 6 of 10 seconds', () => {
     ['keeps the length of a range that reaches the end', 'range', 9, [6, 10]],
     ['keeps the length of a range that reaches zero', 'range', -9, [0, 4]],
   ])('%s', (_name, part, offsetSec, [startSec, endSec]) => {
-    expect(moveTrimPart({ startSec: 2, endSec: 6 }, part, offsetSec, 10)).toEqual({ startSec, endSec });
+    expect(moveTrimPart({ startSec: 2, endSec: 6 }, part, offsetSec, 10)).toEqual({
+      startSec,
+      endSec,
+    });
   });
 });

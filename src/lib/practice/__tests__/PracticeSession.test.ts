@@ -193,7 +193,11 @@ describe('a pause', () => {
   });
 
   it.each([
-    ['cameraError', 'the recorder fails', () => recorder.recordVideo.mockRejectedValue(new Error())],
+    [
+      'cameraError',
+      'the recorder fails',
+      () => recorder.recordVideo.mockRejectedValue(new Error()),
+    ],
     ['cameraError', 'the camera is not mounted', () => session.setRecorder(null)],
     ['cameraError', 'the clip is unusable', () => submitVideo.mockResolvedValue(null)],
     ['storageError', 'the clip cannot be saved', () => submitVideo.mockRejectedValue(new Error())],

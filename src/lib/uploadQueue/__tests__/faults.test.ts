@@ -232,13 +232,16 @@ describe('a restart', () => {
   it.each([
     ['completed', (id) => harness.server.completeAnalysis(id)],
     ['was deleted', (id) => harness.server.analyses.delete(id)],
-  ])('deletes the file of an analysis that %s while the app was closed', async (_name, settleAnalysis) => {
-    settleAnalysis(await harness.submitRecording());
+  ])(
+    'deletes the file of an analysis that %s while the app was closed',
+    async (_name, settleAnalysis) => {
+      settleAnalysis(await harness.submitRecording());
 
-    await harness.restartApp();
+      await harness.restartApp();
 
-    expect(harness.fileNames.size).toBe(0);
-  });
+      expect(harness.fileNames.size).toBe(0);
+    },
+  );
 });
 
 describe('a full disk', () => {

@@ -4,11 +4,14 @@ import { countRemainingAnalyses, countUnsentClips } from '../selectors';
 
 const QUOTA = { dailyLimit: 10, usedCount: 3, resetsAt: '2999-01-01T00:00:00Z' };
 
-const createItems = (...statuses) => statuses.map((status) => createQueueItem({ state: { status } }));
+const createItems = (...statuses) =>
+  statuses.map((status) => createQueueItem({ state: { status } }));
 
 describe('countRemainingAnalyses', () => {
   it('subtracts the clips that are still to be sent', () => {
-    expect(countRemainingAnalyses(QUOTA, createItems('waiting', 'uploading', 'uploaded', 'held'))).toBe(3);
+    expect(
+      countRemainingAnalyses(QUOTA, createItems('waiting', 'uploading', 'uploaded', 'held')),
+    ).toBe(3);
   });
 
   it('does not subtract charged, failed or cancelled clips', () => {

@@ -15,6 +15,17 @@ beforeEach(() => {
 });
 afterEach(() => harness.queue.stop());
 
+it('lists a draft only once its file is stored', async () => {
+  const storedFileCounts = [];
+  harness.queue.store.subscribe(() => {
+    if (harness.getState().drafts.length > 0) storedFileCounts.push(harness.fileNames.size);
+  });
+
+  await harness.queue.importVideo(RECORDED_VIDEO, 'camera');
+
+  expect(storedFileCounts).toEqual([1]);
+});
+
 describe('a submitted throw', () => {
   it('sends its size, type, trim range and rotation under an id made on the phone', async () => {
     const { clip } = await harness.queue.importVideo(RECORDED_VIDEO, 'camera');
@@ -88,7 +99,11 @@ describe('a submitted throw', () => {
 
 describe('a backlog', () => {
   async function submitThreeRecordings() {
-    return [await harness.submitRecording(), await harness.submitRecording(), await harness.submitRecording()];
+    return [
+      await harness.submitRecording(),
+      await harness.submitRecording(),
+      await harness.submitRecording(),
+    ];
   }
 
   it('has at most two analyses pending', async () => {
@@ -152,7 +167,9 @@ describe('a throw past the quota', () => {
   });
 
   it("is not retried in a loop when the phone's clock is past resetsAt", async () => {
-    harness.server.rejectRequests('POST /videos', 429, 'quota_exceeded', { resetsAt: '2020-01-01T00:00:00Z' });
+    harness.server.rejectRequests('POST /videos', 429, 'quota_exceeded', {
+      resetsAt: '2020-01-01T00:00:00Z',
+    });
     await harness.submitRecording();
 
     await jest.advanceTimersByTimeAsync(30_000);

@@ -97,7 +97,9 @@ describe('discardThrow', () => {
     const id = await harness.submitRecording();
     apiMock.reset();
 
-    await expect(harness.queue.discardThrow(id)).rejects.toMatchObject({ errorCode: 'network_error' });
+    await expect(harness.queue.discardThrow(id)).rejects.toMatchObject({
+      errorCode: 'network_error',
+    });
 
     expect(harness.fileNames.size).toBe(1);
   });
