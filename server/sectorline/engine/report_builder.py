@@ -128,7 +128,7 @@ def _build_measurement(
         target_max=check.too_high.school_limit if check.too_high else None,
         scale_min=scale_min,
         scale_max=scale_max,
-        noise=check.noise,
+        noise=scored.noise,
         score=scored.score,
         status=scored.status,
         time_sec=round(observation.time_sec, TIME_DECIMALS),

@@ -38,10 +38,14 @@ class ScoredCheck:
         return min(compute_score(fault, self.observation.value) for fault in self.check.faults)
 
     @property
+    def noise(self) -> float:
+        return round(math.hypot(self.check.noise, self.observation.timing_error))
+
+    @property
     def status(self) -> CheckStatus:
         if self.severity <= 0:
             return CheckStatus.PASSED
-        if abs(self.observation.value - self.fault.school_limit) <= self.check.noise:
+        if abs(self.observation.value - self.fault.school_limit) <= self.noise:
             return CheckStatus.BORDERLINE
         return CheckStatus.FAILED
 

@@ -10,7 +10,8 @@ from sectorline.engine.events.observation import Observation, UnmeasurableError,
 from sectorline.engine.events.signal import Signal
 from sectorline.engine.motion.geometry import compute_length
 
-MAX_HIDDEN_BEND_DEG = 25.0
+MAX_HIDDEN_BEND_DEG = 20.0
+VISIBLY_BENT_DEG = 138.0
 
 
 def observe_knee_bend(
@@ -25,7 +26,7 @@ def observe_knee_bend(
     world_angles = [_trace_world_angle(body, leg) for leg in legs]
     observation = _observe_straightest(image_angles, first_index, last_index)
     world_observation = _observe_straightest(world_angles, first_index, last_index)
-    if observation.value - world_observation.value > MAX_HIDDEN_BEND_DEG:
+    if observation.value > max(world_observation.value + MAX_HIDDEN_BEND_DEG, VISIBLY_BENT_DEG):
         raise UnmeasurableError(UnmeasuredReason.FORESHORTENED)
     return observation
 

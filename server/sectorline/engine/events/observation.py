@@ -16,6 +16,8 @@ class Observation:
     """Of the right-handed motion. For a joint angle, the second of three is the vertex."""
     confidence: float
     """From 0 to 1."""
+    timing_error: float = 0.0
+    """How much the value would change if its key moment were one frame out."""
 
 
 class UnmeasuredReason(Enum):

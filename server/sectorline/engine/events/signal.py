@@ -36,6 +36,12 @@ class Signal:
             confidence=min(float(confidence) / FULL_CONFIDENCE, 1.0),
         )
 
+    def observe_moment(self, index: int) -> Observation:
+        """Return the observation at an estimated key moment, with its timing error."""
+        radius = self.motion.count_samples(MOMENT_RADIUS_SEC)
+        values = self.values[self._list_seen_indices(index - radius, index + radius)]
+        return replace(self.observe_at(index), timing_error=float(np.ptp(values)) / 2)
+
     def observe_max(self, first_index: int, last_index: int) -> Observation:
         return self.observe_quantile(first_index, last_index, 1.0)
 

@@ -211,7 +211,7 @@
   cause: upper_body_leads
   unit: degrees
   unit_description: of arm swing left when your $block foot lands
-  noise: 28
+  noise: 20
   plausible_range: [40, 360]
   cue: Leave it behind
   observation: The discus had $value left to travel when your $block foot landed

@@ -105,9 +105,9 @@
   refinement_title: Keep your hand high
   refinement_advice: Keep the tip beside your temple and your palm facing the sky.
   too_low:
-    elite_limit: 88
-    school_limit: 78
-    fault_value: 58
+    elite_limit: 87
+    school_limit: 75
+    fault_value: 54
     title: Keep your hand at shoulder height
     remark: so your hand had sagged below your shoulder
     explanation: >-
@@ -216,7 +216,7 @@
     drills: [impulse_step, continuous_crossovers, three_step_throw, five_step_throw]
 
 - key: javelin.bent_block_leg
-  metric: release_knee_angle
+  metric: pull_knee_angle
   label: Block knee
   phase: block
   focus_areas: [block]
@@ -225,18 +225,18 @@
   cause: soft_block
   unit: degrees
   unit_description: 180° is straight
-  noise: 8
+  noise: 7
   plausible_range: [80, 180]
   cue: Brace the $block leg
-  observation: Your $block knee was at $value as the javelin left
+  observation: Your $block knee was at $value as you threw
   pass_remark: a brace that held
   strength: A firm, straight block leg
   refinement_title: Keep your block leg braced
   refinement_advice: Land heel first with the thigh already tight, and throw over the top of it.
   too_low:
-    elite_limit: 169
-    school_limit: 155
-    fault_value: 130
+    elite_limit: 166
+    school_limit: 153
+    fault_value: 128
     title: Brace your $block leg
     remark: so you ran through the block
     explanation: >-
@@ -283,7 +283,7 @@
   cause: short_pull
   unit: percent
   unit_description: of arm length, behind your shoulder
-  noise: 15
+  noise: 12
   plausible_range: [-60, 125]
   cue: Plant, then throw
   observation: Your hand was $value of an arm's length $direction your shoulder at the plant
@@ -342,7 +342,7 @@
   cause: release_posture
   unit: degrees
   unit_description: from upright; minus is leaning back
-  noise: 8
+  noise: 5
   plausible_range: [-45, 75]
   cue: Chest through, tall
   observation: You released leaning $value $direction

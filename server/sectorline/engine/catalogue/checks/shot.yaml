@@ -77,9 +77,9 @@
   refinement_title: Keep your kick long
   refinement_advice: Stay on your $throw heel until your $block leg is straight.
   too_low:
-    elite_limit: 140
-    school_limit: 112
-    fault_value: 75
+    elite_limit: 145
+    school_limit: 115
+    fault_value: 78
     title: Kick further towards the board
     remark: more of a shuffle than a drive
     explanation: >-

@@ -29,7 +29,7 @@ STANDING_DRAW_SEC = 0.5
 MIN_FULL_STEP_COUNT = 4
 RIGHT_TOUCHDOWN_STRIDE_FRACTION = 0.4
 OPEN_STRIDE_FRACTION = 0.8
-DESCENT_SEC = 0.085
+DESCENT_SEC = 0.095
 STEP_START_LEGS = 0.1
 CARRY_REACH_LEGS = 0.25
 """A hand that is less than this behind the shoulder is carrying the javelin, not drawing it."""

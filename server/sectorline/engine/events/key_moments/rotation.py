@@ -31,7 +31,7 @@ MIN_WIND_UP_SEC = 0.1
 PLANTED_FRACTION = 0.75
 """Of the time from the step to the release. Later, the pivot of the right foot moves its ankle."""
 OPEN_STRIDE_FRACTION = 0.9
-DESCENT_SEC = 0.05
+DESCENT_SEC = 0.035
 RIGHT_TOUCHDOWN_STRIDE_FRACTION = 0.15
 RIGHT_TOE_OFF_SWEEP_FRACTION = -0.5
 LEFT_TOE_OFF_SWEEP_FRACTION = 0.8

@@ -24,6 +24,7 @@ from sectorline.engine.events.timeline import KeyMoment, Timeline, interpolate_i
 LANDING_FRACTION = 0.4
 """The share of the delivery in which both feet are still where they landed."""
 IMAGE_LEFT_SIGN = -1.0
+FINAL_PULL_SEC = 0.1
 STRAIGHT_DEG = 180.0
 MIN_REVERSED_KNEE_DEG = 140.0
 
@@ -55,12 +56,14 @@ def measure_shoulder_position(body: Body, timeline: Timeline) -> Observation:
         raise UnmeasurableError(UnmeasuredReason.FORESHORTENED)
     position = body.compute_lead_legs(RIGHT_ANKLE, SHOULDERS) / stance_legs
     signal = body.create_signal(PERCENT * position, SHOULDERS + ANKLES)
-    return signal.observe_at(timeline.get_index(KeyMoment.LEFT_TOUCHDOWN))
+    return signal.observe_moment(timeline.get_index(KeyMoment.LEFT_TOUCHDOWN))
 
 
-def measure_release_knee_angle(body: Body, timeline: Timeline) -> Observation:
-    """The angle of the left knee at the release."""
-    return _trace_block_knee(body).observe_at(timeline.get_index(KeyMoment.RELEASE))
+def measure_pull_knee_angle(body: Body, timeline: Timeline) -> Observation:
+    """The usual angle of the left knee in the last tenth of a second before the release."""
+    release_index = timeline.get_index(KeyMoment.RELEASE)
+    pull_index = release_index - body.motion.count_samples(FINAL_PULL_SEC)
+    return _trace_block_knee(body).observe_median(pull_index, release_index)
 
 
 def measure_block_knee_extension(body: Body, timeline: Timeline) -> Observation:
@@ -71,12 +74,14 @@ def measure_block_knee_extension(body: Body, timeline: Timeline) -> Observation:
 def measure_release_trunk_lean(body: Body, timeline: Timeline) -> Observation:
     """The trunk's lean towards the sector at the release."""
     signal = body.trace_trunk_lean(body.throw.forward_sign)
-    return signal.observe_at(timeline.get_index(KeyMoment.RELEASE))
+    return signal.observe_moment(timeline.get_index(KeyMoment.RELEASE))
 
 
 def measure_release_side_lean(body: Body, timeline: Timeline) -> Observation:
     """The trunk's lean away from the throwing arm at the release, seen from behind."""
-    return body.trace_trunk_lean(IMAGE_LEFT_SIGN).observe_at(timeline.get_index(KeyMoment.RELEASE))
+    return body.trace_trunk_lean(IMAGE_LEFT_SIGN).observe_moment(
+        timeline.get_index(KeyMoment.RELEASE)
+    )
 
 
 def measure_recovery_overshoot(body: Body, timeline: Timeline) -> Observation:
@@ -101,9 +106,10 @@ def _get_landing_range(timeline: Timeline) -> tuple[int, int]:
 
 
 def _trace_block_knee(body: Body) -> Signal:
-    """A knee that seems to bend backwards is straight, with its landmark misplaced."""
+    """A knee that seems to bend a little backwards is straight. Much more is a tracking error."""
     signal = body.trace_joint_angle(LEFT_LEG)
     thigh_px, shank_px = np.diff(body.motion.xy_px[:, LEFT_LEG], axis=1).swapaxes(0, 1)
-    bend_px2 = thigh_px[:, 1] * shank_px[:, 0] - thigh_px[:, 0] * shank_px[:, 1]
-    is_reversed = (body.throw.forward_sign * bend_px2 < 0) & (signal.values > MIN_REVERSED_KNEE_DEG)
-    return replace(signal, values=np.where(is_reversed, STRAIGHT_DEG, signal.values))
+    cross_px2 = thigh_px[:, 1] * shank_px[:, 0] - thigh_px[:, 0] * shank_px[:, 1]
+    is_reversed = body.throw.forward_sign * cross_px2 < 0
+    reversed_deg = np.where(signal.values > MIN_REVERSED_KNEE_DEG, STRAIGHT_DEG, np.nan)
+    return replace(signal, values=np.where(is_reversed, reversed_deg, signal.values))

@@ -27,6 +27,7 @@ from sectorline.engine.events.series import find_max_index, smooth_series
 from sectorline.engine.events.signal import PERCENT
 from sectorline.engine.events.timeline import KeyMoment, Timeline, interpolate_index
 
+LIFT_END_SEC = 0.15
 SINKING_FRACTION = -0.5
 """The knees are deepest up to half a delivery before the right foot lands."""
 MAX_TURN_TIME_CHANGE = 1.6
@@ -106,7 +107,10 @@ def measure_delivery_knee_extension(body: Body, timeline: Timeline) -> Observati
     delivery = timeline.get_range(KeyMoment.RIGHT_TOUCHDOWN, KeyMoment.RELEASE)
     sinking_index = interpolate_index(*delivery, SINKING_FRACTION)
     bent = observe_knee_bend(body, LEGS, sinking_index, delivery[1])
-    extended = body.trace_joint_angle(LEFT_LEG).observe_max(*body.get_release_range())
+    finish_index = delivery[1] + body.motion.count_samples(LIFT_END_SEC)
+    extended = body.trace_joint_angle(LEFT_LEG).observe_max(
+        interpolate_index(*delivery, 0.75), finish_index
+    )
     extension_deg = max(extended.value - bent.value, 0.0)
     # With both legs marked, the app does not draw the difference as if it were one knee's angle.
     return replace(extended, value=extension_deg, landmarks=LEFT_LEG + RIGHT_LEG)

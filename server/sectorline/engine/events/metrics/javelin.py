@@ -50,7 +50,7 @@ def measure_crossover_shoulder_turn(body: Body, timeline: Timeline) -> Observati
 def measure_landing_trunk_lean(body: Body, timeline: Timeline) -> Observation:
     """The trunk's lean towards the sector as the right foot lands from the last crossover."""
     signal = body.trace_trunk_lean(body.throw.forward_sign)
-    return signal.observe_at(timeline.get_index(KeyMoment.RIGHT_TOUCHDOWN))
+    return signal.observe_moment(timeline.get_index(KeyMoment.RIGHT_TOUCHDOWN))
 
 
 def measure_delivery_stride(body: Body, timeline: Timeline) -> Observation:
@@ -64,7 +64,7 @@ def measure_plant_reach(body: Body, timeline: Timeline) -> Observation:
     """How far the hand is behind the shoulder as the left foot lands."""
     reach_px = body.throw.forward_sign * body.compute_offset_px(RIGHT_WRIST, RIGHT_SHOULDER)[:, 0]
     signal = body.create_signal(PERCENT * reach_px / body.scale.arm_length_px, RIGHT_ARM)
-    return body.drop_lost_arm(signal).observe_at(timeline.get_index(KeyMoment.LEFT_TOUCHDOWN))
+    return body.drop_lost_arm(signal).observe_moment(timeline.get_index(KeyMoment.LEFT_TOUCHDOWN))
 
 
 def measure_release_elbow_angle(body: Body, timeline: Timeline) -> Observation:

@@ -27,11 +27,13 @@ from sectorline.engine.events.orbit import (
 )
 from sectorline.engine.events.series import find_max_index, smooth_series
 from sectorline.engine.events.signal import PERCENT
-from sectorline.engine.events.timeline import KeyMoment, Timeline
+from sectorline.engine.events.timeline import KeyMoment, Timeline, interpolate_index
 from sectorline.engine.motion.geometry import compute_length
 
 MIN_ARM_SWING_LEGS = 0.3
 BACKSWING_RADIUS_SEC = 0.15
+PIVOT_START_FRACTION = -0.5
+"""The left foot starts to pivot before the right lifts, by this share of single support."""
 
 
 def measure_backswing_turn(body: Body, timeline: Timeline) -> Observation:
@@ -76,9 +78,10 @@ def measure_sweep_width(body: Body, timeline: Timeline) -> Observation:
 
 
 def measure_entry_knee_angle(body: Body, timeline: Timeline) -> Observation:
-    """The deepest bend of the left knee while the athlete turns on that foot."""
+    """The deepest bend of the left knee as the athlete turns out of the back."""
     single_support = timeline.get_range(KeyMoment.RIGHT_TOE_OFF, KeyMoment.LEFT_TOE_OFF)
-    return observe_knee_bend(body, [LEFT_LEG], *single_support)
+    pivot_index = interpolate_index(*single_support, PIVOT_START_FRACTION)
+    return observe_knee_bend(body, [LEFT_LEG], pivot_index, single_support[1])
 
 
 def measure_carry_arm_angle(body: Body, timeline: Timeline) -> Observation:
@@ -98,7 +101,7 @@ def measure_remaining_arm_sweep(body: Body, timeline: Timeline) -> Observation:
     )
     sweeps_deg = trace_remaining_sweep_deg(body.throw, offsets_legs, MIN_ARM_SWING_LEGS)
     signal = body.create_signal(sweeps_deg, RIGHT_SHOULDER + RIGHT_WRIST)
-    return signal.observe_at(timeline.get_index(KeyMoment.LEFT_TOUCHDOWN))
+    return signal.observe_moment(timeline.get_index(KeyMoment.LEFT_TOUCHDOWN))
 
 
 def measure_release_arm_angle(body: Body, timeline: Timeline) -> Observation:

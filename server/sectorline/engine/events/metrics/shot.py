@@ -54,7 +54,7 @@ def measure_shoulder_closure(body: Body, timeline: Timeline) -> Observation:
     """How far the chest faces from the sector as the left foot lands. It uses the model's depth."""
     touchdown_index = timeline.get_index(KeyMoment.LEFT_TOUCHDOWN)
     signal = body.create_signal(body.compute_chest_turn_deg(touchdown_index), SHOULDERS)
-    return signal.observe_at(touchdown_index)
+    return signal.observe_moment(touchdown_index)
 
 
 def measure_put_elbow_angle(body: Body, timeline: Timeline) -> Observation:
