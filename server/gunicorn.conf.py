@@ -4,3 +4,5 @@ wsgi_app = "sectorline.wsgi:app"
 # Each WebSocket holds a thread while its phone waits for a result. Threads start on demand.
 threads = 500
 control_socket_disable = True
+# Longer than the app's poll interval and than a load balancer's usual idle timeout of 60 s.
+keepalive = 75

@@ -69,18 +69,8 @@ def run_api(use_reloader: bool) -> None:
 def run_worker() -> None:
     """Run jobs in threads, because Celery's prefork pool fails on macOS."""
     settings, app = load_dev_app()
-    app.extensions["celery"].start(
-        [
-            "--quiet",
-            "worker",
-            "--pool=threads",
-            f"--concurrency={settings.worker_concurrency}",
-            "--without-mingle",
-            "--without-gossip",
-            "--without-heartbeat",
-            "--loglevel=INFO",
-        ]
-    )
+    pool_options = ["--pool=threads", f"--concurrency={settings.worker_concurrency}"]
+    app.extensions["celery"].start(["--quiet", "worker", "--without-mingle", *pool_options])
 
 
 @cli.command("scheduler")

@@ -16,7 +16,7 @@ from dev.provisioning import find_free_port
 from sectorline.config import EnvironmentSettings
 
 SERVER_DIRECTORY = Path(__file__).parents[1]
-CELERY_COMMAND = (sys.executable, "-m", "celery", "--app", "sectorline.worker")
+CELERY_COMMAND = (sys.executable, "-m", "celery", "--quiet", "--app", "sectorline.worker")
 
 
 def build_environment(*settings_objects: EnvironmentSettings) -> dict[str, str]:
@@ -35,7 +35,7 @@ def run_process(
     command: Sequence[str], environment: dict[str, str], log_path: Path
 ) -> Iterator[subprocess.Popen[bytes]]:
     """Run command until the block ends, and then kill it and its children with SIGKILL."""
-    with log_path.open("ab") as log_file:
+    with log_path.open("wb") as log_file:
         process = subprocess.Popen(
             command,
             cwd=SERVER_DIRECTORY,
@@ -61,12 +61,26 @@ def run_production_api(environment: dict[str, str], log_path: Path) -> Iterator[
         yield f"http://{address}"
 
 
-def wait_until(condition: Callable[[], object], timeout_sec: float = 60) -> None:
+@contextmanager
+def run_production_worker(
+    environment: dict[str, str], log_path: Path, command_prefix: Sequence[str] = ()
+) -> Iterator[subprocess.Popen[bytes]]:
+    """Run a worker, and yield its main process once it can start a job."""
+    command = [*command_prefix, *CELERY_COMMAND, "worker"]
+    with run_process(command, environment, log_path) as process:
+        wait_until(lambda: "models_loaded" in log_path.read_text())
+        wait_until(lambda: "worker_ready" in log_path.read_text())
+        yield process
+
+
+def wait_until(
+    condition: Callable[[], object], timeout_sec: float = 60, interval_sec: float = 0.1
+) -> None:
     deadline_sec = time.monotonic() + timeout_sec
     while not condition():
         if time.monotonic() > deadline_sec:
             raise TimeoutError(f"the condition did not hold within {timeout_sec=}")
-        time.sleep(0.1)
+        time.sleep(interval_sec)
 
 
 def _is_answering(url: str) -> bool:

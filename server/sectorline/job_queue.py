@@ -62,7 +62,8 @@ def init_celery(app: Flask, settings: Settings) -> None:
         task_acks_late=True,
         worker_prefetch_multiplier=1,
         worker_enable_remote_control=False,
-        worker_hijack_root_logger=False,
+        # Inference and FFmpeg use several cores each. Capacity grows by adding workers.
+        worker_concurrency=1,
         worker_proc_alive_timeout=60,
     )
     celery.set_default()

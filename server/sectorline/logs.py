@@ -4,6 +4,7 @@ import logging
 import time
 
 import structlog
+from celery.signals import setup_logging
 from flask import Flask, Response, g, request
 from structlog.typing import Processor
 
@@ -39,8 +40,14 @@ def configure_logging(settings: Settings) -> None:
         structlog.stdlib.ProcessorFormatter(processor=renderer, foreign_pre_chain=processors)
     )
     logging.basicConfig(level=logging.INFO, handlers=[handler])
+    logging.captureWarnings(True)
     for name in VERBOSE_LOGGER_NAMES:
         logging.getLogger(name).setLevel(logging.WARNING)
+
+
+@setup_logging.connect
+def keep_logging_configuration(**_signal_arguments: object) -> None:
+    """Celery leaves the handlers and levels alone when this signal has a receiver."""
 
 
 def register_request_logging(app: Flask) -> None:

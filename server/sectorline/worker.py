@@ -1,9 +1,11 @@
 """The production entry point of the worker and the scheduler: celery --app sectorline.worker."""
 
-from celery.signals import worker_process_init
+import structlog
+from celery.signals import worker_process_init, worker_ready
 
 from sectorline import wsgi
 
+logger = structlog.get_logger(__name__)
 app = wsgi.app.extensions["celery"]
 
 
@@ -11,3 +13,9 @@ app = wsgi.app.extensions["celery"]
 def load_models(**_signal_arguments: object) -> None:
     """Load after the fork, because the inference threads would not survive one."""
     wsgi.engine.load_engine()
+    logger.info("models_loaded")
+
+
+@worker_ready.connect
+def log_readiness(**_signal_arguments: object) -> None:
+    logger.info("worker_ready")

@@ -23,6 +23,8 @@ def connect_socket(app, create_test_app, settings):
         def connect(auth):
             socket = exit_stack.enter_context(socketio.SimpleClient(reconnection=False))
             socket.connect(base_url, auth=auth, transports=["websocket"])
+            # Dropping the connection saves the 3 s that this client can wait for a close frame.
+            exit_stack.callback(socket.client.eio.ws.abort)
             # The server subscribes in a thread that its first connection starts.
             wait_until(lambda: redis.pubsub_channels(f"{settings.redis_key_prefix}:*"))
             return socket
