@@ -3,6 +3,7 @@
 import numpy as np
 
 from sectorline.engine.motion.geometry import compute_length
+from sectorline.engine.motion.landmark_groups import ARMS, HIPS, LEGS, LIMB_LANDMARKS, SHOULDERS
 from sectorline.engine.motion.motion import BodyScale
 from sectorline.engine.pose.sequence import FloatArray, Landmark, PoseSequence
 
@@ -14,23 +15,13 @@ MIN_WEIGHT = 1e-6
 MIN_SPREAD = 1e-3
 MIN_LENGTH_PX = 1.0
 
-_LEGS = (
-    [Landmark.LEFT_HIP, Landmark.LEFT_KNEE, Landmark.LEFT_ANKLE],
-    [Landmark.RIGHT_HIP, Landmark.RIGHT_KNEE, Landmark.RIGHT_ANKLE],
-)
-_ARMS = (
-    [Landmark.LEFT_SHOULDER, Landmark.LEFT_ELBOW, Landmark.LEFT_WRIST],
-    [Landmark.RIGHT_SHOULDER, Landmark.RIGHT_ELBOW, Landmark.RIGHT_WRIST],
-)
-LIMB_LANDMARKS = [landmark for limb in _ARMS + _LEGS for landmark in limb]
-
 
 def estimate_body_scale(poses: PoseSequence, query_sec: FloatArray) -> BodyScale:
     """Return the segment lengths at query_sec: one size trend, times fixed body proportions."""
-    shoulders = poses.xy_px[:, [Landmark.LEFT_SHOULDER, Landmark.RIGHT_SHOULDER]].mean(axis=1)
-    hips = poses.xy_px[:, [Landmark.LEFT_HIP, Landmark.RIGHT_HIP]].mean(axis=1)
+    shoulders = poses.xy_px[:, SHOULDERS].mean(axis=1)
+    hips = poses.xy_px[:, HIPS].mean(axis=1)
     torso_px = np.maximum(compute_length(shoulders - hips), MIN_LENGTH_PX)
-    leg_px = _measure_longer_limb_px(poses, _LEGS)
+    leg_px = _measure_longer_limb_px(poses, LEGS)
     weights = np.maximum(poses.confidence[:, LIMB_LANDMARKS].mean(axis=1) ** 2, MIN_WEIGHT)
 
     offsets = (poses.times_sec[:, None] - poses.times_sec) / TREND_SIGMA_SEC
@@ -46,7 +37,7 @@ def estimate_body_scale(poses: PoseSequence, query_sec: FloatArray) -> BodyScale
     return BodyScale(
         leg_length_px=fit_length_px(leg_px),
         torso_length_px=fit_length_px(torso_px),
-        arm_length_px=fit_length_px(_measure_longer_limb_px(poses, _ARMS)),
+        arm_length_px=fit_length_px(_measure_longer_limb_px(poses, ARMS)),
     )
 
 

@@ -6,8 +6,9 @@ from numpy.typing import NDArray
 from sectorline.engine.enums import Handedness
 from sectorline.engine.motion.body_scale import estimate_body_scale
 from sectorline.engine.motion.chest_yaw import estimate_chest_yaw_deg
-from sectorline.engine.motion.mirroring import mirror_poses
+from sectorline.engine.motion.mirroring import convert_to_right_handed
 from sectorline.engine.motion.motion import SAMPLE_RATE_HZ, Motion
+from sectorline.engine.motion.prior import MotionPrior, create_neutral_prior
 from sectorline.engine.motion.smoothing import downweight_outliers, smooth_samples
 from sectorline.engine.motion.swap_repair import repair_swaps
 from sectorline.engine.pose.sequence import LANDMARK_COUNT, FloatArray, Landmark, PoseSequence
@@ -35,16 +36,18 @@ _TRUNK_LANDMARKS = {
 }
 
 
-def clean_poses(poses: PoseSequence, handedness: Handedness, playback_speed: float = 1.0) -> Motion:
+def clean_poses(
+    poses: PoseSequence, handedness: Handedness, prior: MotionPrior | None = None
+) -> Motion:
     """Return the right-handed Motion of poses, which must have at least three samples."""
-    if handedness is Handedness.LEFT:
-        poses = mirror_poses(poses)
-    times_sec = poses.times_sec
+    poses = convert_to_right_handed(poses, handedness)
+    prior = prior or create_neutral_prior(len(poses.times_sec))
+    times_sec, playback_speed = poses.times_sec, prior.playback_speed
     first_index, last_index = np.round(times_sec[[0, -1]] * SAMPLE_RATE_HZ)
     grid_sec = np.arange(first_index, last_index + 1) / SAMPLE_RATE_HZ
     scale = estimate_body_scale(poses, grid_sec)
     torso_length_px = np.interp(times_sec, grid_sec, scale.torso_length_px)
-    poses = repair_swaps(poses, torso_length_px)
+    poses = repair_swaps(poses, torso_length_px, prior)
     is_inside = is_inside_frame(poses)
 
     xy_px = np.full((len(grid_sec), LANDMARK_COUNT, 2), np.nan)
@@ -81,9 +84,8 @@ def clean_poses(poses: PoseSequence, handedness: Handedness, playback_speed: flo
         xy_px=xy_px,
         world_xyz_m=world_xyz_m,
         confidence=confidence,
-        chest_yaw_deg=estimate_chest_yaw_deg(poses, grid_sec, playback_speed),
+        chest_yaw_deg=estimate_chest_yaw_deg(poses, grid_sec, prior),
         scale=scale,
-        frame_interval_sec=float(np.median(np.diff(times_sec))),
         playback_speed=playback_speed,
     )
 

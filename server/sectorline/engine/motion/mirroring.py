@@ -32,3 +32,7 @@ def mirror_poses(poses: PoseSequence) -> PoseSequence:
         confidence=poses.confidence[:, OPPOSITE_INDICES],
         camera_offset_px=None if offset_px is None else offset_px * (-1, 1),
     )
+
+
+def convert_to_right_handed(poses: PoseSequence, handedness: Handedness) -> PoseSequence:
+    return mirror_poses(poses) if handedness is Handedness.LEFT else poses

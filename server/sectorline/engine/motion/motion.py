@@ -41,8 +41,6 @@ class Motion:
     chest_yaw_deg: FloatArray
     """Shape (samples,), unwrapped: 0 faces the camera, 90 image right, 180 away, 270 image left."""
     scale: BodyScale
-    frame_interval_sec: float
-    """The usual clip time between distinct frames, which limits the precision of any time."""
     playback_speed: float
     """Estimated real seconds for each second of clip time: 1 in real time, 0.1 at a tenth."""
 

@@ -54,7 +54,7 @@ def downweight_outliers(
     weights: FloatArray,
     grid_sec: FloatArray,
     cutoff_hz: float,
-    tolerance: FloatArray,
+    tolerance: FloatArray | float,
 ) -> FloatArray:
     """Return weights that halve at a distance of tolerance from the smoothed path."""
     robust_weights = weights

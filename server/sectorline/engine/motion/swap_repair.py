@@ -11,10 +11,13 @@ from numpy.typing import NDArray
 
 from sectorline.engine.motion.geometry import compute_length
 from sectorline.engine.motion.mirroring import OPPOSITE_INDICES
+from sectorline.engine.motion.prior import MotionPrior
 from sectorline.engine.pose.sequence import LANDMARK_COUNT, FloatArray, Landmark, PoseSequence
 
 RELABEL_COST = 0.06
 """Torso lengths of acceleration for each relabelled sample: the model is right on most frames."""
+EVIDENCE_WEIGHT = 0.04
+"""Torso lengths of acceleration that one unit of the prior's evidence outweighs."""
 
 _BODY_HALVES = (
     (
@@ -29,16 +32,20 @@ _BODY_HALVES = (
 """The landmarks that are relabelled together, and the left landmarks that decide it."""
 
 
-def repair_swaps(poses: PoseSequence, torso_length_px: FloatArray) -> PoseSequence:
+def repair_swaps(
+    poses: PoseSequence, torso_length_px: FloatArray, prior: MotionPrior
+) -> PoseSequence:
     """Return poses whose left and right are continuous, in the upper and the lower body."""
     xy_px, world_xyz_m = poses.xy_px.copy(), poses.world_xyz_m.copy()
     confidence = poses.confidence.copy()
-    for landmarks, left in _BODY_HALVES:
+    swap_evidence = (prior.arm_swap_evidence, prior.leg_swap_evidence)
+    for (landmarks, left), evidence in zip(_BODY_HALVES, swap_evidence, strict=True):
         right = OPPOSITE_INDICES[left]
         is_swapped = _find_swapped_samples(
             poses.times_sec,
             vectors=(poses.xy_px[:, left] - poses.xy_px[:, right]) / torso_length_px[:, None, None],
             weights=np.sqrt(poses.confidence[:, left] * poses.confidence[:, right]),
+            relabel_costs=RELABEL_COST - EVIDENCE_WEIGHT * evidence,
         )
         target = np.ix_(is_swapped, landmarks)
         source = np.ix_(is_swapped, OPPOSITE_INDICES[landmarks])
@@ -50,14 +57,15 @@ def repair_swaps(poses: PoseSequence, torso_length_px: FloatArray) -> PoseSequen
 
 
 def _find_swapped_samples(
-    times_sec: FloatArray, vectors: FloatArray, weights: FloatArray
+    times_sec: FloatArray, vectors: FloatArray, weights: FloatArray, relabel_costs: FloatArray
 ) -> NDArray[np.bool_]:
     """Return the cheapest labelling. A Viterbi state is the labels of two consecutive samples."""
-    relabel_costs = np.array([0.0, RELABEL_COST])
-    path_costs = relabel_costs[:, None] + relabel_costs
+    label_costs = np.outer(relabel_costs, [0, 1])
+    acceleration_costs = _compute_acceleration_costs(times_sec, vectors, weights)
+    path_costs = label_costs[0, :, None] + label_costs[1]
     predecessors = []
-    for triple_costs in _compute_acceleration_costs(times_sec, vectors, weights):
-        costs = path_costs[:, :, None] + triple_costs + relabel_costs
+    for triple_costs, next_label_costs in zip(acceleration_costs, label_costs[2:], strict=True):
+        costs = path_costs[:, :, None] + triple_costs + next_label_costs
         predecessors.append(costs.argmin(axis=0))
         path_costs = costs.min(axis=0)
 

@@ -1,75 +1,112 @@
-from dataclasses import dataclass
-import numpy as np
-from sectorline.engine.recognition.evidence import compute_evidence
+"""Finds the time, direction and playback speed at which a template fits a clip best."""
 
-THROW_YAWS_DEG = np.arange(0.0, 360.0, 15.0)
-SPEEDS = (1.0, 0.6, 0.35, 0.2, 0.1)
-GRID_RATE_HZ = 60
-STRETCH_COST = 1.5
-SLOW_COST = 2.0
+from dataclasses import dataclass
+
+import numpy as np
+
+from sectorline.engine.pose.sequence import FloatArray
+from sectorline.engine.recognition.evidence import EvidenceArray, compute_evidence
+from sectorline.engine.recognition.framing import MIN_SAMPLE_COUNT
+from sectorline.engine.recognition.match import Match
+from sectorline.engine.recognition.posture import Posture
+from sectorline.engine.recognition.templates import Template
+from sectorline.engine.recognition.time_warping import Warping, warp_steps
+
+THROW_YAWS_RAD = np.radians(np.arange(0.0, 360.0, 20.0))
+PLAYBACK_SPEEDS = (1.0, 0.6, 0.35, 0.2, 0.11)
+SLOW_MOTION_COST = 2.0
+"""The evidence lost for each e-fold slowing. Most clips play in real time."""
+CELL_RATE_HZ = 60.0
+"""Grid cells for each second of the athlete's time."""
+DENSE_INTERVAL_SEC = 0.05
+"""Real time. Sparser samples serve several steps each, so their evidence is discounted."""
+AVERAGING_EVIDENCE = 3.0
+"""An alignment with this much less evidence than the best has 1/e of its weight in the averages."""
+AVERAGING_CELL_COUNT = 9
+AVERAGING_ANGLE_RAD = np.radians(70.0)
 
 
 @dataclass(frozen=True)
-class Match:
-    template: object
-    evidence: float
-    throw_yaw_deg: float
-    speed: float
-    step_times_sec: object
-    step_evidence: object
-
-    @property
-    def release_sec(self):
-        return float(np.interp(0, self.template.times_sec, self.step_times_sec))
+class _Alignment:
+    grid_sec: FloatArray
+    totals: EvidenceArray
+    """Shape (cells, directions): the evidence of the best path whose release is there."""
+    lead_up: Warping
+    follow_through: Warping
+    """It runs backwards in time, from the end of the template to the release."""
 
 
-def match_template(poses, unit_px, template):
-    evidence = compute_evidence(poses, unit_px, template, THROW_YAWS_DEG)
-    evidence = np.ascontiguousarray(evidence.transpose(0, 2, 1))
-    return max(
-        (_align(poses.times_sec, evidence, template, s) for s in SPEEDS), key=lambda m: m.evidence
+def match_template(posture: Posture, template: Template) -> Match | None:
+    """Return the best match, or None if the track is too short for the required steps."""
+    if len(posture.times_sec) < MIN_SAMPLE_COUNT:
+        return None
+    evidence = compute_evidence(posture, template, THROW_YAWS_RAD)
+    alignment = max(
+        (_align_steps(posture.times_sec, evidence, template, speed) for speed in PLAYBACK_SPEEDS),
+        key=lambda candidate: candidate.totals.max(),
+    )
+    if np.isneginf(alignment.totals.max()):
+        return None
+
+    cell, direction_index = divmod(int(alignment.totals.argmax()), len(THROW_YAWS_RAD))
+    last_cell = len(alignment.grid_sec) - 1
+    earlier_cells = alignment.lead_up.trace_cells(cell, direction_index)[::-1]
+    reversed_cells = alignment.follow_through.trace_cells(last_cell - cell, direction_index)[1:]
+    times_sec = alignment.grid_sec[earlier_cells + [last_cell - index for index in reversed_cells]]
+    sample_indices = np.abs(times_sec[:, None] - posture.times_sec).argmin(axis=1)
+    release_sec, throw_yaw_deg = _average_near_best(alignment, cell, direction_index)
+    return Match(
+        full_template=template,
+        posture=posture,
+        evidence=float(alignment.totals.max()),
+        release_sec=release_sec,
+        throw_yaw_deg=throw_yaw_deg,
+        step_times_sec=times_sec,
+        sample_indices=sample_indices,
+        pair_evidence=evidence[-len(times_sec) :, sample_indices, direction_index],
     )
 
 
-def _align(times_sec, sample_evidence, template, speed):
-    step = 1 / GRID_RATE_HZ / speed
-    grid = np.arange(times_sec[0], times_sec[-1] + template.times_sec[-1] / speed, step)
-    pos = np.interp(grid, times_sec, np.arange(len(times_sec)))
-    lo = np.minimum(pos.astype(int), len(times_sec) - 2)
-    share = (pos - lo).astype(np.float32)[:, None]
-    seen = (np.abs(times_sec[pos.round().astype(int)] - grid) * speed <= 0.06)[:, None] & (
-        grid <= times_sec[-1]
-    )[:, None]
-    evidence = sample_evidence[:, lo] * ((1 - share) * seen) + sample_evidence[:, lo + 1] * (
-        share * seen
+def _align_steps(
+    times_sec: FloatArray, sample_evidence: EvidenceArray, template: Template, speed: float
+) -> _Alignment:
+    # The follow-through may lie past the end of the track, where there is no evidence.
+    end_sec = times_sec[-1] + template.times_sec[-1] / speed
+    grid_sec = np.arange(times_sec[0], end_sec, 1 / (CELL_RATE_HZ * speed))
+    evidence = _resample_evidence(sample_evidence, times_sec, grid_sec, speed)
+
+    release = template.release_step
+    step_lengths_cells = np.diff(template.times_sec) * CELL_RATE_HZ
+    lead_up = warp_steps(
+        evidence[: release + 1], step_lengths_cells[:release], template.optional_step_count
     )
-    n = len(grid)
-    totals = [evidence[0]]
-    moves = []
-    for k, d in enumerate(np.diff(template.times_sec) * GRID_RATE_HZ, 1):
-        shifts = np.unique(
-            np.maximum(1, np.round(d * np.array([0.4, 0.55, 0.75, 1, 1.3, 1.8, 2.5]))).astype(int)
-        )
-        costs = STRETCH_COST * np.log(shifts / d) ** 2
-        best = np.full_like(
-            totals[-1], 0 if template.times_sec[k] <= template.required_from_sec else -np.inf
-        )
-        for s, c in zip(shifts.tolist(), costs.tolist()):
-            np.maximum(best[s:], totals[-1][:-s] - c, out=best[s:])
-        totals.append(best + evidence[k])
-        moves.append((shifts, costs))
-    i, y = np.unravel_index(totals[-1].argmax(), totals[-1].shape)
-    total = totals[-1][i, y]
-    T = np.full(len(totals), np.nan)
-    E = np.zeros(len(totals))
-    for k in range(len(totals) - 1, -1, -1):
-        T[k] = grid[i]
-        E[k] = evidence[k, i, y]
-        if k == 0:
-            break
-        shifts, costs = moves[k - 1]
-        c = np.where(shifts <= i, totals[k - 1][np.maximum(i - shifts, 0), y] - costs, -np.inf)
-        if c.max() <= (0 if template.times_sec[k] <= template.required_from_sec else -np.inf):
-            break
-        i -= shifts[c.argmax()]
-    return Match(template, float(total + SLOW_COST * np.log(speed)), THROW_YAWS_DEG[y], speed, T, E)
+    follow_through = warp_steps(evidence[release:][::-1, ::-1], step_lengths_cells[release:][::-1])
+    totals = lead_up.totals[-1] + follow_through.totals[-1][::-1] - evidence[release]
+    totals += SLOW_MOTION_COST * np.log(speed)
+    totals[grid_sec > times_sec[-1]] = -np.inf
+    return _Alignment(grid_sec, totals, lead_up, follow_through)
+
+
+def _resample_evidence(
+    evidence: EvidenceArray, times_sec: FloatArray, grid_sec: FloatArray, speed: float
+) -> EvidenceArray:
+    positions = np.interp(grid_sec, times_sec, np.arange(len(times_sec)))
+    lower = np.minimum(positions.astype(int), len(times_sec) - 2)
+    density = np.minimum(DENSE_INTERVAL_SEC / (np.diff(times_sec)[lower] * speed), 1.0)
+    weights = np.sqrt(density) * (grid_sec <= times_sec[-1])
+    upper_weights = (weights * (positions - lower)).astype(np.float32)[:, None]
+    lower_weights = weights.astype(np.float32)[:, None] - upper_weights
+    return np.asarray(evidence[:, lower] * lower_weights + evidence[:, lower + 1] * upper_weights)
+
+
+def _average_near_best(
+    alignment: _Alignment, cell: int, direction_index: int
+) -> tuple[float, float]:
+    """Return release_sec and throw_yaw_deg. Averages move less with noise than the best does."""
+    cells = slice(max(cell - AVERAGING_CELL_COUNT, 0), cell + AVERAGING_CELL_COUNT + 1)
+    yaw_offsets_rad = THROW_YAWS_RAD - THROW_YAWS_RAD[direction_index]
+    weights = np.exp((alignment.totals[cells] - alignment.totals.max()) / AVERAGING_EVIDENCE)
+    weights *= np.cos(yaw_offsets_rad) > np.cos(AVERAGING_ANGLE_RAD)
+    release_sec = np.average(alignment.grid_sec[cells], weights=weights.sum(axis=1))
+    direction = weights.sum(axis=0) @ np.exp(1j * THROW_YAWS_RAD)
+    return float(release_sec), float(np.angle(direction, deg=True) % 360)

@@ -20,8 +20,6 @@ class RecognisedThrow:
     camera_view: CameraView
     throw_yaw_deg: float
     """The throwing direction in the motion's frame: 90 image right, 180 away, 270 image left."""
-    is_playback_speed_known: bool
-    """True if the clip clearly plays in real time. Otherwise motion.playback_speed is rough."""
 
     @property
     def release_index(self) -> int:

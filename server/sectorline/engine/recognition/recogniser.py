@@ -1,49 +1,98 @@
 """Decides whether the poses show the throw that the athlete selected."""
 
-import numpy as np
+from collections.abc import Iterable
 
-from sectorline.engine.enums import CameraView, Handedness, NoThrowReason, ShotStyle, ThrowEvent
-from sectorline.engine.motion.body_scale import estimate_body_scale
+from sectorline.engine.enums import Handedness, NoThrowReason, ShotStyle, ThrowEvent
 from sectorline.engine.motion.cleaning import clean_poses
-from sectorline.engine.motion.mirroring import mirror_poses
 from sectorline.engine.pose.sequence import PoseSequence
 from sectorline.engine.recognition.alignment import match_template
+from sectorline.engine.recognition.camera_view import classify_camera_view
 from sectorline.engine.recognition.framing import find_framing_fault, has_person
+from sectorline.engine.recognition.match import Match
+from sectorline.engine.recognition.motion_prior import build_motion_prior
+from sectorline.engine.recognition.posture import Posture, measure_posture
 from sectorline.engine.recognition.recognised_throw import RecognisedThrow
-from sectorline.engine.recognition.templates import load_templates
+from sectorline.engine.recognition.selection import select_throw
+from sectorline.engine.recognition.shot_style import detect_shot_style
+from sectorline.engine.recognition.templates import Template, load_templates
+from sectorline.engine.recognition.verification import DELIVERY_SEC, is_convincing
 from sectorline.engine.report import NoThrowDetails
 
-MIN_EVIDENCE = 75.0
-RIVAL_MARGIN = 1.1
+MIN_SELECTED_EVIDENCE_SHARE = 0.75
+"""The athlete's selection stands unless another event or hand has clearly more evidence."""
+OTHER_SPORT_RANGE_SEC = (-1.5, 0.7)
+"""Real time around the release, in which the templates of other sports compete."""
 
 
 def recognise_throw(
     poses: PoseSequence, event: ThrowEvent, handedness: Handedness, shot_style: ShotStyle | None
 ) -> RecognisedThrow | NoThrowDetails:
+    """Return the throw, or why there is none. A shot_style of None accepts either style."""
     if not has_person(poses):
         return NoThrowDetails(reason=NoThrowReason.NO_PERSON)
-    canonical = mirror_poses(poses) if handedness is Handedness.LEFT else poses
-    scale = estimate_body_scale(canonical, poses.times_sec)
-    unit_px = (scale.leg_length_px + scale.torso_length_px) / 2.6
-    matches = [match_template(canonical, unit_px, template) for template in load_templates()]
-    matches.sort(key=lambda match: -match.evidence)
-    match = next(match for match in matches if match.template.event is event)
-    if match.evidence < MIN_EVIDENCE:
-        fault = find_framing_fault(poses, 0, poses.duration_sec)
+
+    match = _find_throw(poses, event, handedness)
+    if match is None or _is_other_sport(match):
+        fault = find_framing_fault(poses, 0.0, poses.times_sec[-1])
         return NoThrowDetails(reason=fault or NoThrowReason.NO_THROW)
-    if matches[0].evidence > RIVAL_MARGIN * match.evidence:
-        detected_event = matches[0].template.event
-        reason = NoThrowReason.WRONG_EVENT if detected_event else NoThrowReason.NO_THROW
-        return NoThrowDetails(reason=reason, detected_event=detected_event)
-    axis_angle_deg = abs((match.throw_yaw_deg + 90) % 180 - 90)
-    views = [CameraView.REAR, CameraView.OBLIQUE, CameraView.SIDE]
+
+    delivery_start_sec = match.get_clip_time_sec(DELIVERY_SEC[0])
+    if fault := find_framing_fault(poses, delivery_start_sec, match.release_sec):
+        return NoThrowDetails(reason=fault)
+    if match.template.event is not event:
+        return NoThrowDetails(reason=NoThrowReason.WRONG_EVENT, detected_event=match.template.event)
+    if match.posture.handedness is not handedness:
+        return NoThrowDetails(
+            reason=NoThrowReason.WRONG_HANDEDNESS, detected_handedness=match.posture.handedness
+        )
+
+    if event is ThrowEvent.SHOT:
+        detected_style = detect_shot_style(match, poses)
+        shot_style = shot_style or detected_style or ShotStyle.GLIDE
+        if detected_style not in (None, shot_style):
+            return NoThrowDetails(
+                reason=NoThrowReason.WRONG_SHOT_STYLE, detected_shot_style=detected_style
+            )
+
+    camera_view = classify_camera_view(match.throw_yaw_deg)
+    if camera_view is None:
+        return NoThrowDetails(reason=NoThrowReason.CAMERA_ANGLE)
+    motion = clean_poses(poses, handedness, build_motion_prior(match))
     return RecognisedThrow(
-        motion=clean_poses(poses, handedness, match.speed),
-        event=event,
-        shot_style=shot_style or match.template.shot_style,
-        handedness=handedness,
-        release_sec=min(match.release_sec, poses.times_sec[-1]),
-        camera_view=views[np.searchsorted([25, 55], axis_angle_deg)],
-        throw_yaw_deg=match.throw_yaw_deg,
-        is_playback_speed_known=match.speed == 1,
+        motion, event, shot_style, handedness, match.release_sec, camera_view, match.throw_yaw_deg
     )
+
+
+def _find_throw(poses: PoseSequence, event: ThrowEvent, handedness: Handedness) -> Match | None:
+    """Return a throw of event and handedness or, if another is clearly shown, that one."""
+    postures = [measure_posture(poses, assumed_hand) for assumed_hand in Handedness]
+    templates = [template for template in load_templates() if template.event]
+    matches = list(filter(is_convincing, _match_templates(postures, templates)))
+    if not matches:
+        return None
+
+    best_match = max(matches, key=lambda match: match.evidence)
+    selected_matches = [
+        match
+        for match in matches
+        if match.template.event is event and match.posture.handedness is handedness
+    ]
+    min_evidence = MIN_SELECTED_EVIDENCE_SHARE * best_match.evidence
+    if any(match.evidence >= min_evidence for match in selected_matches):
+        return select_throw(selected_matches)
+    return best_match
+
+
+def _is_other_sport(match: Match) -> bool:
+    start_sec, end_sec = (
+        match.release_sec + offset_sec / match.playback_speed
+        for offset_sec in OTHER_SPORT_RANGE_SEC
+    )
+    templates = [template for template in load_templates() if template.event is None]
+    rivals = _match_templates([match.posture.cut(start_sec, end_sec)], templates)
+    return any(rival.evidence > match.evidence for rival in rivals)
+
+
+def _match_templates(postures: Iterable[Posture], templates: list[Template]) -> list[Match]:
+    matches = (match_template(posture, template) for posture in postures for template in templates)
+    return [match for match in matches if match is not None]

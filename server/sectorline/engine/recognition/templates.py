@@ -7,10 +7,10 @@ Elbow and wrists are measured from the middle of the shoulders, as (front, right
 null stands for a joint that may be anywhere.
 """
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from functools import cache
 from pathlib import Path
-from typing import NamedTuple
+from typing import NamedTuple, Self
 
 import numpy as np
 import yaml
@@ -19,6 +19,7 @@ from pydantic import BaseModel, ConfigDict
 from sectorline.engine.enums import ShotStyle, ThrowEvent
 from sectorline.engine.motion.smoothing import interpolate_columns
 from sectorline.engine.pose.sequence import FloatArray
+from sectorline.engine.recognition.posture import ARM_PARTS, LEG_PARTS, BodyPart
 
 DATA_DIRECTORY = Path(__file__).parent / "data"
 STEPS_PER_KEY_POSE = 2
@@ -58,8 +59,24 @@ class Template:
     """A match may leave out the steps before this time, as a standing throw does."""
     times_sec: FloatArray
     yaw_deg: FloatArray
-    positions: dict[str, FloatArray]
+    positions: dict[BodyPart, FloatArray]
     """For each body part, shape (steps, 3): forward, right and up of the field, or NaN."""
+
+    @property
+    def release_step(self) -> int:
+        return int(np.abs(self.times_sec).argmin())
+
+    @property
+    def optional_step_count(self) -> int:
+        return int((self.times_sec < self.required_from_sec).sum())
+
+    def keep_last_steps(self, step_count: int) -> Self:
+        return replace(
+            self,
+            times_sec=self.times_sec[-step_count:],
+            yaw_deg=self.yaw_deg[-step_count:],
+            positions={part: values[-step_count:] for part, values in self.positions.items()},
+        )
 
 
 @cache
@@ -79,11 +96,11 @@ def _load_template(path: Path) -> Template:
 
     yaw_deg = interpolate_field("yaw_deg")[:, 0]
     lean = interpolate_field("trunk_lean")
-    positions = {"trunk": np.column_stack([lean, np.sqrt(1 - (lean**2).sum(axis=1))])}
-    for name in ("right_elbow", "right_wrist", "left_wrist"):
-        positions[name] = _rotate_to_field(interpolate_field(name), yaw_deg)
-    for name in ("left_ankle", "right_ankle"):
-        positions[name] = interpolate_field(name)
+    positions = {BodyPart.TRUNK: np.column_stack([lean, np.sqrt(1 - (lean**2).sum(axis=1))])}
+    for part in ARM_PARTS:
+        positions[part] = _rotate_to_field(interpolate_field(part), yaw_deg)
+    for part in LEG_PARTS:
+        positions[part] = interpolate_field(part)
     return Template(
         name=path.stem,
         event=file.event,
