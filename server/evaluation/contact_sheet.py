@@ -20,7 +20,7 @@ from sectorline.media.stills import read_frame
 TILE_SIDE_PX = 380
 COLUMN_COUNT = 5
 REFUSAL_TILE_COUNT = 15
-CROP_MARGIN_FACTOR = 1.5
+CROP_MARGIN_FACTOR = 1.7
 MAX_POSE_OFFSET_SEC = 0.5
 CAPTION_LINE_HEIGHT_PX = 18
 
@@ -77,7 +77,8 @@ def _list_throw_tiles(report: ThrowReport) -> list[Tile]:
         evidence = measurements[fix.fix_key]
         caption_lines = [
             f"{fix.kind} {fix.rank}: {fix.fix_key}",
-            f"{evidence.value} {evidence.unit}, target {evidence.target_min}..{evidence.target_max}",
+            f"{evidence.value:g} {evidence.unit}, "
+            f"target {evidence.target_min} to {evidence.target_max}",
         ]
         tiles.append(Tile(evidence.time_sec, caption_lines, evidence.joints))
     return tiles

@@ -37,7 +37,7 @@ def estimate_chest_yaw_deg(
 
 
 def _unwrap_yaw_deg(yaw_deg: FloatArray, prior: MotionPrior) -> FloatArray:
-    """Add whole turns: by continuity, but by the prior in the throw, where one bad frame loses one."""
+    """Add whole turns. In the throw the prior decides, as continuity loses one to a bad frame."""
     continuous_deg = np.unwrap(yaw_deg, period=360)
     indices = np.flatnonzero(~np.isnan(prior.chest_yaw_deg))
     if len(indices) == 0:

@@ -12,7 +12,7 @@ MIN_EVIDENCE_SHARE = 0.55
 """Of the best match. The throws of one clip are filmed alike, so they match about equally well."""
 SAME_RELEASE_SEC = 0.5
 MIN_PAUSE_SEC = 2.0
-"""Real time. A swing that the next one follows sooner released nothing: a new implement takes longer."""
+"""Real time. Taking another implement takes longer, so a shorter pause follows no release."""
 
 
 def select_throw(matches: Sequence[Match]) -> Match:

@@ -15,7 +15,7 @@ MIN_GLIDE_TRAVEL_LEGS = 0.7
 
 
 def detect_shot_style(match: Match, poses: PoseSequence) -> ShotStyle | None:
-    """Return the style of the best template if the movement confirms it. A standing put has none."""
+    """Return the template's style if the movement confirms it. A standing put has none."""
     style = match.template.shot_style
     if style is ShotStyle.ROTATIONAL and _measure_rotation_deg(match) >= MIN_ROTATION_DEG:
         return style

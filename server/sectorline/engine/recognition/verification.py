@@ -44,7 +44,7 @@ def grade_signs(match: Match) -> dict[str, float]:
 
 
 def _measure_order_evidence(match: Match) -> float:
-    """Return how much better the delivery's steps fit in order than shuffled. A held pose gives 0."""
+    """Return how much better the steps fit in order than shuffled. A held pose gives 0."""
     steps = match.select_steps(*DELIVERY_SEC)
     pair_evidence = match.pair_evidence[np.ix_(steps, steps)]
     return float(pair_evidence.diagonal().mean() - pair_evidence.mean())
