@@ -22,6 +22,8 @@ import {
   submitEmail,
 } from '@/testing/renderApp';
 
+jest.useFakeTimers();
+
 /** Runs the app until one result is persisted, closes it, and returns its services. */
 async function storeAccountWithResult() {
   const { services, unmount } = await renderSignedInApp({

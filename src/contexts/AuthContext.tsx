@@ -16,9 +16,9 @@ import { clearUploadQueue } from '@/lib/uploadQueue/UploadQueue';
 
 import { useServices } from './ServicesContext';
 
-export type SessionEndReason = TokenRejection | 'signed_out';
+type SessionEndReason = TokenRejection | 'signed_out';
 
-export interface ActiveSession {
+interface ActiveSession {
   token: string;
   userId: string;
   /** The profile at sign-in or launch. useProfile has the current one. */

@@ -20,7 +20,7 @@ export function useHistory(filter: HistoryFilter) {
 
   // Until the server answers, and so offline too, a filter applies to the throws already loaded.
   const analyses = query.data ?? unfilteredAnalyses;
-  const { hasNextPage } = query;
+  const { hasNextPage, isRefetching } = query;
   const days = useMemo(() => {
     const entries = mergeHistory(analyses ?? [], queueItems, hasNextPage);
     return groupByDay(entries.filter((entry) => matchesFilter(entry, filter)));
@@ -38,8 +38,11 @@ export function useHistory(filter: HistoryFilter) {
     setIsRefreshing(false);
   }
 
-  function loadNextPage() {
-    if (hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
+  async function loadNextPage() {
+    if (!hasNextPage) return;
+    // A list runs one fetch at a time, so a refetch in progress has to finish first.
+    if (isRefetching) await query.refetch({ cancelRefetch: false });
+    await query.fetchNextPage({ cancelRefetch: false });
   }
 
   return {

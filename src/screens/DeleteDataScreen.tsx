@@ -36,7 +36,7 @@ export function DeleteDataScreen() {
     <>
       <TextField
         label={`Type ${DELETE_CONFIRMATION_WORD} to confirm`}
-        placeholder={DELETE_CONFIRMATION_WORD}
+        placeholder={`Type “${DELETE_CONFIRMATION_WORD}” here`}
         value={confirmation}
         onChangeText={setConfirmation}
         error={deletion.error ? getErrorWording(deletion.error).message : undefined}
@@ -56,7 +56,7 @@ export function DeleteDataScreen() {
 
   return (
     <Screen header={<StackHeader title="Delete my data" />} footer={footer}>
-      <AppText role="heading" variant="title">
+      <AppText role="heading" variant="heading">
         This cannot be undone
       </AppText>
       <TopicList topics={CONSEQUENCES} tone="error" />

@@ -4,7 +4,7 @@ import { INCHES_PER_FOOT, METRES_PER_FOOT } from './distance';
 import { normaliseTypedNumber, NUMBER_PATTERN } from './typedNumber';
 
 /** A distance, or a message for the user that says why the text is not one. */
-export type ParsedDistance = { metres: number } | { message: string };
+type ParsedDistance = { metres: number } | { message: string };
 
 const METRE_UNIT = String.raw`(?:m|met(?:re|er)s?)\.?`;
 const FOOT_UNIT = String.raw`(?:'|ft\.?|feet|foot)`;

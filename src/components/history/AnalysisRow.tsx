@@ -1,3 +1,5 @@
+import { useUploadQueue } from '@/contexts/UploadQueueContext';
+import { useClipThumbnailUri } from '@/hooks/useClipThumbnailUri';
 import { useProfile } from '@/hooks/useProfile';
 import { ERROR_WORDING } from '@/lib/api/errorWording';
 import type { AnalysisSummary } from '@/lib/api/types';
@@ -29,14 +31,19 @@ function getStatusText({ status, errorCode }: AnalysisSummary): string | undefin
 
 export function AnalysisRow({ analysis, onPress, hasDay = false, badge }: AnalysisRowProps) {
   const { units } = useProfile();
-  const { status, thumbnailUrl } = analysis;
+  const { store } = useUploadQueue();
+  const { id, status, thumbnailUrl } = analysis;
+  // The server has no thumbnail until it has cut the clip, and until then the phone has the file.
+  const queueItem = store.getState().items.find((item) => item.id === id);
+  const localThumbnailUri = useClipThumbnailUri(queueItem?.editedClip ?? null);
+  const thumbnailUri = thumbnailUrl ?? localThumbnailUri;
   return (
     <ThrowRow
       {...describeThrow(analysis, units, hasDay)}
       statusText={getStatusText(analysis)}
       badge={badge}
       outcome={analysis.score ?? (status === 'failed' ? 'failed' : 'pending')}
-      thumbnail={thumbnailUrl ? createImageSource(thumbnailUrl) : null}
+      thumbnail={thumbnailUri ? createImageSource(thumbnailUri) : null}
       onPress={onPress}
     />
   );

@@ -1,8 +1,10 @@
 import { useScrollToTop } from '@react-navigation/native';
+import { startOfToday } from 'date-fns';
 import { memo, useRef, type ReactElement } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 
 import { AppText, Banner, SectionLabel, ThemedRefreshControl } from '@/components/ui';
+import { useForegroundValue } from '@/hooks/useForegroundValue';
 import type { History } from '@/hooks/useHistory';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useOpenAnalysis } from '@/hooks/useOpenAnalysis';
@@ -22,11 +24,14 @@ interface HistoryListProps {
 export function HistoryList({ history, emptyState }: HistoryListProps) {
   const listRef = useRef<SectionList<HistoryEntry, HistoryDay>>(null);
   useScrollToTop(listRef);
+  const todayMs = useForegroundValue(() => startOfToday().getTime());
   return (
     <SectionList
       ref={listRef}
       testID="history-list"
       sections={history.days}
+      // The heading "Today" must change when the app was left open overnight.
+      extraData={todayMs}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <EntryRow entry={item} />}
       renderSectionHeader={({ section }) => (

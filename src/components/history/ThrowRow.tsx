@@ -26,11 +26,6 @@ interface ThrowRowProps {
   onPress: () => void;
 }
 
-/** A no-break space after each digit keeps a distance on one line with its unit. */
-function joinDetails(details: ThrowRowProps['details']): string {
-  return details.filter(Boolean).join(' · ').replace(/(\d) /g, '$1\u00a0');
-}
-
 /** The layout of a throw in a list, whether it is on the server or in the upload queue. */
 export function ThrowRow({
   event,
@@ -61,12 +56,20 @@ export function ThrowRow({
             {badge}
           </AppText>
         )}
-        <AppText variant="bodyStrong" numberOfLines={2}>
-          {title}
-        </AppText>
-        <AppText variant="detail" color="onSurfaceVariant" numberOfLines={2}>
-          {joinDetails(details)}
-        </AppText>
+        <View style={styles.titleLine}>
+          <AppText variant="bodyStrong" numberOfLines={2} style={styles.title}>
+            {title}
+          </AppText>
+          {(outcome === 'pending' || outcome === 'cancelled') && (
+            <AppText
+              variant="detailStrong"
+              color={outcome === 'pending' ? 'statusInfo' : 'onSurfaceVariant'}
+            >
+              {outcomeLabel}
+            </AppText>
+          )}
+        </View>
+        <DetailLine details={details} />
         {!!statusText && (
           <AppText
             variant="detail"
@@ -76,27 +79,28 @@ export function ThrowRow({
           </AppText>
         )}
       </View>
-      <Outcome outcome={outcome} />
+      {outcome === 'failed' && <Icon name="alert-circle" size={24} color="statusError" />}
+      {typeof outcome === 'number' && (
+        <AppText variant="heading" color={getScoreColor(outcome)}>
+          {formatScore(outcome)}
+        </AppText>
+      )}
     </Card>
   );
 }
 
-function Outcome({ outcome }: { outcome: ThrowOutcome }) {
-  if (typeof outcome === 'number') {
-    return (
-      <AppText variant="heading" color={getScoreColor(outcome)}>
-        {formatScore(outcome)}
-      </AppText>
-    );
-  }
-  if (outcome === 'failed') return <Icon name="alert-circle" size={24} color="statusError" />;
+/** Wraps between its parts, so that a distance never breaks at its space or hyphen. */
+function DetailLine({ details }: Pick<ThrowRowProps, 'details'>) {
+  const styles = useThemedStyles(createStyles);
+  const parts = details.filter(Boolean);
   return (
-    <AppText
-      variant="detailStrong"
-      color={outcome === 'pending' ? 'statusInfo' : 'onSurfaceVariant'}
-    >
-      {STATUS_LABELS[outcome]}
-    </AppText>
+    <View style={styles.detailLine}>
+      {parts.map((part, index) => (
+        <AppText key={index} variant="detail" color="onSurfaceVariant">
+          {index < parts.length - 1 ? `${part} ·` : part}
+        </AppText>
+      ))}
+    </View>
   );
 }
 
@@ -136,5 +140,14 @@ const createStyles = ({ colors }: Theme) =>
       backgroundColor: colors.controlFill,
     },
     text: { flex: 1 },
+    titleLine: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignItems: 'center',
+      justifyContent: 'space-between',
+      columnGap: spacing.sm,
+    },
+    title: { flexShrink: 1 },
+    detailLine: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
     skeletonText: { gap: spacing.sm },
   });

@@ -5,17 +5,17 @@ import { spacing } from '@/utils/theme';
 
 const SCALE_POINTS = [
   { score: 3, meaning: 'A clear fault' },
-  { score: 7, meaning: 'Good school standard' },
-  { score: 10, meaning: 'Elite standard' },
+  { score: 7, meaning: 'School level' },
+  { score: 10, meaning: 'Elite level' },
 ];
 
 export function ScoreScale() {
   return (
-    <HeroCard style={styles.card}>
+    <HeroCard hasMotif={false} style={styles.card}>
       <AppText role="heading" variant="heading" color="onHero">
         One scale for everyone
       </AppText>
-      <AppText color="onHeroVariant">It scores how you move, not how far you throw.</AppText>
+      <AppText color="onHeroVariant">It scores technique, not distance.</AppText>
       <View style={styles.points}>
         {SCALE_POINTS.map(({ score, meaning }) => (
           <View key={score} accessible style={styles.point}>

@@ -16,6 +16,13 @@ const VARIANT_COLORS = {
   onHero: { fill: 'heroControlFill', border: 'transparent', text: 'onHero' },
 } as const satisfies Record<string, Record<'fill' | 'border' | 'text', ColorToken>>;
 
+/** A dimmed orange or red fill turns brown, so a disabled button is grey. */
+const DISABLED_COLORS = {
+  fill: 'controlBorder',
+  border: 'transparent',
+  text: 'onSurface',
+} as const;
+
 export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   label: string;
   variant?: keyof typeof VARIANT_COLORS;
@@ -35,7 +42,8 @@ export function Button({
   ...touchableProps
 }: ButtonProps) {
   const { colors } = useTheme();
-  const { fill, border, text } = VARIANT_COLORS[variant];
+  const { fill, border, text } =
+    disabled && variant !== 'ghost' ? DISABLED_COLORS : VARIANT_COLORS[variant];
   return (
     <Touchable
       aria-label={label}

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useThemedStyles } from '@/hooks/useThemedStyles';
-import { MIN_TOUCH_TARGET, radii, spacing, type Theme } from '@/utils/theme';
+import { MIN_TOUCH_TARGET, radii, type Theme } from '@/utils/theme';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';

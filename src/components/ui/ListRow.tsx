@@ -42,14 +42,16 @@ export function ListRow({
     >
       {icon && <Icon name={icon} color={isDestructive ? 'statusError' : 'onSurfaceVariant'} />}
       <View style={styles.text}>
-        <AppText color={isDestructive ? 'statusError' : 'onSurface'}>{label}</AppText>
+        <View style={styles.labelLine}>
+          <AppText color={isDestructive ? 'statusError' : 'onSurface'}>{label}</AppText>
+          {!!value && <AppText color="onSurfaceVariant">{value}</AppText>}
+        </View>
         {!!detail && (
           <AppText variant="detail" color="onSurfaceVariant">
             {detail}
           </AppText>
         )}
       </View>
-      {!!value && <AppText color="onSurfaceVariant">{value}</AppText>}
       {isLoading && <ActivityIndicator color={colors.onSurfaceVariant} aria-hidden />}
       {!isLoading && trailingIcon && (
         <Icon name={trailingIcon} size={18} color={trailingIconColor} />
@@ -67,4 +69,10 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
   },
   text: { flex: 1 },
+  labelLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
 });

@@ -47,11 +47,14 @@ export function Screen({
 }: ScreenProps) {
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const bottomInset = isTab ? 0 : insets.bottom;
+  // Without a footer, the content scrolls under the home indicator and ends clear of it.
+  const scrollInset = isScrollable && !footer ? bottomInset : 0;
   const safeAreaStyle = {
     paddingTop: insets.top,
     paddingLeft: insets.left,
     paddingRight: insets.right,
-    paddingBottom: isTab ? 0 : insets.bottom,
+    paddingBottom: bottomInset - scrollInset,
   };
   const contentStyles = [isPadded && styles.paddedContent, contentStyle];
 
@@ -65,7 +68,11 @@ export function Screen({
           <ScrollView
             ref={scrollRef}
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.scrollContent, contentStyles]}
+            contentContainerStyle={[
+              styles.scrollContent,
+              { paddingBottom: spacing.xl + scrollInset },
+              contentStyles,
+            ]}
             refreshControl={
               onRefresh && <ThemedRefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />
             }
@@ -85,7 +92,7 @@ const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     screen: { flex: 1, backgroundColor: colors.screenBackground },
     fill: { flex: 1 },
-    scrollContent: { flexGrow: 1, paddingBottom: spacing.xl },
+    scrollContent: { flexGrow: 1 },
     paddedContent: { gap: spacing.md, paddingHorizontal: spacing.xl },
     footer: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingVertical: spacing.md },
   });

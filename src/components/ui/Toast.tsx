@@ -44,7 +44,7 @@ const createStyles = ({ colors }: Theme) =>
       borderWidth: 1,
       borderColor: colors.controlBorder,
       backgroundColor: colors.surface,
-      boxShadow: `0 8px 24px -8px ${colors.scrim}`,
+      boxShadow: `0 10px 24px -14px ${colors.scrim}`,
     },
     message: { flex: 1 },
   });

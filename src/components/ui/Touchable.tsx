@@ -24,5 +24,5 @@ export function Touchable({ style, role = 'button', ...pressableProps }: Touchab
 
 const styles = StyleSheet.create({
   pressed: { opacity: 0.65 },
-  disabled: { opacity: 0.4 },
+  disabled: { opacity: 0.5 },
 });

@@ -5,7 +5,7 @@ import { trimPages, type AnalysisPages } from './analysisCache';
 import { queryKeys } from './queryKeys';
 
 /** Android cannot read back an AsyncStorage value of more than about 2 MB. */
-export const MAX_CACHE_LENGTH = 1_400_000;
+const MAX_CACHE_LENGTH = 1_400_000;
 
 /** The profile is stored with the session. Poses and comparisons are too large or too many. */
 const PERSISTED_QUERY_KEYS = [

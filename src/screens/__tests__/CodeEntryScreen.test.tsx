@@ -9,6 +9,8 @@ import {
   submitEmail,
 } from '@/testing/renderApp';
 
+jest.useFakeTimers();
+
 async function renderCodeEntry() {
   apiMock.onPost('/auth/code').reply(204);
   const app = renderApp();
@@ -21,8 +23,6 @@ function mockVerification(profile) {
   apiMock.onPost('/auth/verify').reply(200, { token: 'new-token', profile });
   mockAccountRoutes(profile);
 }
-
-afterEach(() => jest.useRealTimers());
 
 it('stores the token and opens the tabs after the sixth digit', async () => {
   mockVerification(createProfile());
@@ -74,8 +74,6 @@ it('sends the same code again after a lost connection', async () => {
 });
 
 it('offers no resend during the countdown', async () => {
-  jest.useFakeTimers();
-
   await renderCodeEntry();
 
   expect(screen.getByText('Resend in 0:30')).toBeOnTheScreen();
@@ -83,7 +81,6 @@ it('offers no resend during the countdown', async () => {
 });
 
 it('resends the code after 30 seconds in another app', async () => {
-  jest.useFakeTimers();
   await renderCodeEntry();
   jest.setSystemTime(Date.now() + 30_000);
 

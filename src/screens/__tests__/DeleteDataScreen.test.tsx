@@ -6,6 +6,8 @@ import { apiMock } from '@/testing';
 import { createQueueItem } from '@/testing/queueFixtures';
 import { openTab, pressButton, renderSignedInApp } from '@/testing/renderApp';
 
+jest.useFakeTimers();
+
 async function renderDeleteData(confirmation) {
   const app = await renderSignedInApp();
   await openTab('Profile');

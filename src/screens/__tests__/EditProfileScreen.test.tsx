@@ -3,6 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { apiMock } from '@/testing';
 import { openTab, pressButton, renderSignedInApp } from '@/testing/renderApp';
 
+jest.useFakeTimers();
+
 beforeEach(async () => {
   await renderSignedInApp();
   await openTab('Profile');

@@ -1,4 +1,6 @@
+import { focusManager } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { startOfTomorrow } from 'date-fns';
 import { RefreshControl } from 'react-native';
 
 import { saveQueueState } from '@/lib/uploadQueue/persistence';
@@ -15,6 +17,8 @@ import {
 import { createQueueItem } from '@/testing/queueFixtures';
 
 import { HistoryScreen } from '../HistoryScreen';
+
+jest.useFakeTimers();
 
 const discus = createAnalysisSummary({ id: 'discus-1' });
 const javelin = createAnalysisSummary({
@@ -79,6 +83,16 @@ describe('rows', () => {
 
     expect(firstHeading).toHaveTextContent(/Sunday 10 May/);
     expect(secondHeading).toHaveTextContent(/Wednesday 6 May/);
+  });
+
+  it('move from Today to Yesterday when the app returns the next morning', async () => {
+    renderHistory([createAnalysisSummary({ thrownAt: new Date().toISOString() })]);
+    await screen.findByRole('heading', { name: 'Today' });
+    jest.setSystemTime(startOfTomorrow());
+
+    await act(async () => focusManager.setFocused(true));
+
+    expect(screen.getByRole('heading', { name: 'Yesterday' })).toBeOnTheScreen();
   });
 
   it('cache the thumbnail under a key without the signature', async () => {
@@ -217,6 +231,18 @@ describe('loading', () => {
 
     expect(await findRow(/^Javelin/)).toBeOnTheScreen();
     expect(getLastListQuery().cursor).toBe('cursor-2');
+  });
+
+  it('offers Retry when the next page fails', async () => {
+    apiMock.onGet('/analyses').replyOnce(200, createAnalysisPage([discus], 'cursor-2'));
+    apiMock.onGet('/analyses').networkErrorOnce();
+    renderHistory([javelin]);
+    await findRow(/^Discus/);
+    fireEvent(screen.getByTestId('history-list'), 'endReached');
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+
+    expect(await findRow(/^Javelin/)).toBeOnTheScreen();
   });
 
   it('loads new throws on pull to refresh', async () => {

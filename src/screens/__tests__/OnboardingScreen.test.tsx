@@ -3,6 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { apiMock, createProfile, getRequestBodies } from '@/testing';
 import { pressButton, renderApp, renderSignedInApp } from '@/testing/renderApp';
 
+jest.useFakeTimers();
+
 async function renderOnboarding(displayName) {
   const app = await renderSignedInApp({ profile: createProfile({ displayName: null }) });
   fireEvent.changeText(await screen.findByLabelText('Display name'), displayName);

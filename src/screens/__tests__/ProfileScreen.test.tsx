@@ -6,6 +6,8 @@ import { createQueueItem } from '@/testing/queueFixtures';
 import { openTab, pressButton, renderApp, renderSignedInApp } from '@/testing/renderApp';
 import { darkColors } from '@/utils/theme';
 
+jest.useFakeTimers();
+
 async function renderProfile(profile = createProfile()) {
   const app = await renderSignedInApp({ profile });
   await openTab('Profile');
