@@ -1,4 +1,4 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { useIsFetching, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -15,6 +15,7 @@ interface LoadAttempt {
 }
 
 export interface ClipSource extends LoadAttempt {
+  isRefreshingUrl: boolean;
   setStatus: (status: ClipStatus) => void;
   retry: () => void;
 }
@@ -26,6 +27,8 @@ export interface ClipSource extends LoadAttempt {
 export function useClipSource({ id, result }: CompletedAnalysis): ClipSource {
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
+  const queryKey = queryKeys.analysis(id);
+  const isRefreshingUrl = useIsFetching({ queryKey }) > 0;
   const createAttempt = (attemptNumber: number): LoadAttempt => ({
     attemptNumber,
     url: result.clip.url,
@@ -40,11 +43,12 @@ export function useClipSource({ id, result }: CompletedAnalysis): ClipSource {
 
   return {
     ...attempt,
+    isRefreshingUrl,
     setStatus: (status) =>
       setAttempt((current) => (current.status === status ? current : { ...current, status })),
     retry: () => {
       startNextAttempt();
-      void queryClient.invalidateQueries({ queryKey: queryKeys.analysis(id) });
+      void queryClient.invalidateQueries({ queryKey });
     },
   };
 }

@@ -2,25 +2,17 @@ import { StyleSheet, View } from 'react-native';
 
 import { ClipPlayer } from '@/components/player/ClipPlayer';
 import { PlayerControls } from '@/components/player/PlayerControls';
-import { AppText, Banner, Pill, Screen, StackHeader } from '@/components/ui';
+import { AppText, Banner, Screen, StackHeader } from '@/components/ui';
 import type { ComparedThrows } from '@/hooks/useComparison';
 import { usePlaybackController } from '@/hooks/usePlaybackController';
 import { usePlaybackValue } from '@/hooks/usePlaybackValue';
 import { usePlayerViewport } from '@/hooks/usePlayerViewport';
 import { useScrollToStart } from '@/hooks/useScrollToStart';
-import type { CompletedAnalysis } from '@/lib/result/completedAnalysis';
 import { findReleaseFixKey, isMeasuredAtRelease } from '@/lib/result/releaseChecks';
-import { formatDayAndTime } from '@/utils/dates';
-import { formatScore } from '@/utils/score';
 import { spacing } from '@/utils/theme';
 
 import { ChangeList } from './ChangeList';
-
-function formatCaption({ athleteLabel, thrownAt, result }: CompletedAnalysis): string {
-  return [athleteLabel, formatDayAndTime(thrownAt), formatScore(result.score)]
-    .filter(Boolean)
-    .join(' · ');
-}
+import { ThrowCaption } from './ThrowCaption';
 
 export function ComparisonContent({ earlier, later, changes, isLikeForLike }: ComparedThrows) {
   const results = [later.result, earlier.result];
@@ -54,7 +46,7 @@ export function ComparisonContent({ earlier, later, changes, isLikeForLike }: Co
             viewport={viewport}
             isPrimary={analysis === later}
           >
-            <Pill tone="overlay" label={formatCaption(analysis)} style={styles.caption} />
+            <ThrowCaption analysis={analysis} />
           </ClipPlayer>
         ))}
       </View>
@@ -75,6 +67,5 @@ export function ComparisonContent({ earlier, later, changes, isLikeForLike }: Co
 const styles = StyleSheet.create({
   syncLabel: { paddingRight: spacing.md },
   players: { gap: spacing.xxs },
-  caption: { maxWidth: 280 },
   changes: { gap: spacing.md, paddingHorizontal: spacing.xl },
 });

@@ -21,7 +21,7 @@ interface ClipPlayerProps {
   viewport: Size;
   /** False for a clip that follows the one for which `controller` was created. */
   isPrimary?: boolean;
-  /** Controls at the top right. */
+  /** Absolutely positioned controls and captions. */
   children?: ReactNode;
 }
 
@@ -44,7 +44,7 @@ export function ClipPlayer({
     if (!isOnline && !isVideoVisible) {
       return <Pill tone="overlay" icon="cloud-offline" label="Offline: the video needs signal" />;
     }
-    if (source.status === 'failed') {
+    if (source.status === 'failed' && !source.isRefreshingUrl) {
       return (
         <OverlayButton icon="refresh" label="Video didn't load. Retry" onPress={source.retry} />
       );
@@ -93,7 +93,7 @@ export function ClipPlayer({
         />
       )}
       <View style={styles.notice}>{renderNotice()}</View>
-      <View style={styles.controls}>{children}</View>
+      {children}
     </View>
   );
 }
@@ -101,5 +101,4 @@ export function ClipPlayer({
 const styles = StyleSheet.create({
   viewport: { overflow: 'hidden' },
   notice: { position: 'absolute', left: spacing.md, bottom: spacing.sm },
-  controls: { position: 'absolute', right: spacing.md, top: spacing.md },
 });

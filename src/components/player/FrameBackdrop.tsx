@@ -18,5 +18,5 @@ export function FrameBackdrop({ imageUrl }: { imageUrl: string }) {
 }
 
 const styles = StyleSheet.create({
-  image: { flex: 1, opacity: 0.45 },
+  image: { flex: 1, opacity: 0.45, transform: [{ scale: 1.3 }] },
 });

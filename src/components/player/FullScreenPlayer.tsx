@@ -5,13 +5,13 @@ import { Modal, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
-import { IconButton } from '@/components/ui';
 import { DarkTheme, useTheme } from '@/contexts/ThemeContext';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import type { PlaybackController } from '@/lib/playback/PlaybackController';
 import type { CompletedAnalysis } from '@/lib/result/completedAnalysis';
 
 import { ClipPlayer } from './ClipPlayer';
+import { FullScreenButton } from './FullScreenButton';
 import { PlayerControls } from './PlayerControls';
 
 interface FullScreenPlayerProps {
@@ -47,12 +47,7 @@ export function FullScreenPlayer({ analysis, controller, onClose }: FullScreenPl
             <DarkTheme>
               <View onLayout={onLayout} style={styles.fill}>
                 <ClipPlayer analysis={analysis} controller={controller} viewport={viewport}>
-                  <IconButton
-                    icon="contract"
-                    label="Exit full screen"
-                    variant="overlay"
-                    onPress={onClose}
-                  />
+                  <FullScreenButton isFullScreen onPress={onClose} />
                 </ClipPlayer>
               </View>
               <PlayerControls

@@ -56,7 +56,7 @@ export function PoseDrawing({ pose, evidence, frameRect, viewport }: PoseDrawing
       {evidence && highlight && highlight.points.length > 0 && (
         <ValueBadge
           measurement={evidence}
-          measuredPoints={highlight.points}
+          highlight={highlight}
           jointPoints={jointPoints}
           viewport={viewport}
         />

@@ -1,12 +1,13 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { IconButton } from '@/components/ui';
+import { usePlaybackValue } from '@/hooks/usePlaybackValue';
 import { usePlayerViewport } from '@/hooks/usePlayerViewport';
 import type { PlaybackController } from '@/lib/playback/PlaybackController';
 import type { CompletedAnalysis } from '@/lib/result/completedAnalysis';
 
 import { ClipPlayer } from './ClipPlayer';
+import { FullScreenButton } from './FullScreenButton';
 import { FullScreenPlayer } from './FullScreenPlayer';
 import { PlayerControls } from './PlayerControls';
 
@@ -17,6 +18,7 @@ interface ThrowPlayerProps {
 
 export function ThrowPlayer(playerProps: ThrowPlayerProps) {
   const viewport = usePlayerViewport(1);
+  const isReady = usePlaybackValue(playerProps.controller, 'isReady');
   const [isFullScreen, setIsFullScreen] = useState(false);
 
   if (isFullScreen) {
@@ -29,12 +31,7 @@ export function ThrowPlayer(playerProps: ThrowPlayerProps) {
   return (
     <View>
       <ClipPlayer {...playerProps} viewport={viewport}>
-        <IconButton
-          icon="expand"
-          label="Full screen"
-          variant="overlay"
-          onPress={() => setIsFullScreen(true)}
-        />
+        {isReady && <FullScreenButton isFullScreen={false} onPress={() => setIsFullScreen(true)} />}
       </ClipPlayer>
       <PlayerControls controller={playerProps.controller} />
     </View>

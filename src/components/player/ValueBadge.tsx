@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 import type { Measurement } from '@/lib/api/types';
+import type { Highlight } from '@/lib/playback/skeleton';
 import { clamp, getBoundingRect, getCentre, type Point, type Size } from '@/utils/geometry';
 import { formatMeasurement } from '@/utils/measurements';
 import { radii, spacing, type Theme } from '@/utils/theme';
@@ -11,18 +12,18 @@ const BADGE_SIZE = { width: 58, height: 30 };
 
 interface ValueBadgeProps {
   measurement: Measurement;
-  measuredPoints: Point[];
+  highlight: Highlight;
   jointPoints: Point[];
   viewport: Size;
 }
 
-/** Position the badge level with the measured joints, clear of the body on their side of it. */
-function computePosition({ measuredPoints, jointPoints, viewport }: ValueBadgeProps) {
-  const anchor = getCentre(getBoundingRect(measuredPoints));
+/** Position the badge level with the measured joints, outside the nearer edge of the body. */
+function computePosition({ highlight, jointPoints, viewport }: ValueBadgeProps) {
+  const anchor = highlight.angle?.[1] ?? getCentre(getBoundingRect(highlight.points));
   const levelPoints = jointPoints.filter(({ y }) => Math.abs(y - anchor.y) < BADGE_SIZE.height);
-  const body = getBoundingRect([...measuredPoints, ...levelPoints]);
+  const body = getBoundingRect([...highlight.points, ...levelPoints]);
   const left =
-    anchor.x >= getCentre(getBoundingRect(jointPoints)).x
+    anchor.x >= getCentre(body).x
       ? body.x + body.width + spacing.lg
       : body.x - spacing.lg - BADGE_SIZE.width;
   const top = anchor.y - BADGE_SIZE.height / 2;

@@ -71,8 +71,8 @@ export function ChartDrawing({ points, layout, selectedIndex, width }: ChartDraw
         <Circle
           cx={selected.x}
           cy={selected.y}
-          r={7}
-          fill={points[selectedIndex]?.mark ? colors.statusInfo : colors.actionFill}
+          r={8.5}
+          fill="none"
           stroke={colors.onSurface}
           strokeWidth={2}
         />

@@ -87,7 +87,7 @@ export function ThrowChart({ valueName, points, markLegend }: ThrowChartProps) {
         <View style={styles.legend}>
           <View style={styles.lineSymbol} />
           <AppText variant="detail" color="onSurfaceVariant" style={styles.legendText}>
-            Moving average of {points.length} throws
+            Moving average. Each dot is a throw.
           </AppText>
         </View>
       )}

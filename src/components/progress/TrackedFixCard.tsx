@@ -38,7 +38,12 @@ export function TrackedFixCard({ fix, event, athleteLabel }: TrackedFixCardProps
     fixKey: fix.fixKey,
   });
   const isActive = fix.status === 'active';
-  const metricTrend = fix.metric && describeMetricTrend(fix.metric);
+  const summary = [
+    !isActive && describeResolution(fix),
+    fix.metric && describeMetricTrend(fix.metric),
+  ]
+    .filter(Boolean)
+    .join(' ');
   const reopenReason = describeReopenReason(fix);
   const action: SheetAction = isActive
     ? {
@@ -72,11 +77,15 @@ export function TrackedFixCard({ fix, event, athleteLabel }: TrackedFixCardProps
       </View>
       {isActive && (
         <>
-          <RuleBar label="Throws without this fix" {...getAbsenceProgress(fix)} />
-          <RuleBar label="Phase score gain" {...getPhaseScoreProgress(fix)} />
+          <RuleBar {...getAbsenceProgress(fix)} />
+          <RuleBar {...getPhaseScoreProgress(fix)} />
         </>
       )}
-      {!!metricTrend && <AppText variant="detail">{metricTrend}</AppText>}
+      {!!summary && (
+        <AppText variant="detail" color="onSurfaceVariant">
+          {summary}
+        </AppText>
+      )}
       {!!reopenReason && (
         <Banner
           tone="warning"
@@ -103,13 +112,6 @@ function StatusBadge({ fix }: { fix: TrackedFix }) {
 }
 
 function StatusText({ fix }: { fix: TrackedFix }) {
-  if (fix.status === 'active') {
-    return (
-      <AppText variant="detail" color="onSurfaceVariant">
-        Working on since {formatShortDate(fix.startedAt)}
-      </AppText>
-    );
-  }
   if (fix.hasReturned) {
     return (
       <AppText variant="detailStrong" color="statusWarning">
@@ -117,23 +119,30 @@ function StatusText({ fix }: { fix: TrackedFix }) {
       </AppText>
     );
   }
+  if (fix.resolvedAt) {
+    return (
+      <AppText variant="detailStrong" color="statusSuccess">
+        Resolved {formatShortDate(fix.resolvedAt)}
+      </AppText>
+    );
+  }
   return (
     <AppText variant="detail" color="onSurfaceVariant">
-      <AppText variant="detailStrong" color="statusSuccess">
-        Resolved
-      </AppText>{' '}
-      · {describeResolution(fix)}
+      Working on since {formatShortDate(fix.startedAt)}
     </AppText>
   );
 }
 
-function RuleBar({ label, fraction, description }: RuleProgress & { label: string }) {
+function RuleBar({ label, valueText, fraction }: RuleProgress) {
   return (
     <View style={styles.rule}>
+      <View accessible style={styles.ruleText}>
+        <AppText variant="detail" color="onSurfaceVariant" style={styles.title}>
+          {label}
+        </AppText>
+        <AppText variant="detailStrong">{valueText}</AppText>
+      </View>
       <ProgressBar fraction={fraction} label={label} />
-      <AppText variant="detail" color="onSurfaceVariant">
-        {description}
-      </AppText>
     </View>
   );
 }
@@ -144,4 +153,5 @@ const styles = StyleSheet.create({
   title: { flex: 1 },
   menuButton: { marginVertical: -spacing.xs, marginHorizontal: -spacing.sm },
   rule: { gap: 6 },
+  ruleText: { flexDirection: 'row', gap: spacing.sm },
 });

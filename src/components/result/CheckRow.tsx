@@ -19,25 +19,16 @@ interface MeasuredCheckRowProps {
 }
 
 export function MeasuredCheckRow({ measurement, onShowCheck }: MeasuredCheckRowProps) {
-  const styles = useThemedStyles(createStyles);
   const { fixKey, label, value, unit, unitDescription, status } = measurement;
   const { text, icon, color } = STATUS_APPEARANCES[status];
   const row = (
-    <View style={styles.row}>
-      <Icon name={icon} color={color} />
-      <View style={styles.text}>
-        <AppText variant="bodyStrong">{label}</AppText>
-        <AppText variant="detail" color="onSurfaceVariant">
-          {text}. Aim for {formatTarget(measurement)}.
-        </AppText>
-        <AppText variant="detail" color="onSurfaceVariant">
-          {describeUnit(unit, unitDescription)}.
-        </AppText>
-      </View>
-      <AppText variant="section" color={color}>
-        {formatMeasurement(value, unit)}
-      </AppText>
-    </View>
+    <CheckRow
+      icon={icon}
+      color={color}
+      label={label}
+      value={formatMeasurement(value, unit)}
+      detail={`${text}. Aim for ${formatTarget(measurement)}.\n${describeUnit(unit, unitDescription)}.`}
+    />
   );
 
   if (!onShowCheck) return row;
@@ -52,16 +43,40 @@ export function MeasuredCheckRow({ measurement, onShowCheck }: MeasuredCheckRowP
 }
 
 export function UnmeasuredCheckRow({ check }: { check: UnmeasuredCheck }) {
+  return (
+    <CheckRow
+      icon="eye-off"
+      color="onSurfaceVariant"
+      label={check.label}
+      detail={`Not measured. ${check.reason}`}
+    />
+  );
+}
+
+interface CheckRowProps {
+  icon: IconName;
+  color: ColorToken;
+  label: string;
+  value?: string;
+  detail: string;
+}
+
+function CheckRow({ icon, color, label, value, detail }: CheckRowProps) {
   const styles = useThemedStyles(createStyles);
   return (
-    <View accessible style={styles.row}>
-      <Icon name="eye-off" color="onSurfaceVariant" />
-      <View style={styles.text}>
-        <AppText variant="bodyStrong">{check.label}</AppText>
-        <AppText variant="detail" color="onSurfaceVariant">
-          Not measured. {check.reason}
+    <View style={styles.row}>
+      <View style={styles.titleRow}>
+        <Icon name={icon} color={color} />
+        <AppText variant="bodyStrong" style={styles.label}>
+          {label}
+        </AppText>
+        <AppText variant="section" color={color}>
+          {value}
         </AppText>
       </View>
+      <AppText variant="detail" color="onSurfaceVariant">
+        {detail}
+      </AppText>
     </View>
   );
 }
@@ -69,11 +84,11 @@ export function UnmeasuredCheckRow({ check }: { check: UnmeasuredCheck }) {
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     row: {
-      flexDirection: 'row',
-      gap: spacing.sm,
+      gap: spacing.xxs,
       padding: spacing.md,
       borderRadius: radii.control,
       backgroundColor: colors.controlFill,
     },
-    text: { flex: 1 },
+    titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+    label: { flex: 1 },
   });

@@ -5,6 +5,7 @@ import { Controller, useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { AthletePicker } from '@/components/capture/AthletePicker';
+import { getImplementWeightInputProps } from '@/components/setup/DetailFields';
 import { Banner, Button, DiscardDialog, FormTextField, Screen, Section } from '@/components/ui';
 import { useToast } from '@/contexts/ToastContext';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
@@ -77,17 +78,15 @@ export function EditAnalysisForm({ analysis, header }: EditAnalysisFormProps) {
         <FormTextField
           control={control}
           name="implementWeightKg"
-          label="Implement"
-          suffix="kg"
-          keyboardType="decimal-pad"
           containerStyle={styles.column}
+          {...getImplementWeightInputProps(analysis.event)}
         />
       </View>
       <FormTextField
         control={control}
         name="title"
         label="Title"
-        placeholder="County final, round 3"
+        placeholder="e.g. County final, round 3"
         containerStyle={styles.field}
       />
       <FormTextField

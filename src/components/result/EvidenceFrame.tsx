@@ -7,16 +7,28 @@ import { radii, spacing } from '@/utils/theme';
 
 const FRAME_HEIGHT = 200;
 
+/** The space for the button at the athlete's left, as a fraction of the athlete's height. */
+const BUTTON_MARGIN_FRACTION = 0.35;
+
 interface EvidenceFrameProps extends Omit<KeyFrameViewProps, 'viewport'> {
   /** Undefined while there is no video to show the frame in. */
   onShow: (() => void) | undefined;
 }
 
-export function EvidenceFrame({ onShow, ...keyFrameProps }: EvidenceFrameProps) {
+export function EvidenceFrame({ keyFrame, clip, evidence, onShow }: EvidenceFrameProps) {
   const [{ width }, onLayout] = useLayoutSize();
+  const { athleteBox } = keyFrame;
+  const margin = (athleteBox.height * BUTTON_MARGIN_FRACTION * clip.heightPx) / clip.widthPx;
+  const framedBox = { ...athleteBox, x: athleteBox.x - margin, width: athleteBox.width + margin };
+
   return (
     <View onLayout={onLayout} style={styles.frame}>
-      <KeyFrameView {...keyFrameProps} viewport={{ width, height: FRAME_HEIGHT }} />
+      <KeyFrameView
+        keyFrame={{ ...keyFrame, athleteBox: framedBox }}
+        clip={clip}
+        evidence={evidence}
+        viewport={{ width, height: FRAME_HEIGHT }}
+      />
       {onShow && (
         <View style={styles.button}>
           <OverlayButton icon="play" label="Show me" onPress={onShow} />

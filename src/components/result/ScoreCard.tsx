@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText, HeroCard, Pill, ProgressRing } from '@/components/ui';
 import type { AnalysisResult, ScoreChange } from '@/lib/api/types';
@@ -6,7 +6,10 @@ import { formatScoreDifference, getThrowTags, MAX_SCORE } from '@/lib/result/res
 import { formatScore } from '@/utils/score';
 import { spacing } from '@/utils/theme';
 
+const NARROW_WINDOW_WIDTH = 360;
+
 export function ScoreCard({ result }: { result: AnalysisResult }) {
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const score = formatScore(result.score);
   const tags = getThrowTags(result);
   return (
@@ -14,11 +17,11 @@ export function ScoreCard({ result }: { result: AnalysisResult }) {
       <ProgressRing
         fraction={result.score / MAX_SCORE}
         label={`Technique score ${score} out of ${MAX_SCORE}`}
-        size={104}
+        size={isNarrow ? 88 : 104}
         strokeWidth={8}
         trackColor="heroLine"
       >
-        <AppText variant="title" color="onHero" allowFontScaling={false}>
+        <AppText variant={isNarrow ? 'heading' : 'title'} color="onHero" allowFontScaling={false}>
           {score}
           <AppText
             variant="section"
@@ -48,7 +51,7 @@ function ScoreChangeText({ difference, isWithinNoise }: ScoreChange) {
   if (isWithinNoise) {
     return (
       <AppText variant="detail" color="onHeroVariant">
-        About the same as your last throw
+        About the same as last time
       </AppText>
     );
   }
@@ -64,7 +67,7 @@ function ScoreChangeText({ difference, isWithinNoise }: ScoreChange) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
-  maxScore: { fontSize: 16, lineHeight: 42 },
+  maxScore: { fontSize: 16 },
   text: { flex: 1, gap: spacing.xs },
   tags: { alignSelf: 'flex-start', maxWidth: '100%' },
 });

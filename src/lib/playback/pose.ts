@@ -4,8 +4,8 @@ import { interpolatePoint, type Point } from '@/utils/geometry';
 /** The position of each joint that was seen. */
 export type Pose = ReadonlyMap<Joint, Point>;
 
-/** Between samples that are further apart, an interpolated skeleton would leave the athlete. */
-const MAX_SAMPLE_GAP_SEC = 0.45;
+/** Even a motionless athlete is sampled about twice a second, so a longer gap is a lost track. */
+const MAX_SAMPLE_GAP_SEC = 0.6;
 
 /** Half a frame at 60 frames a second, the highest rate of a stored clip. */
 const SAME_FRAME_TOLERANCE_SEC = 1 / 120;

@@ -1,6 +1,6 @@
 import { differenceInYears, format, isSameDay } from 'date-fns';
 
-import { formatShortDate, formatTime } from '@/utils/dates';
+import { formatTime } from '@/utils/dates';
 
 export interface DateLabel {
   pointIndex: number;
@@ -18,8 +18,8 @@ export function createDateLabels(dates: string[]): DateLabel[] {
 
   const formatLabel = (date: string, pointIndex: number) => {
     if (differenceInYears(lastDate, firstDate) >= 1) return format(date, 'MMM yyyy');
-    if (!isSameDay(firstDate, lastDate)) return formatShortDate(date);
-    return pointIndex === 0 ? `${formatShortDate(date)}, ${formatTime(date)}` : formatTime(date);
+    if (!isSameDay(firstDate, lastDate)) return format(date, 'd MMM');
+    return pointIndex === 0 ? format(date, 'd MMM, HH:mm') : formatTime(date);
   };
   const lastIndex = dates.length - 1;
   const labelledIndices =

@@ -1,42 +1,35 @@
 import type { MetricTrend, TrackedFix } from '@/lib/api/types';
-import { clamp } from '@/utils/geometry';
+import { formatScoreDifference } from '@/lib/result/resultWording';
 import { formatName } from '@/utils/labels';
 import { formatMeasurement } from '@/utils/measurements';
 import { formatScore } from '@/utils/score';
 
+/** How near a fix is to resolving by one of the two automatic rules. */
 export interface RuleProgress {
+  label: string;
+  valueText: string;
   fraction: number;
-  description: string;
 }
 
 export function getAbsenceProgress({ absentCount, requiredAbsentCount }: TrackedFix): RuleProgress {
   return {
+    label: 'Out of your top three',
+    valueText: `${absentCount} of ${requiredAbsentCount} in a row`,
     fraction: absentCount / requiredAbsentCount,
-    description: `Out of your top three in ${absentCount} of the ${requiredAbsentCount} throws in a row needed.`,
   };
 }
 
-function describePhaseScore({
-  phaseName,
-  phaseScoreGain,
-  requiredPhaseScoreGain,
-}: TrackedFix): string {
-  const subject = `${formatName(phaseName)} score`;
-  const requiredGain = formatScore(requiredPhaseScoreGain);
-  if (phaseScoreGain === null) {
-    return `${subject} needs to rise by ${requiredGain}. Too few throws to compare yet.`;
-  }
-  // Rounding up would turn a gain of 0.97 into "up 1.0 of the 1.0 needed".
-  const gain = Math.min(Math.round(phaseScoreGain * 10) / 10, requiredPhaseScoreGain - 0.1);
-  if (gain > 0) return `${subject} up ${formatScore(gain)} of the ${requiredGain} needed.`;
-  const change = gain === 0 ? 'unchanged' : `down ${formatScore(-gain)}`;
-  return `${subject} ${change}. It needs to rise by ${requiredGain}.`;
-}
-
 export function getPhaseScoreProgress(fix: TrackedFix): RuleProgress {
+  const { phaseScoreGain: gain, requiredPhaseScoreGain: requiredGain } = fix;
+  const label = `${formatName(fix.phaseName)} score`;
+  if (gain === null) return { label, valueText: 'Too few throws yet', fraction: 0 };
+
+  // Rounding alone would show a gain of 0.97 as "+1.0 of +1.0" on a fix that is still active.
+  const shownGain = Math.min(Math.round(gain * 10) / 10, requiredGain - 0.1);
   return {
-    fraction: clamp((fix.phaseScoreGain ?? 0) / fix.requiredPhaseScoreGain, 0, 1),
-    description: describePhaseScore(fix),
+    label,
+    valueText: `${formatScoreDifference(shownGain)} of ${formatScoreDifference(requiredGain)}`,
+    fraction: gain / requiredGain,
   };
 }
 
@@ -54,11 +47,11 @@ export function describeMetricTrend(metric: MetricTrend): string | null {
 export function describeResolution(fix: TrackedFix): string {
   switch (fix.resolutionReason) {
     case 'absent_from_top_three':
-      return 'out of your top three twice';
+      return 'Out of your top three twice in a row.';
     case 'phase_score_rose':
-      return `${fix.phaseName} score rose by ${formatScore(fix.requiredPhaseScoreGain)} or more`;
+      return `Your ${fix.phaseName} score rose by ${formatScore(fix.requiredPhaseScoreGain)} or more.`;
     default:
-      return 'marked by you';
+      return 'You marked it as resolved.';
   }
 }
 

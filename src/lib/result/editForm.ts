@@ -10,6 +10,7 @@ import {
   titleField,
 } from '@/lib/forms/throwFields';
 import { formatDistanceInput } from '@/utils/distance';
+import { formatImplementWeight } from '@/utils/implementWeight';
 
 export function createEditSchema({ event, thrownAt }: AnalysisDetail, units: DistanceUnit) {
   return z.object({
@@ -29,9 +30,10 @@ type EditSchema = ReturnType<typeof createEditSchema>;
 export type EditFormValues = z.input<EditSchema>;
 
 export function getEditFormValues(analysis: AnalysisDetail, units: DistanceUnit): EditFormValues {
+  const { distance, implementWeightKg } = analysis;
   return {
-    distance: analysis.distance === null ? '' : formatDistanceInput(analysis.distance, units),
-    implementWeightKg: String(analysis.implementWeightKg ?? ''),
+    distance: distance === null ? '' : formatDistanceInput(distance, units),
+    implementWeightKg: implementWeightKg === null ? '' : formatImplementWeight(implementWeightKg),
     title: analysis.title ?? '',
     athleteLabel: analysis.athleteLabel ?? '',
     thrownAt: analysis.thrownAt,

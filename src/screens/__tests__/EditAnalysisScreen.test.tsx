@@ -45,7 +45,7 @@ it.each([
   ['Title', ' County final ', { title: 'County final' }],
   ['Note', 'Felt quick', { note: 'Felt quick' }],
   ['Distance', '44,8', { distance: 44.8 }],
-  ['Implement', '1.75', { implementWeightKg: 1.75 }],
+  ['Implement weight', '1.75', { implementWeightKg: 1.75 }],
 ])('saves the field %s', async (fieldLabel, text, expectedUpdate) => {
   await renderForm();
 

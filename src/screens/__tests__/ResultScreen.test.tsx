@@ -63,10 +63,7 @@ describe('summary', () => {
     [{ strengths: ['A long arm'] }, 'A long arm'],
     [{ scoreChange: { difference: 0.6, isWithinNoise: false } }, '+0.6 on your last throw'],
     [{ scoreChange: { difference: -1, isWithinNoise: false } }, '−1.0 on your last throw'],
-    [
-      { scoreChange: { difference: 0.2, isWithinNoise: true } },
-      'About the same as your last throw',
-    ],
+    [{ scoreChange: { difference: 0.2, isWithinNoise: true } }, 'About the same as last time'],
     [{ throwType: 'partial' }, 'Partial throw'],
     [{ turnCount: 3 }, '3 turns'],
   ])('shows %j as "%s"', async (resultOverrides, expectedText) => {

@@ -8,16 +8,13 @@ import {
 } from '../trackerWording';
 
 it.each([
-  [null, 0, 'Release score needs to rise by 1.0. Too few throws to compare yet.'],
-  [0.7, 0.7, 'Release score up 0.7 of the 1.0 needed.'],
-  [0.97, 0.97, 'Release score up 0.9 of the 1.0 needed.'],
-  [-0.02, 0, 'Release score unchanged. It needs to rise by 1.0.'],
-  [-0.4, 0, 'Release score down 0.4. It needs to rise by 1.0.'],
-])('describes a phase score gain of %s', (phaseScoreGain, fraction, description) => {
-  expect(getPhaseScoreProgress(createTrackedFix({ phaseScoreGain }))).toEqual({
-    fraction,
-    description,
-  });
+  [null, 'Too few throws yet'],
+  [0.7, '+0.7 of +1.0'],
+  [0.97, '+0.9 of +1.0'],
+  [-0.02, '+0.0 of +1.0'],
+  [-0.4, '−0.4 of +1.0'],
+])('shows a phase score gain of %s as "%s"', (phaseScoreGain, expectedText) => {
+  expect(getPhaseScoreProgress(createTrackedFix({ phaseScoreGain })).valueText).toBe(expectedText);
 });
 
 it.each([
@@ -31,9 +28,9 @@ it.each([
 });
 
 it.each([
-  ['absent_from_top_three', 'out of your top three twice'],
-  ['phase_score_rose', 'release score rose by 1.0 or more'],
-  ['manual', 'marked by you'],
+  ['absent_from_top_three', 'Out of your top three twice in a row.'],
+  ['phase_score_rose', 'Your release score rose by 1.0 or more.'],
+  ['manual', 'You marked it as resolved.'],
 ])('says that a fix resolved by %s', (resolutionReason, expectedText) => {
   expect(describeResolution(createTrackedFix({ resolutionReason }))).toBe(expectedText);
 });
