@@ -33,7 +33,8 @@ export const FILMING_ADVICE: Record<ThrowEvent, FilmingAdvice> = {
     caption: 'Side-on, outside the cage',
     position: 'Level with the circle, 7 to 9 m away',
     timing: 'Start before the first wind',
-    safety: 'Never throw hammer without a cage. Stay 2 m from the netting and clear of the gates.',
+    safety:
+      'Never throw hammer without a cage. Keep clear of its gates, 2\u00a0m from the netting.',
   },
   javelin: {
     caption: 'Side-on, behind the arc',

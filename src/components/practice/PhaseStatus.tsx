@@ -5,7 +5,7 @@ import { RECORDING_ANNOUNCEMENT } from '@/constants/filming';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { useProfile } from '@/hooks/useProfile';
 import type { PauseReason, PracticePhase } from '@/lib/practice/types';
-import { formatResetTime } from '@/utils/dates';
+import { describeUsedQuota } from '@/lib/processing/quotaWording';
 import { getCurrentQuota } from '@/utils/quota';
 import type { ColorToken } from '@/utils/theme';
 
@@ -17,6 +17,7 @@ const PAUSE_MESSAGES: Record<PauseReason, string> = {
 };
 
 export function PhaseStatus({ phase }: { phase: PracticePhase }) {
+  const { quota } = useProfile();
   switch (phase.name) {
     case 'framing':
       return (
@@ -47,17 +48,10 @@ export function PhaseStatus({ phase }: { phase: PracticePhase }) {
     case 'paused':
       return <Message text={PAUSE_MESSAGES[phase.reason]} />;
     case 'quotaReached':
-      return <QuotaMessage />;
+      return (
+        <Message text={`Practice has stopped. ${describeUsedQuota(getCurrentQuota(quota))}`} />
+      );
   }
-}
-
-function QuotaMessage() {
-  const { dailyLimit, resetsAt } = getCurrentQuota(useProfile().quota);
-  return (
-    <Message
-      text={`Practice has stopped. You've used today's ${dailyLimit} analyses. They reset ${formatResetTime(resetsAt)}.`}
-    />
-  );
 }
 
 function Message({ text }: { text: string }) {

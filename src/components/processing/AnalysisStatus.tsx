@@ -8,7 +8,6 @@ import { getAnalysisProgress } from '@/lib/processing/progressWording';
 import type { QueueItem } from '@/lib/uploadQueue/types';
 
 import { FailedAnalysisStatus } from './FailedAnalysisStatus';
-import { NextThrowButton } from './NextThrowButton';
 import { NoThrowStatus } from './NoThrowStatus';
 import { ProgressStatus } from './ProgressStatus';
 
@@ -21,7 +20,7 @@ interface AnalysisStatusProps {
 
 /** A throw that the server has accepted. Gives way to Result once it is complete. */
 export function AnalysisStatus({ analysis, item }: AnalysisStatusProps) {
-  const { id, status, event, noThrow } = analysis;
+  const { id, status, noThrow } = analysis;
   const navigation = useNavigation();
   const { haptics } = useServices();
   const isOnline = useIsOnline();
@@ -39,13 +38,7 @@ export function AnalysisStatus({ analysis, item }: AnalysisStatusProps) {
   );
 
   if (status !== 'failed') {
-    return (
-      <ProgressStatus
-        progress={getAnalysisProgress(status, isOnline)}
-        event={event}
-        footer={<NextThrowButton />}
-      />
-    );
+    return <ProgressStatus progress={getAnalysisProgress(status, isOnline)} details={analysis} />;
   }
   return noThrow ? (
     <NoThrowStatus analysis={analysis} noThrow={noThrow} />

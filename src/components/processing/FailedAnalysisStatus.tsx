@@ -1,12 +1,15 @@
-import { Banner } from '@/components/ui';
+import { StyleSheet } from 'react-native';
+
+import { Pill } from '@/components/ui';
 import { useProfile } from '@/hooks/useProfile';
-import { ERROR_WORDING } from '@/lib/api/errorWording';
+import { ERROR_WORDING, type ErrorWording } from '@/lib/api/errorWording';
 import type { AnalysisDetail } from '@/lib/api/types';
+import { describeRefund } from '@/lib/processing/quotaWording';
 import { getRemedy, isRetryable } from '@/lib/processing/remedies';
 import type { QueueItem } from '@/lib/uploadQueue/types';
-import { formatCount } from '@/utils/labels';
 
 import { RemedyButton, RetryButton } from './RemedyButton';
+import { SavedClipCard } from './SavedClipCard';
 import { StoppedStatus } from './StoppedStatus';
 
 interface FailedAnalysisStatusProps {
@@ -19,37 +22,44 @@ export function FailedAnalysisStatus({ analysis, item }: FailedAnalysisStatusPro
   const { quota } = useProfile();
   const errorCode = analysis.errorCode ?? 'internal_error';
   const canRetry = isRetryable(errorCode) && remainingRetryCount > 0;
-  const hasUsedRetries = isRetryable(errorCode) && !canRetry;
-  const refundMessage = `It didn't count towards today's ${quota.dailyLimit}.`;
+  const remedy = getRemedy(errorCode);
+  const itemWithClip = item?.editedClip ? item : undefined;
+
+  function getWording(): ErrorWording {
+    if (canRetry || !isRetryable(errorCode)) return ERROR_WORDING[errorCode];
+    const wording = ERROR_WORDING.retry_limit_reached;
+    return itemWithClip
+      ? {
+          ...wording,
+          message: "Every retry failed. We've kept the clip, so you can send it again later.",
+        }
+      : wording;
+  }
 
   return (
     <StoppedStatus
       analysisId={id}
+      details={analysis}
       icon="alert-circle"
       tone="error"
-      {...ERROR_WORDING[hasUsedRetries ? 'retry_limit_reached' : errorCode]}
+      {...getWording()}
       footer={
         canRetry ? (
-          <RetryButton analysisId={id} />
+          <RetryButton analysis={analysis} />
         ) : (
-          <RemedyButton remedy={getRemedy(errorCode)} item={item?.editedClip ? item : undefined} />
+          <RemedyButton remedy={remedy} item={itemWithClip} />
         )
       }
     >
-      <Banner
+      <Pill
         icon="flash"
-        message={
-          canRetry
-            ? `${refundMessage} ${formatCount(remainingRetryCount, 'retry', 'retries')} left.`
-            : refundMessage
-        }
+        iconColor="actionText"
+        label={describeRefund(quota)}
+        style={styles.refund}
       />
-      {hasUsedRetries && item?.editedClip && (
-        <Banner
-          icon="phone-portrait"
-          message="The clip is still on this phone, so you can also send it again as a new analysis."
-        />
-      )}
+      {remedy === 'resend' && <SavedClipCard item={item} />}
     </StoppedStatus>
   );
 }
+
+const styles = StyleSheet.create({ refund: { alignSelf: 'center', maxWidth: '100%' } });

@@ -8,7 +8,7 @@ import { useProfile } from '@/hooks/useProfile';
 import { ERROR_WORDING } from '@/lib/api/errorWording';
 import type { AnalysisDetail, NoThrowDetails } from '@/lib/api/types';
 import { getNoThrowTip, isSetupMismatch } from '@/lib/processing/noThrowWording';
-import { EVENT_LABELS } from '@/utils/labels';
+import { describeRefund } from '@/lib/processing/quotaWording';
 
 import { StoppedStatus } from './StoppedStatus';
 
@@ -17,10 +17,8 @@ interface NoThrowStatusProps {
   noThrow: NoThrowDetails;
 }
 
-export function NoThrowStatus({
-  analysis: { id, event, handedness },
-  noThrow,
-}: NoThrowStatusProps) {
+export function NoThrowStatus({ analysis, noThrow }: NoThrowStatusProps) {
+  const { id, event, handedness } = analysis;
   const navigation = useNavigation();
   const { quota } = useProfile();
   const { cameraGate, openCamera } = useOpenCamera();
@@ -37,10 +35,11 @@ export function NoThrowStatus({
   return (
     <StoppedStatus
       analysisId={id}
+      details={analysis}
       icon="scan"
       tone="action"
       title={ERROR_WORDING.no_throw_detected.title}
-      message={`We found no ${EVENT_LABELS[event].toLowerCase()} throw to measure.\nIt didn't count towards today's ${quota.dailyLimit}.`}
+      message={describeRefund(quota)}
       footer={
         <>
           <Button {...primaryAction} />

@@ -1,36 +1,56 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { AppText, EventGlyph, Icon, ProgressRing, Screen, StackHeader } from '@/components/ui';
-import type { ThrowEvent } from '@/lib/api/types';
+import { AppText, Button, EventGlyph, Icon, ProgressRing, Screen } from '@/components/ui';
 import type { ProgressWording } from '@/lib/processing/progressWording';
+import type { ThrowDetails } from '@/lib/uploadQueue/types';
 import { convertToPercent } from '@/utils/percent';
 import { spacing } from '@/utils/theme';
 
+import { NextThrowButton } from './NextThrowButton';
 import { StatusHeading } from './StatusHeading';
 import { StepList } from './StepList';
+import { ThrowHeader } from './ThrowHeader';
 
 const MAX_RING_SIZE = 176;
 const RING_TO_WINDOW_HEIGHT_RATIO = 0.21;
 
 interface ProgressStatusProps {
   progress: ProgressWording;
-  event: ThrowEvent;
-  footer: ReactNode;
+  details: ThrowDetails;
+  /** Present while the upload can be cancelled. */
+  onCancel?: () => void;
 }
 
-export function ProgressStatus({ progress, event, footer }: ProgressStatusProps) {
+export function ProgressStatus({ progress, details, onCancel }: ProgressStatusProps) {
   return (
-    <Screen header={<StackHeader />} footer={footer} contentStyle={styles.content}>
+    <Screen
+      header={<ThrowHeader details={details} />}
+      footer={
+        <View style={styles.actions}>
+          {onCancel && (
+            <Button
+              label="Cancel upload"
+              variant="secondary"
+              style={styles.action}
+              onPress={onCancel}
+            />
+          )}
+          <NextThrowButton variant="outline" style={styles.action} />
+        </View>
+      }
+      contentStyle={styles.content}
+    >
       <StatusHeading title={progress.title} message={progress.message}>
-        <Indicator progress={progress} event={event} />
+        <View style={styles.indicator}>
+          <Indicator progress={progress} details={details} />
+        </View>
       </StatusHeading>
       <StepList currentStep={progress.step} detail={progress.stepDetail} />
     </Screen>
   );
 }
 
-function Indicator({ progress: { indicator, title }, event }: Omit<ProgressStatusProps, 'footer'>) {
+function Indicator({ progress: { indicator, title }, details }: ProgressStatusProps) {
   const { height } = useWindowDimensions();
   const size = Math.min(MAX_RING_SIZE, Math.round(height * RING_TO_WINDOW_HEIGHT_RATIO));
   const ringProps = { size, strokeWidth: size / 15, label: title };
@@ -52,7 +72,7 @@ function Indicator({ progress: { indicator, title }, event }: Omit<ProgressStatu
     case 'analysing':
       return (
         <ProgressRing {...ringProps}>
-          <EventGlyph event={event} size={size / 2.4} color="onSurface" />
+          <EventGlyph event={details.event} size={size / 2.4} color="onSurface" />
         </ProgressRing>
       );
     case 'done':
@@ -76,7 +96,10 @@ function Indicator({ progress: { indicator, title }, event }: Omit<ProgressStatu
 }
 
 const styles = StyleSheet.create({
-  content: { justifyContent: 'center', gap: spacing.xl },
+  content: { gap: spacing.xl },
+  actions: { flexDirection: 'row', gap: spacing.sm },
+  action: { flex: 1, paddingHorizontal: spacing.xs },
+  indicator: { marginTop: '8%', marginBottom: spacing.sm },
   // Android applies a nested line height to the whole line.
   percentSign: { lineHeight: undefined },
 });

@@ -1,30 +1,35 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Button, ErrorBanner } from '@/components/ui';
+import { AppText, Button, ErrorBanner } from '@/components/ui';
 import { useRetryAnalysis } from '@/hooks/useRetryAnalysis';
 import { useSubmitThrow } from '@/hooks/useSubmitThrow';
+import type { AnalysisDetail } from '@/lib/api/types';
 import type { Remedy } from '@/lib/processing/remedies';
 import type { QueueItem } from '@/lib/uploadQueue/types';
+import { formatCount } from '@/utils/labels';
 
 import { NextThrowButton } from './NextThrowButton';
 
-export function RetryButton({ analysisId }: { analysisId: string }) {
-  const { mutate, isPending, error } = useRetryAnalysis(analysisId);
+export function RetryButton({ analysis }: { analysis: AnalysisDetail }) {
+  const { mutate, isPending, error } = useRetryAnalysis(analysis.id);
   return (
     <>
       <ErrorBanner error={error} />
+      <AppText variant="detail" color="onSurfaceVariant" align="center">
+        {formatCount(analysis.remainingRetryCount, 'retry', 'retries')} left
+      </AppText>
       <Button label="Retry" isLoading={isPending} onPress={() => mutate()} />
     </>
   );
 }
 
-export function ResendButton({ item, label }: { item: QueueItem; label: string }) {
+export function ResendButton({ item }: { item: QueueItem }) {
   const { mutate, isPending } = useSubmitThrow();
   const { id, videoId, details, editedClip } = item;
   const uploadedVideoId = editedClip ? undefined : videoId;
   return (
     <Button
-      label={label}
+      label="Send again"
       isLoading={isPending}
       onPress={() => mutate({ details, editedClip, uploadedVideoId, replacedId: id })}
     />
@@ -36,7 +41,7 @@ export function RemedyButton({ remedy, item }: { remedy: Remedy; item: QueueItem
   const navigation = useNavigation();
   if (!item || remedy === 'newClip')
     return <NextThrowButton label="Try another clip" variant="primary" />;
-  if (remedy === 'resend') return <ResendButton item={item} label="Send again" />;
+  if (remedy === 'resend') return <ResendButton item={item} />;
   const params = { analysisId: item.id, editedClip: item.editedClip ?? undefined };
   return <Button label="Edit and resend" onPress={() => navigation.navigate('Setup', params)} />;
 }

@@ -28,6 +28,6 @@ export function StatusHeading({ title, message, children }: StatusHeadingProps) 
 }
 
 const styles = StyleSheet.create({
-  heading: { alignItems: 'center', gap: spacing.lg, marginBottom: spacing.xs },
-  text: { gap: spacing.sm, maxWidth: 330 },
+  heading: { alignItems: 'center', gap: spacing.md },
+  text: { gap: spacing.xs, maxWidth: 330 },
 });

@@ -1,14 +1,17 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { IconBadge, Screen, StackHeader, type IconName } from '@/components/ui';
+import { IconBadge, Screen, type IconName } from '@/components/ui';
+import type { ThrowDetails } from '@/lib/uploadQueue/types';
 import type { Tone } from '@/utils/theme';
 
 import { DeleteThrowButton } from './DeleteThrowButton';
 import { StatusHeading } from './StatusHeading';
+import { ThrowHeader } from './ThrowHeader';
 
 interface StoppedStatusProps {
   analysisId: string;
+  details: ThrowDetails;
   icon: IconName;
   tone: Tone;
   title: string;
@@ -20,6 +23,7 @@ interface StoppedStatusProps {
 /** The layout for a throw that is failed, cancelled or held. */
 export function StoppedStatus({
   analysisId,
+  details,
   icon,
   tone,
   footer,
@@ -29,19 +33,19 @@ export function StoppedStatus({
   return (
     <Screen
       header={
-        <StackHeader>
+        <ThrowHeader details={details}>
           <DeleteThrowButton analysisId={analysisId} />
-        </StackHeader>
+        </ThrowHeader>
       }
       footer={footer}
       contentStyle={styles.content}
     >
       <StatusHeading {...wording}>
-        <IconBadge icon={icon} tone={tone} size={72} />
+        <IconBadge icon={icon} tone={tone} size={64} />
       </StatusHeading>
       {children}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ content: { justifyContent: 'center' } });
+const styles = StyleSheet.create({ content: { justifyContent: 'center', paddingBottom: 0 } });

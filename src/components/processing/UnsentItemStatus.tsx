@@ -1,17 +1,18 @@
-import { Button } from '@/components/ui';
 import { useUploadQueue } from '@/contexts/UploadQueueContext';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useProfile } from '@/hooks/useProfile';
+import { ERROR_WORDING } from '@/lib/api/errorWording';
 import { getItemProgress } from '@/lib/processing/progressWording';
+import { describeRefund, describeUsedQuota } from '@/lib/processing/quotaWording';
 import { getRemedy } from '@/lib/processing/remedies';
 import { getQueueErrorWording } from '@/lib/uploadQueue/itemWording';
 import { isItemCancellable } from '@/lib/uploadQueue/selectors';
 import type { QueueItem } from '@/lib/uploadQueue/types';
-import { formatResetTime } from '@/utils/dates';
 
 import { NextThrowButton } from './NextThrowButton';
 import { ProgressStatus } from './ProgressStatus';
 import { RemedyButton, ResendButton } from './RemedyButton';
+import { SavedClipCard } from './SavedClipCard';
 import { StoppedStatus } from './StoppedStatus';
 
 /** A throw that the server has not accepted yet. */
@@ -20,42 +21,47 @@ export function UnsentItemStatus({ item }: { item: QueueItem }) {
   const queue = useUploadQueue();
   const isOnline = useIsOnline();
   const { quota } = useProfile();
+  const throwProps = { analysisId: id, details };
 
   switch (state.status) {
     case 'held':
       return (
         <StoppedStatus
-          analysisId={id}
+          {...throwProps}
           icon="hourglass"
           tone="warning"
-          title="Daily limit reached"
-          message={`You've used today's ${quota.dailyLimit} analyses. They reset ${formatResetTime(state.resetsAt)}. This throw is saved, and will send itself the next time Sectorline is open after that.`}
+          title={ERROR_WORDING.quota_exceeded.title}
+          message={`${describeUsedQuota({ ...quota, resetsAt: state.resetsAt })} Open Sectorline after that and this throw will be sent.`}
           footer={<NextThrowButton label="Done" variant="primary" />}
-        />
+        >
+          <SavedClipCard item={item} />
+        </StoppedStatus>
       );
     case 'cancelled':
       return (
         <StoppedStatus
-          analysisId={id}
+          {...throwProps}
           icon="close"
           tone="neutral"
           title="Upload cancelled"
-          message={`It didn't count towards today's ${quota.dailyLimit}. The clip stays in History until you send it or delete it.`}
+          message={`${describeRefund(quota)} The clip stays in History until you send it or delete it.`}
           footer={
             <>
-              <ResendButton item={item} label="Send again" />
+              <ResendButton item={item} />
               <NextThrowButton />
             </>
           }
-        />
+        >
+          <SavedClipCard item={item} />
+        </StoppedStatus>
       );
     case 'failed':
       return (
         <StoppedStatus
-          analysisId={id}
+          {...throwProps}
+          {...getQueueErrorWording(state.errorCode)}
           icon="alert-circle"
           tone="error"
-          {...getQueueErrorWording(state.errorCode)}
           footer={<RemedyButton remedy={getRemedy(state.errorCode)} item={item} />}
         />
       );
@@ -63,18 +69,8 @@ export function UnsentItemStatus({ item }: { item: QueueItem }) {
       return (
         <ProgressStatus
           progress={getItemProgress(item, isOnline)}
-          event={details.event}
-          footer={
-            isItemCancellable(item) ? (
-              <Button
-                label="Cancel upload"
-                variant="secondary"
-                onPress={() => queue.cancelUpload(id)}
-              />
-            ) : (
-              <NextThrowButton />
-            )
-          }
+          details={details}
+          onCancel={isItemCancellable(item) ? () => queue.cancelUpload(id) : undefined}
         />
       );
   }

@@ -2,6 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { AppText, Divider, FormTextField } from '@/components/ui';
+import type { TextFieldProps } from '@/components/ui/TextField';
 import { useProfile } from '@/hooks/useProfile';
 import type { SetupForm } from '@/hooks/useSetupForm';
 import type { ThrowEvent } from '@/lib/api/types';
@@ -14,6 +15,17 @@ const WEIGHT_EXAMPLES: Record<ThrowEvent, string> = {
   hammer: '4 kg',
   javelin: '600 g',
 };
+
+export function getImplementWeightInputProps(event: ThrowEvent): TextFieldProps {
+  return {
+    label: 'Implement',
+    'aria-label': 'Implement weight',
+    placeholder: `e.g. ${WEIGHT_EXAMPLES[event]}`,
+    keyboardType: 'numbers-and-punctuation',
+    autoCapitalize: 'none',
+    autoCorrect: false,
+  };
+}
 
 interface FieldProps {
   control: SetupForm['form']['control'];
@@ -28,12 +40,7 @@ export function ImplementWeightField({
     <FormTextField
       control={control}
       name="implementWeightKg"
-      label="Implement"
-      aria-label="Implement weight"
-      placeholder={`e.g. ${WEIGHT_EXAMPLES[event]}`}
-      keyboardType="numbers-and-punctuation"
-      autoCapitalize="none"
-      autoCorrect={false}
+      {...getImplementWeightInputProps(event)}
       containerStyle={style}
     />
   );

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Button, EmptyState, Screen, StackHeader } from '@/components/ui';
+import { AppText, Button, Screen, StackHeader } from '@/components/ui';
 import { useServices } from '@/contexts/ServicesContext';
 import { useClipUri } from '@/hooks/useClipUri';
 import { useTrimPlayer } from '@/hooks/useTrimPlayer';
@@ -17,20 +17,18 @@ import { formatSeconds, formatTimecode } from '@/utils/clipFormat';
 import { spacing } from '@/utils/theme';
 
 import { ClipPreview } from './ClipPreview';
-import { DraftGuard } from './DraftGuard';
 import { TrimMessage } from './TrimMessage';
 import { TrimSlider } from './TrimSlider';
+import { UnusableClip } from './UnusableClip';
 
 const NEXT_ROTATION_DEG = { 0: 90, 90: 180, 180: 270, 270: 0 } as const;
 
 interface ClipEditorProps {
   initialValue: EditedClip;
-  /** Whether leaving this screen abandons the clip. */
-  ownsDraft: boolean;
   onContinue: (editedClip: EditedClip) => void;
 }
 
-export function ClipEditor({ initialValue, ownsDraft, onContinue }: ClipEditorProps) {
+export function ClipEditor({ initialValue, onContinue }: ClipEditorProps) {
   const { clip } = initialValue;
   const { haptics } = useServices();
   const [trimRange, setTrimRange] = useState(initialValue.trimRange);
@@ -40,7 +38,6 @@ export function ClipEditor({ initialValue, ownsDraft, onContinue }: ClipEditorPr
   const validity = validateTrimRange(trimRange);
   const isValid = validity === 'valid';
   const editedClip = { clip, trimRange, rotationDeg };
-  const draftGuard = ownsDraft && <DraftGuard clip={clip} />;
 
   function changeTrimRange(nextRange: TrimRange, part: TrimPart) {
     if (nextRange.startSec === trimRange.startSec && nextRange.endSec === trimRange.endSec) return;
@@ -49,14 +46,7 @@ export function ClipEditor({ initialValue, ownsDraft, onContinue }: ClipEditorPr
     showFrame(part === 'end' ? nextRange.endSec : nextRange.startSec);
   }
 
-  if (clipUri === null) {
-    return (
-      <Screen header={<StackHeader />}>
-        <EmptyState icon="film" tone="error" {...getQueueErrorWording('file_missing')} />
-        {draftGuard}
-      </Screen>
-    );
-  }
+  if (clipUri === null) return <UnusableClip {...getQueueErrorWording('file_missing')} />;
 
   return (
     <Screen
@@ -100,7 +90,6 @@ export function ClipEditor({ initialValue, ownsDraft, onContinue }: ClipEditorPr
           onShorten={() => changeTrimRange(shortenTrimRange(trimRange), 'start')}
         />
       </View>
-      {draftGuard}
     </Screen>
   );
 }

@@ -54,7 +54,7 @@ export function getAnalysisProgress(status: AnalysisStatus, isOnline: boolean): 
   if (status === 'complete') {
     return {
       title: 'Analysis done',
-      message: 'Opening your result.',
+      message: 'Your score and fixes are ready.\nOpening them now.',
       step: 'Done',
       indicator: 'done',
     };

@@ -119,7 +119,7 @@ export class UploadQueue {
     }
   }
 
-  private findItem(id: string | undefined): QueueItem | undefined {
+  findItem(id: string | undefined): QueueItem | undefined {
     return this.store.getState().items.find((item) => item.id === id);
   }
 
