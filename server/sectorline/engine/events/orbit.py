@@ -34,13 +34,14 @@ def trace_remaining_sweep_deg(
     quarter_turn_counts = np.arange(len(mark_indices))[::-1]
     sweeps_deg = final_sweep_deg - YAW_TOLERANCE_DEG + QUARTER_TURN_DEG * quarter_turn_counts
     is_before_release = sweeps_deg >= YAW_TOLERANCE_DEG
-    return np.interp(
+    sweep_deg: FloatArray = np.interp(
         np.arange(len(offsets)),
         np.append(np.compress(is_before_release, mark_indices), release_index),
         np.append(sweeps_deg[is_before_release], 0.0),
         left=np.nan,
         right=np.nan,
     )
+    return sweep_deg
 
 
 def _find_quarter_turn_indices(offsets: FloatArray, min_swing: float) -> list[int]:

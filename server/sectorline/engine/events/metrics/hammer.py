@@ -108,9 +108,7 @@ def measure_delivery_knee_extension(body: Body, timeline: Timeline) -> Observati
     sinking_index = interpolate_index(*delivery, SINKING_FRACTION)
     bent = observe_knee_bend(body, LEGS, sinking_index, delivery[1])
     finish_index = delivery[1] + body.motion.count_samples(LIFT_END_SEC)
-    extended = body.trace_joint_angle(LEFT_LEG).observe_max(
-        interpolate_index(*delivery, 0.75), finish_index
-    )
+    extended = body.trace_joint_angle(LEFT_LEG).observe_max(delivery[1], finish_index)
     extension_deg = max(extended.value - bent.value, 0.0)
     # With both legs marked, the app does not draw the difference as if it were one knee's angle.
     return replace(extended, value=extension_deg, landmarks=LEFT_LEG + RIGHT_LEG)

@@ -2,11 +2,13 @@
 
 import numpy as np
 
+from sectorline.engine.enums import ShotStyle
 from sectorline.engine.events.body import (
     ANKLES,
     LEFT_ANKLE,
-    LEGS,
+    LEFT_LEG,
     RIGHT_ANKLE,
+    RIGHT_LEG,
     RIGHT_SHOULDER,
     RIGHT_WRIST,
     SHOULDERS,
@@ -26,10 +28,12 @@ MIN_EXTENDED_REACH_ARMS = 0.75
 
 
 def measure_start_knee_angle(body: Body, timeline: Timeline) -> Observation:
-    """The deepest bend of the straighter knee before the right foot leaves the back."""
-    return observe_knee_bend(
-        body, LEGS, *timeline.get_range(KeyMoment.START, KeyMoment.RIGHT_TOE_OFF)
+    """The deepest bend of the knee that drives off: the right in a glide, the left in a spin."""
+    is_glide = body.throw.shot_style is ShotStyle.GLIDE
+    leg, toe_off = (
+        (RIGHT_LEG, KeyMoment.RIGHT_TOE_OFF) if is_glide else (LEFT_LEG, KeyMoment.LEFT_TOE_OFF)
     )
+    return observe_knee_bend(body, [leg], *timeline.get_range(KeyMoment.START, toe_off))
 
 
 def measure_crouch_trunk_lean(body: Body, timeline: Timeline) -> Observation:
