@@ -1,3 +1,6 @@
+const { existsSync } = require('node:fs');
+const path = require('node:path');
+
 // Date tests expect one zone, and this one has daylight saving.
 process.env.TZ = 'Europe/London';
 
@@ -5,7 +8,7 @@ function createProject(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    roots: ['<rootDir>/src'],
+    roots: ['src', 'dev'].map((name) => path.join(__dirname, name)).filter(existsSync),
     resolver: 'react-native-worklets/jest/resolver',
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
     setupFiles: ['react-native-gesture-handler/jestSetup'],

@@ -1,3 +1,4 @@
+import { inferContentType } from '@/services/contentType';
 import type { Gallery, VideoFile } from '@/services/types';
 
 import { readSwitch } from './controls';
@@ -12,7 +13,14 @@ function openFileChooser(): Promise<VideoFile | null> {
     const closeChooser = (): void => {
       const file = input.files?.[0];
       input.remove();
-      resolve(file ? { uri: URL.createObjectURL(file), contentType: file.type } : null);
+      resolve(
+        file
+          ? {
+              uri: URL.createObjectURL(file),
+              contentType: file.type || inferContentType(file.name),
+            }
+          : null,
+      );
     };
     input.addEventListener('change', closeChooser);
     input.addEventListener('cancel', closeChooser);

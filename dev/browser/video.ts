@@ -1,3 +1,5 @@
+import { createFile, MP4BoxBuffer } from 'mp4box';
+
 import type { Thumbnails, VideoMetadata } from '@/services/types';
 
 import { fetchBlob } from './blobs';
@@ -26,8 +28,17 @@ async function inspectVideo<Result>(
   }
 }
 
+/** Phones record HEVC, which many browsers cannot decode, so this reads only the container. */
+async function readContainerDurationSec(uri: string): Promise<number> {
+  const file = createFile();
+  file.appendBuffer(MP4BoxBuffer.fromArrayBuffer(await (await fetchBlob(uri)).arrayBuffer(), 0));
+  const { duration, timescale } = file.getInfo();
+  return duration / timescale;
+}
+
 export const videoMetadata: VideoMetadata = {
-  readDurationSec: (uri) => inspectVideo(uri, 0, (video) => video.duration),
+  readDurationSec: (uri) =>
+    inspectVideo(uri, 0, (video) => video.duration).catch(() => readContainerDurationSec(uri)),
   readSizeBytes: async (uri) => (await fetchBlob(uri)).size,
 };
 

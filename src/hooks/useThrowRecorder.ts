@@ -54,9 +54,10 @@ export function useThrowRecorder(onClipSaved: (clip: StoredClip) => void): Throw
 
   function startRecording(delaySec: number): void {
     if (delaySec > 0) return setPhase({ name: 'countdown', remainingSec: delaySec });
+    if (!recorderRef.current) return reportFailure('interrupted');
     haptics.playFeedback('impact');
     setPhase({ name: 'recording', elapsedSec: 0 });
-    recorderRef.current?.recordVideo(MAX_RECORDING_DURATION_SEC).then(
+    recorderRef.current.recordVideo(MAX_RECORDING_DURATION_SEC).then(
       (video) => saveVideo(video).catch(() => reportFailure('notSaved')),
       () => reportFailure('interrupted'),
     );

@@ -17,8 +17,9 @@ interface TrimPlayer {
   showFrame: (timeSec: number) => void;
 }
 
-function configurePlayer(player: VideoPlayer): void {
+function configurePlayer(player: VideoPlayer, startSec: number): void {
   mutePlayer(player);
+  seekPlayer(player, startSec);
   player.loop = true;
   player.timeUpdateEventInterval = TIME_UPDATE_INTERVAL_SEC;
 }
@@ -26,7 +27,7 @@ function configurePlayer(player: VideoPlayer): void {
 /** Returns a player that loops inside the trim range. */
 export function useTrimPlayer(uri: string | null, { startSec, endSec }: TrimRange): TrimPlayer {
   const navigation = useNavigation();
-  const player = useVideoPlayer(uri, configurePlayer);
+  const player = useVideoPlayer(uri, (newPlayer) => configurePlayer(newPlayer, startSec));
   const playheadSec = useSharedValue(startSec);
 
   useEventListener(player, 'timeUpdate', ({ currentTime }) => {

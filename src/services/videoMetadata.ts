@@ -3,18 +3,21 @@ import { createVideoPlayer } from 'expo-video';
 
 import type { VideoMetadata } from './types';
 
-const LOAD_TIMEOUT_MS = 15_000;
+const LOAD_TIMEOUT_SEC = 15;
 
 export const videoMetadata: VideoMetadata = {
   async readDurationSec(uri) {
     const player = createVideoPlayer(null);
-    let timeoutId: ReturnType<typeof setTimeout> | undefined;
+    let intervalId: ReturnType<typeof setInterval> | undefined;
     try {
       return await new Promise<number>((resolve, reject) => {
-        timeoutId = setTimeout(
-          () => reject(new Error(`uri=${uri} did not load within ${LOAD_TIMEOUT_MS} ms`)),
-          LOAD_TIMEOUT_MS,
-        );
+        // Ticks are counted, because a single timeout would expire while the app is suspended.
+        let elapsedSec = 0;
+        intervalId = setInterval(() => {
+          elapsedSec += 1;
+          if (elapsedSec === LOAD_TIMEOUT_SEC)
+            reject(new Error(`uri=${uri} did not load within ${LOAD_TIMEOUT_SEC} s`));
+        }, 1000);
         player.addListener('statusChange', ({ status, error }) => {
           if (status === 'readyToPlay') {
             resolve(player.duration);
@@ -25,7 +28,7 @@ export const videoMetadata: VideoMetadata = {
         player.replaceAsync(uri).catch(reject);
       });
     } finally {
-      clearTimeout(timeoutId);
+      clearInterval(intervalId);
       player.release();
     }
   },

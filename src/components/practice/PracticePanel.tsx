@@ -26,7 +26,10 @@ export function PracticePanel({ practice, isCameraReady, onFinish }: PracticePan
   const { speech } = useServices();
 
   function getButtons(): ButtonProps[] {
-    const start = { disabled: !isCameraReady, onPress: () => session.startSet() };
+    const start = {
+      disabled: !isCameraReady || state.hasUnsavedClip,
+      onPress: () => session.startSet(),
+    };
     const finish = { label: 'Finish', variant: 'onHero', onPress: onFinish } as const;
     switch (state.phase.name) {
       case 'framing':

@@ -46,7 +46,7 @@ export function DraftGuard({ clip }: { clip: StoredClip }) {
         },
         {
           label: 'Discard recording',
-          detail: "It isn't in your gallery",
+          detail: 'There is no copy in your gallery',
           icon: 'trash',
           isDestructive: true,
           onPress: discardAndLeave,

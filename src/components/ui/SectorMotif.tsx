@@ -1,12 +1,12 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
+import { CIRCLE_SECTOR_ANGLE_DEG } from '@/constants/filming';
 import { useTheme } from '@/contexts/ThemeContext';
 
-const SECTOR_ANGLE_DEG = 34.92;
 const DIRECTION_DEG = 45;
-const LEFT_LINE_DEG = DIRECTION_DEG + SECTOR_ANGLE_DEG / 2;
-const RIGHT_LINE_DEG = DIRECTION_DEG - SECTOR_ANGLE_DEG / 2;
+const LEFT_LINE_DEG = DIRECTION_DEG + CIRCLE_SECTOR_ANGLE_DEG / 2;
+const RIGHT_LINE_DEG = DIRECTION_DEG - CIRCLE_SECTOR_ANGLE_DEG / 2;
 
 const VIEW_BOX_SIZE = 100;
 const CIRCLE = { x: 10, y: 90, radius: 8 };

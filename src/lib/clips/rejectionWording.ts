@@ -18,7 +18,13 @@ export function getRejectionWording(rejection: ClipRejection): ErrorWording {
         ...wording,
         message: `This clip lasts ${formatSeconds(getFullRange(rejection.durationSec).endSec)}. It needs at least ${INPUT_LIMITS.clipDurationSec.minimum} seconds, from the start of the throw to the finish.`,
       };
-    default:
+    case 'video_corrupt':
+      return {
+        title: "This clip won't play",
+        message:
+          "It is damaged or incomplete, or in a format that this phone can't play. Choose another copy.",
+      };
+    case 'unsupported_format':
       return wording;
   }
 }

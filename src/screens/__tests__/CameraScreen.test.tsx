@@ -101,6 +101,16 @@ describe('the self-timer', () => {
     expect(services.speech.speakText).toHaveBeenCalledWith(expect.stringMatching(/^Recording/));
   });
 
+  it('leaves a way out when the camera fails during the countdown', async () => {
+    await renderCamera();
+    await startCountdown();
+
+    fireEvent(screen.getByTestId('camera-preview'), 'error');
+    await advanceSeconds(6);
+
+    expect(screen.getByRole('button', { name: 'Close camera' })).toBeEnabled();
+  });
+
   it('can be cancelled', async () => {
     const { recorder } = await renderCamera();
     await startCountdown();

@@ -34,7 +34,7 @@ it('rejects when the player never loads', async () => {
   mockPlayer({ status: 'loading' });
   const duration = videoMetadata.readDurationSec('file:///1.mp4');
 
-  jest.runAllTimers();
+  jest.advanceTimersByTime(15_000);
 
   await expect(duration).rejects.toThrow('did not load');
 });
