@@ -31,11 +31,10 @@ function getStatusText({ status, errorCode }: AnalysisSummary): string | undefin
 
 export function AnalysisRow({ analysis, onPress, hasDay = false, badge }: AnalysisRowProps) {
   const { units } = useProfile();
-  const { store } = useUploadQueue();
+  const queue = useUploadQueue();
   const { id, status, thumbnailUrl } = analysis;
   // The server has no thumbnail until it has cut the clip, and until then the phone has the file.
-  const queueItem = store.getState().items.find((item) => item.id === id);
-  const localThumbnailUri = useClipThumbnailUri(queueItem?.editedClip ?? null);
+  const localThumbnailUri = useClipThumbnailUri(queue.findItem(id)?.editedClip ?? null);
   const thumbnailUri = thumbnailUrl ?? localThumbnailUri;
   return (
     <ThrowRow
