@@ -8,6 +8,7 @@ from sectorline.engine.catalogue.lookup import list_checks
 from sectorline.engine.events.body import Body
 from sectorline.engine.events.metrics import delivery, hammer, javelin, rotation, shot
 from sectorline.engine.events.observation import Observation, UnmeasurableError, UnmeasuredReason
+from sectorline.engine.events.phases import find_phase_ranges
 from sectorline.engine.events.timeline import Timeline
 from sectorline.engine.recognition.recognised_throw import RecognisedThrow
 from sectorline.engine.scoring import ScoredCheck
@@ -46,6 +47,8 @@ def _observe_check(check: Check, body: Body, timeline: Timeline) -> Observation:
     if body.throw.camera_view not in check.views:
         raise UnmeasurableError(UnmeasuredReason.UNSUPPORTED_VIEW)
     observation = METRICS[check.metric](body, timeline)
+    if check.phase not in find_phase_ranges(check.event, timeline):
+        raise UnmeasurableError(timeline.missing_reason)
     min_value, max_value = check.plausible_range
     if observation.confidence < MIN_CONFIDENCE or not min_value <= observation.value <= max_value:
         raise UnmeasurableError(UnmeasuredReason.NOT_TRACKED)

@@ -66,7 +66,7 @@
   cause: entry_balance
   unit: percent
   unit_description: of the way from your $throw foot to your $block
-  noise: 8
+  noise: 7
   plausible_range: [0, 150]
   cue: Shift, then turn
   observation: Your hips moved $value of the way to your $block foot
@@ -75,9 +75,9 @@
   refinement_title: Keep turning over your $block foot
   refinement_advice: Feel your $block armpit arrive over that foot before the other one lifts.
   too_low:
-    elite_limit: 78
-    school_limit: 65
-    fault_value: 48
+    elite_limit: 73
+    school_limit: 62
+    fault_value: 46
     title: Get over your $block foot
     remark: so you fell into the middle
     explanation: >-
@@ -104,9 +104,9 @@
   refinement_title: Keep your sweep wide
   refinement_advice: Lead with the inside of your thigh and draw a big, low circle with the foot.
   too_low:
-    elite_limit: 80
-    school_limit: 58
-    fault_value: 25
+    elite_limit: 76
+    school_limit: 54
+    fault_value: 22
     title: Sweep your $throw leg wider
     remark: too tight to build much turn
     explanation: >-
@@ -308,9 +308,9 @@
   refinement_title: Land the same base every time
   refinement_advice: Aim for the stance of your best standing throw, a little wider than your shoulders.
   too_low:
-    elite_limit: 82
-    school_limit: 66
-    fault_value: 40
+    elite_limit: 76
+    school_limit: 60
+    fault_value: 34
     title: Land with a wider base
     cue: Reach the front
     remark: too narrow to push against

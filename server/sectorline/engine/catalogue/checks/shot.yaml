@@ -1,6 +1,7 @@
 - key: shot.upright_start
-  metric: start_knee_angle
-  label: Knees at the start
+  shot_style: glide
+  metric: crouch_knee_angle
+  label: Knee at the start
   phase: start
   focus_areas: [start]
   views: [side, rear, oblique]
@@ -11,21 +12,51 @@
   noise: 9
   plausible_range: [45, 180]
   cue: Sit down first
-  observation: Your knees bent to $value at the back of the circle
+  observation: Your $throw knee bent to $value in the crouch
   pass_remark: deep enough to load your legs
   strength: A low, loaded start
   refinement_title: Keep your start low
   refinement_advice: Sink to the same depth on every throw, and move off without bobbing up.
   too_high:
-    elite_limit: 98
-    school_limit: 118
-    fault_value: 150
+    elite_limit: 95
+    school_limit: 115
+    fault_value: 148
     title: Start lower
     remark: too straight to push from
     explanation: >-
       Your knees barely bend at the back of the circle. A straight leg can't drive you across, and
       the shot has less height to climb through on its way out.
     drills: [start_hold, step_back_put, cross_and_hold]
+
+- key: shot.rotational_upright_start
+  shot_style: rotational
+  metric: entry_knee_angle
+  label: Knee at the start
+  phase: start
+  focus_areas: [start]
+  views: [side, rear, oblique]
+  weight: 3
+  cause: straight_legs
+  unit: degrees
+  unit_description: 180° is straight
+  noise: 9
+  plausible_range: [45, 180]
+  cue: Sit, then turn
+  observation: You started the spin with your $block knee bent to $value
+  pass_remark: low enough to drive across
+  strength: A low, athletic start to the spin
+  refinement_title: Stay low out of the back
+  refinement_advice: Sit as you wind, and keep that height until you face the sector.
+  too_high:
+    elite_limit: 120
+    school_limit: 135
+    fault_value: 160
+    title: Sit lower before you spin
+    remark: too straight to push from
+    explanation: >-
+      You start the spin almost standing up. A straight $block leg can't drive you to the middle,
+      and it is harder to balance on with the shot at your neck.
+    drills: [start_hold, pivot_360, south_african]
 
 - key: shot.glide_upright_trunk
   shot_style: glide
@@ -128,7 +159,7 @@
   cause: entry_balance
   unit: percent
   unit_description: of the way from your $throw foot to your $block
-  noise: 8
+  noise: 7
   plausible_range: [0, 150]
   cue: Shift, then turn
   observation: Your hips moved $value of the way to your $block foot
@@ -137,9 +168,9 @@
   refinement_title: Keep turning over your $block foot
   refinement_advice: Take your time at the back, and let your hips arrive before your foot lifts.
   too_low:
-    elite_limit: 78
-    school_limit: 65
-    fault_value: 48
+    elite_limit: 73
+    school_limit: 62
+    fault_value: 46
     title: Get over your $block foot
     remark: so you fell into the middle
     explanation: >-
@@ -167,9 +198,9 @@
   refinement_title: Keep your sweep wide
   refinement_advice: Hold your knees apart until you face the sector.
   too_low:
-    elite_limit: 78
-    school_limit: 56
-    fault_value: 25
+    elite_limit: 72
+    school_limit: 52
+    fault_value: 22
     title: Sweep your $throw leg wider
     remark: too tight to build much turn
     explanation: >-
@@ -296,6 +327,7 @@
     drills: [step_back_put, standing_put, cross_and_hold]
 
 - key: shot.base_width
+  shot_style: glide
   metric: stance_length
   label: Putting stance
   phase: power position
@@ -314,9 +346,9 @@
   refinement_title: Land the same base every time
   refinement_advice: Aim for the stance of your best standing put.
   too_low:
-    elite_limit: 74
-    school_limit: 60
-    fault_value: 36
+    elite_limit: 82
+    school_limit: 66
+    fault_value: 40
     title: Land with a wider base
     cue: Reach the board
     remark: too narrow to push against
@@ -485,9 +517,9 @@
   refinement_title: Keep your feet under you at the finish
   refinement_advice: Switch feet once the shot has gone, then sink on a flat $throw foot.
   too_high:
-    elite_limit: -5
-    school_limit: 8
-    fault_value: 28
+    elite_limit: 0
+    school_limit: 15
+    fault_value: 36
     title: Catch your balance at the board
     remark: so you were toppling forwards
     explanation: >-

@@ -4,8 +4,10 @@ The right foot sweeps behind the left, steps past it to the middle, and is passe
 left foot goes to the front. So the stride has a maximum, a minimum and a final plateau.
 """
 
-from sectorline.engine.enums import ThrowType
-from sectorline.engine.events.body import Body
+import numpy as np
+
+from sectorline.engine.enums import CameraView, ThrowType
+from sectorline.engine.events.body import LEFT_TOE, RIGHT_TOE, Body
 from sectorline.engine.events.key_moments.delivery import (
     estimate_left_touchdown_index,
     explain_missing_start,
@@ -17,8 +19,14 @@ from sectorline.engine.events.key_moments.delivery import (
     trace_stride_legs,
 )
 from sectorline.engine.events.observation import UnmeasuredReason
-from sectorline.engine.events.series import find_last_index, find_max_index, find_min_index
+from sectorline.engine.events.series import (
+    find_last_index,
+    find_max_index,
+    find_min_index,
+    smooth_series,
+)
 from sectorline.engine.events.timeline import KeyMoment, Timeline, interpolate_index
+from sectorline.engine.motion.geometry import compute_length
 from sectorline.engine.pose.sequence import FloatArray
 
 MAX_STEP_TO_RELEASE_SEC = 1.4
@@ -31,6 +39,7 @@ MIN_WIND_UP_SEC = 0.1
 PLANTED_FRACTION = 0.75
 """Of the time from the step to the release. Later, the pivot of the right foot moves its ankle."""
 OPEN_STRIDE_FRACTION = 0.9
+SETTLED_RADIUS_LEGS = 0.15
 DESCENT_SEC = 0.035
 RIGHT_TOUCHDOWN_STRIDE_FRACTION = 0.15
 RIGHT_TOE_OFF_SWEEP_FRACTION = -0.5
@@ -45,11 +54,7 @@ def find_rotation_timeline(body: Body) -> Timeline:
     if step_index is None:
         return find_standing_timeline(body)
 
-    planted_index = interpolate_index(step_index, body.throw.release_index, PLANTED_FRACTION)
-    open_index = find_stride_fraction_index(
-        stride_legs, step_index, planted_index, OPEN_STRIDE_FRACTION
-    )
-    left_touchdown_index = estimate_left_touchdown_index(body, open_index, DESCENT_SEC)
+    left_touchdown_index = _find_left_touchdown_index(body, stride_legs, step_index)
     indices = {
         KeyMoment.RIGHT_TOUCHDOWN: find_stride_fraction_index(
             stride_legs, step_index, left_touchdown_index, RIGHT_TOUCHDOWN_STRIDE_FRACTION
@@ -76,6 +81,21 @@ def _find_step_index(body: Body, stride_legs: FloatArray) -> int | None:
         return None
     level_index = find_last_index(stride_legs > 0, first_index, crossed_index)
     return find_min_index(stride_legs, level_index, crossed_index)
+
+
+def _find_left_touchdown_index(body: Body, stride_legs: FloatArray, step_index: int) -> int:
+    planted_index = interpolate_index(step_index, body.throw.release_index, PLANTED_FRACTION)
+    if body.throw.camera_view is CameraView.REAR:
+        # The model's depth lags the foot, so watch the toe settle in the image instead.
+        offsets_legs = body.compute_offset_legs(RIGHT_TOE, LEFT_TOE).T
+        path_legs = np.column_stack([smooth_series(body.motion, axis) for axis in offsets_legs])
+        is_moving = compute_length(path_legs - path_legs[planted_index]) > SETTLED_RADIUS_LEGS
+        open_index = find_last_index(is_moving, step_index, planted_index)
+    else:
+        open_index = find_stride_fraction_index(
+            stride_legs, step_index, planted_index, OPEN_STRIDE_FRACTION
+        )
+    return estimate_left_touchdown_index(body, open_index, DESCENT_SEC)
 
 
 def _find_entry_indices(body: Body, sweep_index: int, step_index: int) -> dict[KeyMoment, int]:

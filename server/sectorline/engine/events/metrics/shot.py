@@ -2,11 +2,9 @@
 
 import numpy as np
 
-from sectorline.engine.enums import ShotStyle
 from sectorline.engine.events.body import (
     ANKLES,
     LEFT_ANKLE,
-    LEFT_LEG,
     RIGHT_ANKLE,
     RIGHT_LEG,
     RIGHT_SHOULDER,
@@ -27,13 +25,10 @@ MIN_EXTENDED_REACH_ARMS = 0.75
 """Every put ends with a long arm, so a shorter one is a blurred arm that tracking lost."""
 
 
-def measure_start_knee_angle(body: Body, timeline: Timeline) -> Observation:
-    """The deepest bend of the knee that drives off: the right in a glide, the left in a spin."""
-    is_glide = body.throw.shot_style is ShotStyle.GLIDE
-    leg, toe_off = (
-        (RIGHT_LEG, KeyMoment.RIGHT_TOE_OFF) if is_glide else (LEFT_LEG, KeyMoment.LEFT_TOE_OFF)
-    )
-    return observe_knee_bend(body, [leg], *timeline.get_range(KeyMoment.START, toe_off))
+def measure_crouch_knee_angle(body: Body, timeline: Timeline) -> Observation:
+    """The deepest bend of the right knee before the glide."""
+    start = timeline.get_range(KeyMoment.START, KeyMoment.RIGHT_TOE_OFF)
+    return observe_knee_bend(body, [RIGHT_LEG], *start)
 
 
 def measure_crouch_trunk_lean(body: Body, timeline: Timeline) -> Observation:
