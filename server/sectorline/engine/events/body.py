@@ -115,8 +115,8 @@ class Body:
         upper_arm_length_px = UPPER_ARM_SHARE * self.scale.arm_length_px
         return self.trace_lift_angle(RIGHT_SHOULDER, RIGHT_ELBOW, upper_arm_length_px)
 
-    def drop_lost_arm(self, signal: Signal) -> Signal:
-        """Leave out samples in which the pose model lost a blurred arm and drew a stump for it."""
-        segments_px = compute_length(np.diff(self.motion.xy_px[:, RIGHT_ARM], axis=1))
-        is_tracked = segments_px.sum(axis=1) >= MIN_PROJECTED_SHARE * self.scale.arm_length_px
+    def drop_short_arm(self, signal: Signal, arm: Limb, min_length_legs: float) -> Signal:
+        """Leave out samples in which the pose model lost a blurred arm and drew it too short."""
+        length_px = compute_length(np.diff(self.motion.xy_px[:, arm], axis=1)).sum(axis=1)
+        is_tracked = length_px >= min_length_legs * self.scale.leg_length_px
         return self.create_signal(np.where(is_tracked, signal.values, np.nan), signal.landmarks)

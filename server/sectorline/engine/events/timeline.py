@@ -43,6 +43,8 @@ class Timeline:
     """Hammer only."""
     turn_ranges: tuple[tuple[int, int], ...] = ()
     """Hammer only: the first and last index of each turn that is wholly in the clip."""
+    has_fixed_feet: bool = False
+    """True for a standing discus throw or put. Its touchdowns mark where the unwinding starts."""
 
     def get_index(self, moment: KeyMoment) -> int:
         if moment in self.indices:

@@ -85,3 +85,22 @@ def test_reversals_ignore_swings_below_the_minimum():
     values = np.array([0.0, 1.0, 0.8, 2.0, 0.0, 0.3, -1.0, 1.0])
 
     assert find_reversal_indices(values, min_swing=0.5) == [0, 3, 6]
+
+
+@pytest.mark.parametrize(
+    ("moment_name", "offset_sec"),
+    [
+        pytest.param("right_toe_off", 0.2, id="step-through"),
+        pytest.param("right_touchdown", 0.0, id="half turn"),
+    ],
+)
+def test_discus_throw_that_starts_from_rest_mid_turn_is_partial(moment_name, offset_sec):
+    motion = create_throw(Technique.DISCUS)
+    start_sec = motion.key_moments_sec[moment_name] + offset_sec
+    held = replace(
+        motion.sample_at(np.maximum(motion.times_sec, start_sec)), times_sec=motion.times_sec
+    )
+
+    timeline = find_timeline(create_recognised_throw(held))
+
+    assert (timeline.throw_type, timeline.has_fixed_feet) == (ThrowType.PARTIAL, False)

@@ -98,4 +98,6 @@ def find_standing_timeline(body: Body) -> Timeline:
         KeyMoment.LEFT_TOUCHDOWN: wound_index,
         **find_finish_indices(body),
     }
-    return Timeline(indices, ThrowType.PARTIAL, explain_missing_start(body, wound_index))
+    return Timeline(
+        indices, ThrowType.PARTIAL, explain_missing_start(body, wound_index), has_fixed_feet=True
+    )

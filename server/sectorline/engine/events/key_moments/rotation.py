@@ -41,6 +41,8 @@ PLANTED_FRACTION = 0.75
 OPEN_STRIDE_FRACTION = 0.9
 SETTLED_RADIUS_LEGS = 0.15
 DESCENT_SEC = 0.035
+MIN_FULL_TURN_DEG = 490.0
+"""The chest turns 540 degrees from the back of the circle, plus its backswing."""
 RIGHT_TOUCHDOWN_STRIDE_FRACTION = 0.15
 RIGHT_TOE_OFF_SWEEP_FRACTION = -0.5
 LEFT_TOE_OFF_SWEEP_FRACTION = 0.8
@@ -67,6 +69,9 @@ def find_rotation_timeline(body: Body) -> Timeline:
         return Timeline(indices, ThrowType.PARTIAL, explain_missing_start(body, step_index))
 
     indices |= _find_entry_indices(body, sweep_index, step_index)
+    if _is_step_through(body, stride_legs, indices.get(KeyMoment.BACKSWING)):
+        del indices[KeyMoment.RIGHT_TOE_OFF]
+        return Timeline(indices, ThrowType.PARTIAL, UnmeasuredReason.NOT_PERFORMED)
     return Timeline(indices, ThrowType.FULL, UnmeasuredReason.BEFORE_CLIP)
 
 
@@ -112,3 +117,11 @@ def _find_entry_indices(body: Body, sweep_index: int, step_index: int) -> dict[K
         indices[KeyMoment.BACKSWING] = backswing_index
         indices[KeyMoment.START] = max(backswing_index - count_samples(MAX_WIND_UP_SEC), 0)
     return indices
+
+
+def _is_step_through(body: Body, stride_legs: FloatArray, backswing_index: int | None) -> bool:
+    """Return whether the athlete wound up with the left foot already pointing the way."""
+    if backswing_index is None:
+        return False
+    turn_deg = body.compute_chest_turn_deg(body.throw.release_index)[backswing_index]
+    return bool(stride_legs[backswing_index] > MIN_STEP_LEGS and turn_deg < MIN_FULL_TURN_DEG)

@@ -27,6 +27,7 @@ from sectorline.engine.events.series import find_max_index, smooth_series
 from sectorline.engine.events.signal import PERCENT
 from sectorline.engine.events.timeline import KeyMoment, Timeline, interpolate_index
 
+MIN_PROFILE_ARM_LEGS = 0.5
 LIFT_END_SEC = 0.15
 SINKING_FRACTION = -0.5
 """The knees are deepest up to half a delivery before the right foot lands."""
@@ -127,7 +128,10 @@ def _find_profile_index(body: Body, first_index: int, last_index: int) -> int:
 
 def _observe_profile_elbow(body: Body, first_index: int, last_index: int) -> Observation:
     index = _find_profile_index(body, first_index, last_index)
-    signals = [body.trace_joint_angle(arm) for arm in (LEFT_ARM, RIGHT_ARM)]
+    signals = [
+        body.drop_short_arm(body.trace_joint_angle(arm), arm, MIN_PROFILE_ARM_LEGS)
+        for arm in (LEFT_ARM, RIGHT_ARM)
+    ]
     return max(signals, key=lambda signal: np.nan_to_num(signal.values[index])).observe_at(index)
 
 

@@ -11,6 +11,8 @@ CARRY_SEC = 0.8
 """The last strides before the withdrawal."""
 MIN_CARRY_HEIGHT_TORSOS = -0.2
 CARRY_TREND_SIGMA_SEC = 0.2
+MIN_STRIKING_ARM_LEGS = 0.4
+"""An arm is about 0.67 leg lengths, and part of it points at the camera as it strikes."""
 
 
 def measure_carry_range(body: Body, timeline: Timeline) -> Observation:
@@ -64,12 +66,14 @@ def measure_plant_reach(body: Body, timeline: Timeline) -> Observation:
     """How far the hand is behind the shoulder as the left foot lands."""
     reach_px = body.throw.forward_sign * body.compute_offset_px(RIGHT_WRIST, RIGHT_SHOULDER)[:, 0]
     signal = body.create_signal(PERCENT * reach_px / body.scale.arm_length_px, RIGHT_ARM)
-    return body.drop_lost_arm(signal).observe_moment(timeline.get_index(KeyMoment.LEFT_TOUCHDOWN))
+    signal = body.drop_short_arm(signal, RIGHT_ARM, MIN_STRIKING_ARM_LEGS)
+    return signal.observe_moment(timeline.get_index(KeyMoment.LEFT_TOUCHDOWN))
 
 
 def measure_release_elbow_angle(body: Body, timeline: Timeline) -> Observation:
     """The highest lift of the upper arm as it passes the shoulder."""
-    return body.drop_lost_arm(body.trace_upper_arm_lift()).observe_max(*body.get_release_range())
+    signal = body.drop_short_arm(body.trace_upper_arm_lift(), RIGHT_ARM, MIN_STRIKING_ARM_LEGS)
+    return signal.observe_max(*body.get_release_range())
 
 
 def _get_carry_range(body: Body, timeline: Timeline) -> tuple[int, int]:

@@ -2,7 +2,7 @@
 
 import numpy as np
 
-from sectorline.engine.enums import CameraView, ThrowType
+from sectorline.engine.enums import CameraView
 from sectorline.engine.events.body import (
     ANKLES,
     HIPS,
@@ -94,7 +94,7 @@ def measure_carry_arm_angle(body: Body, timeline: Timeline) -> Observation:
 
 def measure_remaining_arm_sweep(body: Body, timeline: Timeline) -> Observation:
     """How far the hand travels round the body from the left foot's landing to the release."""
-    if timeline.throw_type is ThrowType.PARTIAL and KeyMoment.BACKSWING in timeline.indices:
+    if timeline.has_fixed_feet:
         raise UnmeasurableError(timeline.missing_reason)
     offsets_legs = smooth_series(
         body.motion, body.compute_offset_legs(SHOULDERS, RIGHT_WRIST)[:, 0]
