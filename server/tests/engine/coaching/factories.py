@@ -13,6 +13,7 @@ from sectorline.engine.enums import CameraView
 from sectorline.engine.events.observation import Observation
 from sectorline.engine.interface import AnalysisRequest
 from sectorline.engine.motion.cleaning import clean_poses
+from sectorline.engine.motion.prior import create_neutral_prior
 from sectorline.engine.recognition.recognised_throw import RecognisedThrow
 from sectorline.engine.report import PoseTrack
 from sectorline.engine.report_builder import build_throw_report
@@ -54,8 +55,9 @@ def create_recognised_throw(motion, view=CameraView.SIDE, noise_m=0.0, playback_
     """Return motion as perfect recognition would."""
     azimuth_deg = AZIMUTH_DEG_BY_VIEW[view]
     poses = project_poses(motion, CameraSetup(azimuth_deg), noise_m)
+    prior = replace(create_neutral_prior(len(poses.times_sec)), playback_speed=playback_speed)
     return RecognisedThrow(
-        motion=clean_poses(poses, motion.handedness, playback_speed),
+        motion=clean_poses(poses, motion.handedness, prior),
         event=motion.technique.event,
         shot_style=motion.technique.shot_style,
         handedness=motion.handedness,

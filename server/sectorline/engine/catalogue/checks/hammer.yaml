@@ -290,31 +290,31 @@
     drills: [early_catch, stick_turns, multiple_turns]
 
 - key: hammer.no_leg_extension
-  metric: delivery_knee_extension
+  metric: delivery_hip_rise
   label: Leg lift
   phase: release
   focus_areas: [release]
   views: [side, rear, oblique]
   weight: 4
   cause: short_finish
-  unit: degrees
-  unit_description: of knee straightening in the delivery
-  noise: 11
-  plausible_range: [0, 120]
+  unit: percent
+  unit_description: of leg length, from your last landing
+  noise: 5
+  plausible_range: [0, 65]
   cue: Stand up through it
-  observation: Your knees straightened by $value in the delivery
+  observation: Your hips rose $value of a leg length in the delivery
   pass_remark: a strong lift from your legs
   strength: A strong leg drive at the finish
   refinement_title: Keep lifting with your legs
   refinement_advice: Wait for the ball to pass its low point, then stand up as hard as you can.
   too_low:
-    elite_limit: 48
-    school_limit: 30
-    fault_value: 5
+    elite_limit: 26
+    school_limit: 15
+    fault_value: 2
     title: Lift with your legs
     remark: so your legs added little
     explanation: >-
-      Your knees hardly move as you deliver. Straightening your legs gives the hammer its
+      Your hips stay at one height as you deliver. Straightening your legs gives the hammer its
       last burst of speed and most of its height.
     drills: [hammer_style_toss, turn_and_finish, turn_and_toss]
 

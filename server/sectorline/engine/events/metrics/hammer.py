@@ -10,6 +10,7 @@ import numpy as np
 
 from sectorline.engine.events.body import (
     ANKLES,
+    HIPS,
     LEFT_ANKLE,
     LEFT_ARM,
     LEFT_LEG,
@@ -28,9 +29,7 @@ from sectorline.engine.events.signal import PERCENT
 from sectorline.engine.events.timeline import KeyMoment, Timeline, interpolate_index
 
 MIN_PROFILE_ARM_LEGS = 0.5
-LIFT_END_SEC = 0.15
-SINKING_FRACTION = -0.5
-"""The knees are deepest up to half a delivery before the right foot lands."""
+LIFT_MARGIN_SEC = 0.12
 MAX_TURN_TIME_CHANGE = 1.6
 """A larger factor between consecutive turns means that tracking lost or invented a turn."""
 
@@ -103,16 +102,17 @@ def measure_turn_foot_gap(body: Body, timeline: Timeline) -> Observation:
     )
 
 
-def measure_delivery_knee_extension(body: Body, timeline: Timeline) -> Observation:
-    """How far the left knee straightens from the last landing to the release."""
-    delivery = timeline.get_range(KeyMoment.RIGHT_TOUCHDOWN, KeyMoment.RELEASE)
-    sinking_index = interpolate_index(*delivery, SINKING_FRACTION)
-    bent = observe_knee_bend(body, LEGS, sinking_index, delivery[1])
-    finish_index = delivery[1] + body.motion.count_samples(LIFT_END_SEC)
-    extended = body.trace_joint_angle(LEFT_LEG).observe_max(delivery[1], finish_index)
-    extension_deg = max(extended.value - bent.value, 0.0)
-    # With both legs marked, the app does not draw the difference as if it were one knee's angle.
-    return replace(extended, value=extension_deg, landmarks=LEFT_LEG + RIGHT_LEG)
+def measure_delivery_hip_rise(body: Body, timeline: Timeline) -> Observation:
+    """How far the hips rise above the feet from the last landing to the release."""
+    heights_legs = [body.compute_offset_legs((ankle,), HIPS)[:, 1] for ankle in ANKLES]
+    signal = body.create_signal(PERCENT * np.max(heights_legs, axis=0), LEFT_LEG + RIGHT_LEG)
+    touchdown_index, release_index = timeline.get_range(
+        KeyMoment.RIGHT_TOUCHDOWN, KeyMoment.RELEASE
+    )
+    margin = body.motion.count_samples(LIFT_MARGIN_SEC)
+    low = signal.observe_min(touchdown_index - margin, release_index)
+    high = signal.observe_max(release_index - margin, release_index + margin)
+    return replace(high, value=max(high.value - low.value, 0.0))
 
 
 def measure_finish_arm_angle(body: Body, timeline: Timeline) -> Observation:
