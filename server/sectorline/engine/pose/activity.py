@@ -1,7 +1,11 @@
-"""How vigorously a tracked person moves. No measure depends on left and right labels."""
+"""How vigorously a tracked person moves. No measure depends on the left and right labels."""
+
+from collections.abc import Sequence
 
 import numpy as np
+from scipy.ndimage import median_filter
 
+from sectorline.engine.pose.search_frames import SearchFrame
 from sectorline.engine.pose.sequence import FloatArray, Landmark
 from sectorline.engine.pose.track import Track
 
@@ -9,18 +13,41 @@ WRISTS = [Landmark.LEFT_WRIST, Landmark.RIGHT_WRIST]
 ELBOWS = [Landmark.LEFT_ELBOW, Landmark.RIGHT_ELBOW]
 ANKLES = [Landmark.LEFT_ANKLE, Landmark.RIGHT_ANKLE]
 HIPS = [Landmark.LEFT_HIP, Landmark.RIGHT_HIP]
-EXTREME_SAMPLE_COUNT = 12
+THROW_SAMPLE_COUNT = 12
+SPEED_MEDIAN_SAMPLE_COUNT = 3
 
 
-def score_activity(track: Track) -> float:
+def measure_limb_excursion(track: Track) -> float:
     """Return how far the limbs get from their usual position, whatever the playback rate."""
     body_xy = _normalise_landmarks(track)
-    distances = compute_limb_distance(body_xy[:, None], body_xy[None, :])
-    excursions = np.median(distances, axis=1) * [pose.limb_confidence for pose in track.poses]
-    return float(np.sort(excursions)[-EXTREME_SAMPLE_COUNT:].sum() / EXTREME_SAMPLE_COUNT)
+    distances = _compute_limb_distance(body_xy[:, None], body_xy[None, :])
+    return average_highest_values(np.median(distances, axis=1) * track.limb_confidences)
 
 
-def compute_limb_distance(first_xy: FloatArray, second_xy: FloatArray) -> FloatArray:
+def measure_limb_speeds(track: Track) -> FloatArray:
+    """Return region sides a frame, for each interval between two samples."""
+    body_xy = _normalise_landmarks(track)
+    speeds = _compute_limb_distance(body_xy[1:], body_xy[:-1]) / np.diff(track.frame_indices)
+    return np.asarray(median_filter(speeds, SPEED_MEDIAN_SAMPLE_COUNT, mode="mirror"))
+
+
+def measure_hand_heights(track: Track) -> FloatArray:
+    """Return the height of the higher wrist above the hips, in region sides."""
+    return np.asarray(-_normalise_landmarks(track)[:, WRISTS, 1].min(axis=1))
+
+
+def measure_pixel_motion(track: Track, search_frames: Sequence[SearchFrame]) -> FloatArray:
+    """Return the changed fraction of the body. Unlike landmarks, pixels do not jitter."""
+    pairs = track.pair_with_frames(search_frames)
+    return np.array([search_frame.measure_motion(pose.region) for search_frame, pose in pairs])
+
+
+def average_highest_values(values: FloatArray) -> float:
+    """Average over about the length of a throw. A shorter track is padded with zeros."""
+    return float(np.sort(values)[-THROW_SAMPLE_COUNT:].sum() / THROW_SAMPLE_COUNT)
+
+
+def _compute_limb_distance(first_xy: FloatArray, second_xy: FloatArray) -> FloatArray:
     pair_distances = [
         _compute_pair_distance(first_xy[..., pair, :], second_xy[..., pair, :])
         for pair in (WRISTS, ELBOWS, ANKLES)

@@ -1,5 +1,7 @@
 """Measures the camera's pan from the motion of the background."""
 
+from dataclasses import replace
+
 import cv2
 import numpy as np
 
@@ -7,7 +9,7 @@ from sectorline.engine.pose.frames import Frame, shrink_frame
 from sectorline.engine.pose.region import Region
 from sectorline.engine.pose.sequence import FloatArray
 
-THUMBNAIL_SIDE_PX = 320
+THUMBNAIL_PIXEL_COUNT = 320 * 180
 MAX_FEATURE_COUNT = 80
 MIN_FEATURE_COUNT = 8
 MIN_FEATURE_QUALITY = 0.002
@@ -21,10 +23,8 @@ BODY_RADIUS_PER_REGION_SIDE = 0.4
 
 def create_thumbnail(frame: Frame) -> Frame:
     """Return a small greyscale copy."""
-    small = shrink_frame(frame, THUMBNAIL_SIDE_PX)
-    return Frame(
-        small.index, small.time_sec, cv2.cvtColor(small.image, cv2.COLOR_BGR2GRAY), small.scale
-    )
+    small = shrink_frame(frame, THUMBNAIL_PIXEL_COUNT)
+    return replace(small, image=cv2.cvtColor(small.image, cv2.COLOR_BGR2GRAY))
 
 
 def estimate_camera_shift_px(

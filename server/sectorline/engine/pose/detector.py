@@ -1,5 +1,7 @@
 """BlazePose's person detector."""
 
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
 from pathlib import Path
 
 import numpy as np
@@ -18,32 +20,42 @@ MIN_DETECTION_SCORE = 0.25
 MAX_DUPLICATE_DISTANCE = 0.15
 
 
+@dataclass(frozen=True)
+class Detection:
+    region: Region
+    score: float
+
+
 class PersonDetector:
     def __init__(self, model_directory: Path) -> None:
         self._model = TfliteModel(model_directory / DETECTOR_FILE_NAME, ["Identity", "Identity_1"])
         self._anchors = _build_anchors()
 
-    def detect_people(self, frame: Frame, tile: Region) -> list[Region]:
-        """Return a region for each person in tile, the most certain first."""
+    def detect_people(self, frame: Frame, tiles: Sequence[Region]) -> list[Detection]:
+        """Return one detection for each person in tiles, the most certain first."""
+        detections = [
+            detection for tile in tiles for detection in self._detect_in_tile(frame, tile)
+        ]
+        return merge_detections(detections)
+
+    def _detect_in_tile(self, frame: Frame, tile: Region) -> Iterator[Detection]:
         crop = crop_region(frame, tile, INPUT_SIDE_PX)
         boxes, logits = self._model.run_inference(crop.astype(np.float32) / 127.5 - 1)
         scores = expit(logits[:, 0])
-        anchor_indices = np.flatnonzero(scores >= MIN_DETECTION_SCORE)
-
-        regions: list[Region] = []
-        for index in sorted(anchor_indices, key=lambda index: -scores[index]):
+        for index in np.flatnonzero(scores >= MIN_DETECTION_SCORE):
             keypoints = self._anchors[index] + boxes[index, 4:8].reshape(2, 2) / INPUT_SIDE_PX
-            regions.append(Region.from_alignment_points(*tile.map_to_frame(keypoints)))
-        return remove_duplicate_regions(regions)
+            region = Region.from_alignment_points(*tile.map_to_frame(keypoints))
+            yield Detection(region, float(scores[index]))
 
 
-def remove_duplicate_regions(regions: list[Region]) -> list[Region]:
-    """Keep the first region of each person."""
-    distinct_regions: list[Region] = []
-    for region in regions:
-        if all(region.compute_distance(kept) > MAX_DUPLICATE_DISTANCE for kept in distinct_regions):
-            distinct_regions.append(region)
-    return distinct_regions
+def merge_detections(detections: Sequence[Detection]) -> list[Detection]:
+    """Keep the most certain of the detections that share a position."""
+    kept: list[Detection] = []
+    for detection in sorted(detections, key=lambda detection: -detection.score):
+        distances = (detection.region.compute_distance(other.region) for other in kept)
+        if all(distance > MAX_DUPLICATE_DISTANCE for distance in distances):
+            kept.append(detection)
+    return kept
 
 
 def _build_anchors() -> FloatArray:

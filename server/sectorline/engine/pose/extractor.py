@@ -1,68 +1,62 @@
-"""Turns a clip into the thrower's poses."""
+"""Turns a clip into the thrower's poses: a sparse search, then a dense pass over the throw."""
 
+from collections.abc import Sequence
 from concurrent.futures import ThreadPoolExecutor
-from itertools import pairwise
 from pathlib import Path
 
 import cv2
-import numpy as np
 
-from sectorline.engine.pose.camera_motion import create_thumbnail, estimate_camera_shift_px
-from sectorline.engine.pose.detector import PersonDetector
-from sectorline.engine.pose.frames import read_clip_format, read_frames
-from sectorline.engine.pose.fusion import fuse_poses
-from sectorline.engine.pose.landmarker import Landmarker
-from sectorline.engine.pose.repeats import is_repeated_frame
+from sectorline.engine.pose.activity import measure_pixel_motion
+from sectorline.engine.pose.dense_pass import DensePass, list_covered_frames
+from sectorline.engine.pose.frames import read_clip_format
+from sectorline.engine.pose.models import load_pose_models
+from sectorline.engine.pose.netting_selection import select_track_netting_filter
+from sectorline.engine.pose.samples import Sample, build_pose_sequence
+from sectorline.engine.pose.sampling import plan_dense_frames
 from sectorline.engine.pose.search import ThrowerSearch
-from sectorline.engine.pose.search_frames import read_search_frames
-from sectorline.engine.pose.sequence import LANDMARK_COUNT, PoseSequence
+from sectorline.engine.pose.search_frames import SearchFrame, read_search_frames
+from sectorline.engine.pose.sequence import PoseSequence
+from sectorline.engine.pose.track import Track
 
+# Each thread holds its own interpreters, and decoding cannot feed more threads than this.
 MAX_DEFAULT_THREAD_COUNT = 4
 
 
 class PoseExtractor:
+    """A clip's poses depend neither on earlier clips nor on thread_count."""
+
     def __init__(self, model_directory: Path, thread_count: int | None = None) -> None:
+        """thread_count defaults to the cores that affinity and container limits allow."""
+        self._models = load_pose_models(model_directory)
         self._executor = ThreadPoolExecutor(
             thread_count or min(cv2.getNumberOfCPUs(), MAX_DEFAULT_THREAD_COUNT)
         )
-        self._search = ThrowerSearch(
-            PersonDetector(model_directory), Landmarker(model_directory, "lite"), self._executor
-        )
-        self._landmarker = Landmarker(model_directory, "full")
 
     def extract_poses(self, clip_path: Path) -> PoseSequence:
-        clip = read_clip_format(clip_path)
-        track = self._search.find_thrower(read_search_frames(clip_path, clip))
-        poses, thumbnails = [], []
+        """clip_path is upright and has a constant frame rate."""
+        clip_format = read_clip_format(clip_path)
+        search_frames = read_search_frames(clip_path, clip_format)
+        track = ThrowerSearch(self._models, self._executor, search_frames).find_thrower()
+        samples = []
         if track is not None:
-            previous = None
-            step = max(1, round(clip.frame_rate / 30))
-            indices = range(track.frame_indices[0], track.frame_indices[-1] + 1, step)
-            for frame in read_frames(clip_path, indices):
-                region = track.interpolate_region(frame.index)
-                if previous is not None and is_repeated_frame(previous, frame, region):
-                    continue
-                previous = frame
-                futures = [
-                    self._executor.submit(
-                        self._landmarker.estimate_pose, frame, region, track.netting_filter, flag
-                    )
-                    for flag in (False, True)
-                ]
-                thumbnails.append(create_thumbnail(frame))
-                poses.append(fuse_poses(*(future.result() for future in futures)))
-        shifts_px = [
-            estimate_camera_shift_px(*pair, pose.region)
-            for pair, pose in zip(pairwise(thumbnails), poses, strict=False)
+            samples = self._sample_track(clip_path, clip_format.frame_rate, search_frames, track)
+        return build_pose_sequence(clip_format, samples, self._executor)
+
+    def _sample_track(
+        self, clip_path: Path, frame_rate: float, search_frames: Sequence[SearchFrame], track: Track
+    ) -> list[Sample]:
+        """Return precise samples around each likely release, and track's own elsewhere."""
+        pixel_motion = measure_pixel_motion(track, search_frames)
+        dense_indices = plan_dense_frames(clip_path, frame_rate, track, pixel_motion)
+
+        landmarker, executor = self._models.full, self._executor
+        netting_filter = select_track_netting_filter(landmarker, executor, track, search_frames)
+        dense_pass = DensePass(landmarker, netting_filter, track, executor)
+
+        covered_indices = set(list_covered_frames(dense_indices))
+        sparse_samples = [
+            Sample(search_frame.thumbnail, pose)
+            for search_frame, pose in track.pair_with_frames(search_frames)
+            if search_frame.frame.index not in covered_indices
         ]
-        return PoseSequence(
-            clip.width_px,
-            clip.height_px,
-            clip.frame_rate,
-            clip.frame_count / clip.frame_rate,
-            np.array([thumbnail.time_sec for thumbnail in thumbnails]),
-            np.reshape([pose.xy_px for pose in poses], (-1, LANDMARK_COUNT, 2)),
-            np.reshape([pose.world_xyz_m for pose in poses], (-1, LANDMARK_COUNT, 3)),
-            np.reshape([pose.confidence for pose in poses], (-1, LANDMARK_COUNT)),
-            np.cumsum([np.zeros(2), *shifts_px], axis=0)[: len(poses)],
-        )
+        return dense_pass.estimate_samples(clip_path, dense_indices) + sparse_samples

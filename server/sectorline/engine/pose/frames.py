@@ -1,12 +1,15 @@
 """Decodes chosen frames of a constant-rate clip."""
 
+import math
 from collections.abc import Iterable, Iterator
 from contextlib import contextmanager
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from pathlib import Path
 
 import cv2
 from cv2.typing import MatLike
+
+from sectorline.engine.pose.sequence import FloatArray
 
 # Over a shorter gap, decoding every frame is faster than restarting from a keyframe.
 MIN_SEEK_FRAME_COUNT = 45
@@ -38,6 +41,13 @@ class Frame:
     def height_px(self) -> float:
         return float(self.image.shape[0] / self.scale)
 
+    def contains_point(self, point_px: FloatArray, margin_px: float = 0) -> bool:
+        x_px, y_px = point_px
+        return bool(
+            margin_px <= x_px <= self.width_px - margin_px
+            and margin_px <= y_px <= self.height_px - margin_px
+        )
+
 
 def read_clip_format(clip_path: Path) -> ClipFormat:
     with _open_capture(clip_path) as capture:
@@ -67,20 +77,23 @@ def read_frames(clip_path: Path, frame_indices: Iterable[int]) -> Iterator[Frame
             yield Frame(index, index / frame_rate, image)
 
 
-def shrink_frame(frame: Frame, max_side_px: int) -> Frame:
-    image = shrink_image(frame.image, max_side_px / max(frame.image.shape[:2]))
-    return Frame(frame.index, frame.time_sec, image, image.shape[1] / frame.width_px)
-
-
-def shrink_image(image: MatLike, scale: float) -> MatLike:
-    """Resize without aliasing. A scale of 1 or more returns image unchanged."""
+def shrink_frame(frame: Frame, max_pixel_count: int) -> Frame:
+    """Reduce frame to about max_pixel_count pixels, without aliasing."""
+    image = frame.image
+    height_px, width_px = image.shape[:2]
+    scale = math.sqrt(max_pixel_count / (width_px * height_px))
     if scale >= 1:
-        return image
-    size_px = (max(1, round(image.shape[1] * scale)), max(1, round(image.shape[0] * scale)))
+        return frame
+    size_px = (max(1, round(width_px * scale)), max(1, round(height_px * scale)))
     # INTER_AREA is fast only for a factor of two, and INTER_LINEAR aliases only beyond it.
-    while image.shape[1] >= 2 * size_px[0] and image.shape[0] >= 2 * size_px[1]:
-        image = cv2.resize(image, None, fx=0.5, fy=0.5, interpolation=cv2.INTER_AREA)
-    return cv2.resize(image, size_px, interpolation=cv2.INTER_LINEAR)
+    while image.shape[1] > 2 * size_px[0] and image.shape[0] > 2 * size_px[1]:
+        image = halve_image(image)
+    image = cv2.resize(image, size_px, interpolation=cv2.INTER_LINEAR)
+    return replace(frame, image=image, scale=size_px[0] / frame.width_px)
+
+
+def halve_image(image: MatLike) -> MatLike:
+    return cv2.resize(image, None, fx=0.5, fy=0.5, interpolation=cv2.INTER_AREA)
 
 
 @contextmanager

@@ -9,10 +9,10 @@ from scipy.special import expit
 
 from sectorline.engine.pose.frames import Frame
 from sectorline.engine.pose.netting import NettingFilter, apply_netting_filter
-from sectorline.engine.pose.pose import OPPOSITE_LANDMARKS, Pose
+from sectorline.engine.pose.pose import Pose
 from sectorline.engine.pose.region import Region, crop_region
 from sectorline.engine.pose.runtime import Tensor, TfliteModel
-from sectorline.engine.pose.sequence import LANDMARK_COUNT, FloatArray
+from sectorline.engine.pose.sequence import LANDMARK_COUNT, OPPOSITE_INDICES, FloatArray
 
 INPUT_SIDE_PX = 256
 # The body's landmarks are followed by the two alignment points of its region.
@@ -45,11 +45,11 @@ class Landmarker:
         # The model reports pixel indices; a pixel's centre is half a pixel further on.
         points += 0.5 / INPUT_SIDE_PX
         world_xyz_m = world_landmarks.reshape(-1, 3).astype(float)
-        body_indices = list(range(LANDMARK_COUNT))
+        body_indices = np.arange(LANDMARK_COUNT)
         if is_mirrored:
             points[:, 0] = 1 - points[:, 0]
             world_xyz_m[:, 0] *= -1
-            body_indices = OPPOSITE_LANDMARKS
+            body_indices = OPPOSITE_INDICES
 
         xy_px = region.map_to_frame(points)
         world_xyz_m[:, :2] = world_xyz_m[:, :2] @ region.rotation.T

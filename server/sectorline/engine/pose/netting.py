@@ -3,18 +3,17 @@
 from enum import Enum, auto
 
 import cv2
-import numpy as np
 from cv2.typing import MatLike
 
-BLUR_SIGMA_PX = 2.0
-MORPHOLOGY_KERNEL = np.ones((5, 5), np.uint8)
+BLUR_SIGMA_PX = 2.5
+CLOSING_KERNEL = cv2.getStructuringElement(cv2.MORPH_ELLIPSE, (5, 5))
 
 
 class NettingFilter(Enum):
     NONE = auto()
     BLUR = auto()
-    DARK_NETTING = auto()
-    LIGHT_NETTING = auto()
+    CLOSING = auto()
+    """Removes thin dark lines and keeps edges sharp."""
 
 
 def apply_netting_filter(crop: MatLike, netting_filter: NettingFilter) -> MatLike:
@@ -23,7 +22,5 @@ def apply_netting_filter(crop: MatLike, netting_filter: NettingFilter) -> MatLik
             return crop
         case NettingFilter.BLUR:
             return cv2.GaussianBlur(crop, (0, 0), BLUR_SIGMA_PX)
-        case NettingFilter.DARK_NETTING:
-            return cv2.morphologyEx(crop, cv2.MORPH_CLOSE, MORPHOLOGY_KERNEL)
-        case NettingFilter.LIGHT_NETTING:
-            return cv2.morphologyEx(crop, cv2.MORPH_OPEN, MORPHOLOGY_KERNEL)
+        case NettingFilter.CLOSING:
+            return cv2.morphologyEx(crop, cv2.MORPH_CLOSE, CLOSING_KERNEL)

@@ -1,27 +1,54 @@
-"""Recognises a frame that shows the athlete exactly as an earlier one did."""
+"""Recognises repeated frames, which slow-motion replays and screen recordings are full of."""
+
+from collections.abc import Callable, Iterable, Iterator
+from itertools import groupby, islice
+from statistics import median_low
 
 import cv2
 import numpy as np
 
 from sectorline.engine.pose.frames import Frame
 from sectorline.engine.pose.region import Region, crop_region
+from sectorline.engine.pose.search_frames import MAX_UNCHANGED_INTERVAL_SEC
 
-CROP_SIDE_PX = 128
-BLOCK_COUNT = 32
-MIN_BLOCK_CHANGE_GREY_LEVELS = 8
+RegionLookup = Callable[[int], Region]
+"""Returns the athlete's region at a frame index."""
+
+CROP_SIDE_PX = 32
+CHANGE_PERCENTILE = 99.3
+MIN_CHANGE_GREY_LEVELS = 5.0
+# An encoder keeps refining a repeated picture, by more if that picture was a large change.
+MIN_CHANGE_RATIO = 0.2
+MEASURED_RUN_COUNT = 5
 
 
-def measure_change(previous: Frame, current: Frame, region: Region) -> float:
-    first, second = (
-        cv2.resize(
-            cv2.cvtColor(crop_region(frame, region, CROP_SIDE_PX), cv2.COLOR_RGB2GRAY),
-            (BLOCK_COUNT, BLOCK_COUNT),
-            interpolation=cv2.INTER_AREA,
-        )
-        for frame in (previous, current)
+def pair_with_originals(
+    frames: Iterable[Frame], get_region: RegionLookup
+) -> Iterator[tuple[int, Frame]]:
+    """Yield each frame's index with the first frame of its run of repeats, which may be itself.
+
+    Only the athlete's region is compared, so a changing caption does not hide a repeat.
+    """
+    original: Frame | None = None
+    min_change = MIN_CHANGE_GREY_LEVELS
+    for frame in frames:
+        if original is None or frame.time_sec - original.time_sec >= MAX_UNCHANGED_INTERVAL_SEC:
+            original, min_change = frame, MIN_CHANGE_GREY_LEVELS
+        elif (change := _measure_change(original, frame, get_region(frame.index))) >= min_change:
+            original, min_change = frame, max(MIN_CHANGE_GREY_LEVELS, MIN_CHANGE_RATIO * change)
+        yield frame.index, original
+
+
+def measure_repeat_length(frames: Iterable[Frame], get_region: RegionLookup) -> int:
+    """Return how many frames usually show one picture. Only the first few runs are read."""
+    original_indices = (original.index for _, original in pair_with_originals(frames, get_region))
+    runs = islice(groupby(original_indices), MEASURED_RUN_COUNT)
+    return median_low([len(list(run)) for _, run in runs] or [1])
+
+
+def _measure_change(first: Frame, second: Frame, region: Region) -> float:
+    first_crop, second_crop = (
+        cv2.cvtColor(crop_region(frame, region, CROP_SIDE_PX), cv2.COLOR_RGB2GRAY)
+        for frame in (first, second)
     )
-    return float(np.max(cv2.absdiff(first, second)))
-
-
-def is_repeated_frame(previous: Frame, current: Frame, region: Region) -> bool:
-    return measure_change(previous, current, region) < MIN_BLOCK_CHANGE_GREY_LEVELS
+    return float(np.percentile(cv2.absdiff(first_crop, second_crop).astype(int), CHANGE_PERCENTILE))

@@ -6,73 +6,98 @@ from dataclasses import dataclass
 from functools import partial
 from itertools import chain
 
-from sectorline.engine.pose.activity import score_activity
-from sectorline.engine.pose.detector import MAX_DUPLICATE_DISTANCE, PersonDetector
-from sectorline.engine.pose.landmarker import Landmarker
-from sectorline.engine.pose.netting import NettingFilter
+import numpy as np
+
+from sectorline.engine.pose.activity import measure_limb_excursion
+from sectorline.engine.pose.models import PoseModels
+from sectorline.engine.pose.netting_selection import select_netting_filter
+from sectorline.engine.pose.pose import Pose
 from sectorline.engine.pose.region import Region
 from sectorline.engine.pose.search_frames import SearchFrame
 from sectorline.engine.pose.seeds import Seed, find_seeds, select_seed_indices
+from sectorline.engine.pose.thrower_selection import select_thrower
 from sectorline.engine.pose.track import Track
+from sectorline.engine.pose.track_repair import repair_track
 from sectorline.engine.pose.tracker import Tracker
 
 MAX_TRACK_COUNT = 4
+MAX_SEED_COUNT = 20
+NETTING_SEED_COUNT = 4
 MIN_SEED_CONFIDENCE = 0.35
-MIN_RELATIVE_SEED_MOTION = 0.35
-MIN_UNFILTERED_CONFIDENCE = 0.45
+MIN_PERSON_CONFIDENCE = 0.38
+MIN_PERSON_SAMPLE_COUNT = 4
+# The more a tracked person moves like a thrower, the higher the priority that a rival seed needs.
+RIVAL_EXCURSION_RANGE = (0.04, 0.08)
+RIVAL_PRIORITY_RATIOS = (0.1, 0.45)
 
 
 @dataclass(frozen=True)
 class ThrowerSearch:
-    detector: PersonDetector
-    landmarker: Landmarker
+    models: PoseModels
     executor: Executor
+    search_frames: Sequence[SearchFrame]
 
-    def find_thrower(self, search_frames: Sequence[SearchFrame]) -> Track | None:
-        return max(self.track_people(search_frames), key=score_activity, default=None)
+    def find_thrower(self) -> Track | None:
+        seeds = self._find_seeds_by_priority()
+        if not seeds:
+            return None
+        netting_samples = [(seed.frame, seed.region) for seed in seeds[:NETTING_SEED_COUNT]]
+        netting_filter = select_netting_filter(self.models.full, self.executor, netting_samples)
+        tracker = Tracker(self.models, netting_filter)
+        tracks = self._track_moving_people(tracker, seeds)
+        people = [track for track in tracks if _is_person(track)]
+        if not people:
+            return None
+        return repair_track(tracker, self.search_frames, select_thrower(people, self.search_frames))
 
-    def track_people(self, search_frames: Sequence[SearchFrame]) -> list[Track]:
+    def _find_seeds_by_priority(self) -> list[Seed]:
         seed_lists = self.executor.map(
-            partial(find_seeds, self.detector, search_frames), select_seed_indices(search_frames)
+            partial(find_seeds, self.models.detector, self.search_frames),
+            select_seed_indices(self.search_frames),
         )
+        return sorted(chain(*seed_lists), key=lambda seed: -seed.priority)[:MAX_SEED_COUNT]
+
+    def _track_moving_people(self, tracker: Tracker, seeds: Sequence[Seed]) -> list[Track]:
         tracks: list[Track] = []
-        min_motion = 0.0
-        for seed in sorted(chain(*seed_lists), key=lambda seed: -seed.motion):
-            if len(tracks) == MAX_TRACK_COUNT or seed.motion < min_motion:
+        min_priority = 0.0
+        for seed in seeds:
+            if len(tracks) == MAX_TRACK_COUNT or seed.priority < min_priority:
                 break
-            track = self._track_new_person(search_frames, seed, tracks)
-            if track is not None:
-                tracks.append(track)
-                min_motion = max(min_motion, MIN_RELATIVE_SEED_MOTION * seed.motion)
+            if _is_tracked(tracks, seed.frame.index, seed.region):
+                continue
+            pose = tracker.estimate_first_pose(seed.frame, seed.region)
+            is_confident = pose.limb_confidence >= MIN_SEED_CONFIDENCE
+            if not is_confident or _is_tracked(tracks, seed.frame.index, pose.region):
+                continue
+            index = seed.search_index
+            earlier_poses, later_poses = self.executor.map(
+                partial(_follow_until_tracked, tracker, tracks, pose),
+                [self.search_frames[index::-1], self.search_frames[index:]],
+            )
+            tracks.append(Track(earlier_poses | later_poses))
+            priority_ratio = np.interp(
+                measure_limb_excursion(tracks[-1]), RIVAL_EXCURSION_RANGE, RIVAL_PRIORITY_RATIOS
+            )
+            min_priority = max(min_priority, float(priority_ratio) * seed.priority)
         return tracks
 
-    def _track_new_person(
-        self, search_frames: Sequence[SearchFrame], seed: Seed, tracks: Sequence[Track]
-    ) -> Track | None:
-        frame = search_frames[seed.search_index].frame
-        if _is_tracked(tracks, frame.index, seed.region):
-            return None
-        tracker = Tracker(self.detector, self.landmarker, NettingFilter.NONE)
-        pose = tracker.estimate_settled_pose(frame, seed.region)
-        if pose.limb_confidence < MIN_UNFILTERED_CONFIDENCE:
-            other = Tracker(self.detector, self.landmarker, NettingFilter.DARK_NETTING)
-            other_pose = other.estimate_settled_pose(frame, seed.region)
-            if other_pose.limb_confidence > pose.limb_confidence + 0.05:
-                tracker, pose = other, other_pose
-        if pose.limb_confidence < MIN_SEED_CONFIDENCE or _is_tracked(
-            tracks, frame.index, pose.region
-        ):
-            return None
-        earlier_poses, later_poses = self.executor.map(
-            partial(tracker.follow_person, first_pose=pose),
-            [search_frames[seed.search_index :: -1], search_frames[seed.search_index :]],
-        )
-        return Track(earlier_poses | later_poses, tracker.netting_filter)
+
+def _follow_until_tracked(
+    tracker: Tracker, tracks: Sequence[Track], first_pose: Pose, frames: Sequence[SearchFrame]
+) -> dict[int, Pose]:
+    """Follow a person up to the first frame in which one of tracks already has them."""
+    poses = {frames[0].frame.index: first_pose}
+    for frame_index, pose in tracker.follow_person(frames, first_pose):
+        poses[frame_index] = pose
+        if _is_tracked(tracks, frame_index, pose.region):
+            break
+    return poses
+
+
+def _is_person(track: Track) -> bool:
+    """The model finds a pose in a tree or a building too, but is confident of it only by chance."""
+    return bool(np.sum(track.limb_confidences >= MIN_PERSON_CONFIDENCE) >= MIN_PERSON_SAMPLE_COUNT)
 
 
 def _is_tracked(tracks: Sequence[Track], frame_index: int, region: Region) -> bool:
-    poses = [track.poses_by_frame_index.get(frame_index) for track in tracks]
-    return any(
-        pose is not None and pose.region.compute_distance(region) <= MAX_DUPLICATE_DISTANCE
-        for pose in poses
-    )
+    return any(track.matches_region(frame_index, region) for track in tracks)

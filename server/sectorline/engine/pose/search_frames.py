@@ -1,5 +1,6 @@
 """The sparse frames on which people are found and tracked."""
 
+import math
 from dataclasses import dataclass
 from pathlib import Path
 
@@ -12,11 +13,11 @@ from sectorline.engine.pose.frames import ClipFormat, Frame, read_frames, shrink
 from sectorline.engine.pose.region import Region
 from sectorline.engine.pose.sequence import FloatArray
 
-SEARCH_RATE_HZ = 10
-SEARCH_FRAME_SIDE_PX = 960
+MAX_SEARCH_RATE_HZ = 11
+SEARCH_FRAME_PIXEL_COUNT = 960 * 540
 MIN_CHANGE_GREY_LEVELS = 16
 MIN_CHANGED_PIXEL_COUNT = 8
-MAX_UNCHANGED_INTERVAL_SEC = 0.45
+MAX_UNCHANGED_INTERVAL_SEC = 0.39
 BODY_HALF_SIZE_PER_REGION_SIDE = np.array([0.2, 0.35])
 
 
@@ -39,13 +40,13 @@ class SearchFrame:
 
 
 def read_search_frames(clip_path: Path, clip_format: ClipFormat) -> list[SearchFrame]:
-    """Sample the clip at about SEARCH_RATE_HZ, and more sparsely while nothing changes."""
-    frame_step = max(1, round(clip_format.frame_rate / SEARCH_RATE_HZ))
+    """Sample the clip at up to MAX_SEARCH_RATE_HZ, and more sparsely while nothing changes."""
+    frame_step = math.ceil(clip_format.frame_rate / MAX_SEARCH_RATE_HZ)
     last_index = clip_format.frame_count - 1
     search_frames: list[SearchFrame] = []
     for full_frame in read_frames(clip_path, [*range(0, last_index, frame_step), last_index]):
-        frame = shrink_frame(full_frame, SEARCH_FRAME_SIDE_PX)
-        thumbnail = create_thumbnail(frame)
+        frame = shrink_frame(full_frame, SEARCH_FRAME_PIXEL_COUNT)
+        thumbnail = create_thumbnail(full_frame)
         if not search_frames:
             motion_mask = np.zeros_like(thumbnail.image)
             search_frames.append(SearchFrame(frame, thumbnail, np.zeros(2), motion_mask))

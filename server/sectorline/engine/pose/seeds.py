@@ -7,7 +7,7 @@ from dataclasses import dataclass
 import cv2
 import numpy as np
 
-from sectorline.engine.pose.detector import PersonDetector, remove_duplicate_regions
+from sectorline.engine.pose.detector import Detection, PersonDetector
 from sectorline.engine.pose.frames import Frame
 from sectorline.engine.pose.region import Region
 from sectorline.engine.pose.search_frames import SearchFrame
@@ -22,9 +22,9 @@ MOTION_NEIGHBOUR_COUNT = 1
 @dataclass(frozen=True)
 class Seed:
     search_index: int
+    frame: Frame
     region: Region
-    motion: float
-    """The fraction of the person's bounding box that is changing."""
+    priority: float
 
 
 def select_seed_indices(search_frames: Sequence[SearchFrame]) -> list[int]:
@@ -40,10 +40,9 @@ def find_seeds(
     frame = search_frames[search_index].frame
     neighbours = search_frames[search_index : search_index + MOTION_NEIGHBOUR_COUNT + 1]
     tiles = [_build_zoom_tile(neighbours), *build_tiles(frame)]
-    regions = [region for tile in tiles for region in detector.detect_people(frame, tile)]
     return [
-        Seed(search_index, region, max(other.measure_motion(region) for other in neighbours))
-        for region in remove_duplicate_regions(regions)
+        Seed(search_index, frame, detection.region, _compute_priority(detection, neighbours))
+        for detection in detector.detect_people(frame, tiles)
     ]
 
 
@@ -66,3 +65,9 @@ def _build_zoom_tile(search_frames: Sequence[SearchFrame]) -> Region:
     window_px = max(1, round(side_px * thumbnail.scale / 3))
     density = cv2.blur(motion, (window_px, window_px), borderType=cv2.BORDER_CONSTANT)
     return Region(np.array(cv2.minMaxLoc(density)[3]) / thumbnail.scale, side_px)
+
+
+def _compute_priority(detection: Detection, search_frames: Sequence[SearchFrame]) -> float:
+    """A false detection on a swinging limb moves most of all, but is small and uncertain."""
+    motion = max(search_frame.measure_motion(detection.region) for search_frame in search_frames)
+    return motion * detection.region.side_px * detection.score**2

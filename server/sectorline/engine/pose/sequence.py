@@ -9,6 +9,12 @@ from numpy.typing import NDArray
 FloatArray = NDArray[np.float64]
 
 LANDMARK_COUNT = 33
+# After the nose and the three points of each eye, left and right alternate.
+OPPOSITE_INDICES = np.array(
+    [0, 4, 5, 6, 1, 2, 3]
+    + [index + 1 if index % 2 else index - 1 for index in range(7, LANDMARK_COUNT)]
+)
+"""For each landmark, the index of the same landmark on the other side of the body."""
 
 
 class Landmark(IntEnum):
@@ -52,7 +58,7 @@ class PoseSequence:
     xy_px: FloatArray
     """Shape (samples, LANDMARK_COUNT, 2), from the top left corner of the frame."""
     world_xyz_m: FloatArray
-    """Shape (samples, LANDMARK_COUNT, 3), from the hips: x right, y down, z away from the camera."""
+    """Shape (samples, LANDMARK_COUNT, 3), from the hips: x right, y down, z into the picture."""
     confidence: FloatArray
     """Shape (samples, LANDMARK_COUNT): the heatmap peak, from 0 to 1."""
     camera_offset_px: FloatArray | None = None

@@ -1,90 +1,115 @@
-"""Follows one person through the search frames."""
+"""Follows one person through the search frames.
 
-from collections.abc import Sequence
+The landmark model finds whoever fits its region best. With the region at the wrong angle, it joins
+a crouched athlete's legs to the trunk of a bystander, so continuity of the region decides between
+estimates as much as their confidence does.
+"""
+
+from collections.abc import Iterator, Sequence
 from dataclasses import dataclass, replace
 
 import numpy as np
 
-from sectorline.engine.pose.detector import PersonDetector
 from sectorline.engine.pose.frames import Frame
-from sectorline.engine.pose.landmarker import Landmarker
+from sectorline.engine.pose.models import PoseModels
 from sectorline.engine.pose.netting import NettingFilter
 from sectorline.engine.pose.pose import Pose
 from sectorline.engine.pose.region import Region
 from sectorline.engine.pose.search_frames import SearchFrame
 
 MIN_TRACKING_CONFIDENCE = 0.25
-MAX_SETTLED_DISTANCE = 0.07
-MAX_SETTLED_SIDE_RATIO = 1.15
-MAX_STEP_DISTANCE = 0.3
-MAX_STEP_SIDE_RATIO = 1.5
+MIN_CLEAR_CONFIDENCE = 0.45
+MIN_CLEAR_CONFIDENCE_RATIO = 0.8
+MAX_STEP_MISMATCH = 3.0
+CONFIDENCE_PER_MISMATCH = 0.05
 MAX_MISSED_FRAME_COUNT = 8
-SIDE_SMOOTHING = 0.5
+CONFIDENCE_SMOOTHING = 0.15
 VELOCITY_SMOOTHING = 0.5
+SIDE_SMOOTHING = 0.5
 DETECTION_TILE_SIDE_RATIO = 1.5
+MIN_EDGE_MARGIN_PER_REGION_SIDE = 0.06
 
 
 @dataclass(frozen=True)
 class Tracker:
-    detector: PersonDetector
-    landmarker: Landmarker
+    models: PoseModels
     netting_filter: NettingFilter
 
     def follow_person(
         self, search_frames: Sequence[SearchFrame], first_pose: Pose
-    ) -> dict[int, Pose]:
-        """Track from first_pose, in search_frames[0], and return the poses by frame index.
+    ) -> Iterator[tuple[int, Pose]]:
+        """Yield frame indices and poses after first_pose, which is in search_frames[0].
 
         search_frames may run backwards in time.
         """
         previous, region = search_frames[0], first_pose.region
-        poses = {previous.frame.index: first_pose}
+        usual_confidence = first_pose.limb_confidence
         step_px = np.zeros(2)
         missed_frame_count = 0
         for current in search_frames[1:]:
             camera_shift_px = current.camera_offset_px - previous.camera_offset_px
             previous, region = current, region.translate_by(step_px - camera_shift_px)
-            pose = self._find_pose_near(current.frame, region)
+            clear_confidence = min(
+                MIN_CLEAR_CONFIDENCE, MIN_CLEAR_CONFIDENCE_RATIO * usual_confidence
+            )
+            pose = self._find_pose_near(current.frame, region, clear_confidence)
             if pose is None:
                 missed_frame_count += 1
                 if missed_frame_count > MAX_MISSED_FRAME_COUNT:
-                    break
+                    return
                 continue
+            yield current.frame.index, pose
+
             missed_frame_count = 0
-            poses[current.frame.index] = pose
-            step_px += VELOCITY_SMOOTHING * (pose.region.centre_px - region.centre_px)
-            side_px = region.side_px + SIDE_SMOOTHING * (pose.region.side_px - region.side_px)
-            region = replace(pose.region, side_px=side_px)
-        return poses
+            gain = min(1.0, pose.limb_confidence / clear_confidence) ** 2
+            step_px += gain * VELOCITY_SMOOTHING * (pose.region.centre_px - region.centre_px)
+            side_px = region.side_px + gain * SIDE_SMOOTHING * (
+                pose.region.side_px - region.side_px
+            )
+            region = replace(region.move_towards(pose.region, gain), side_px=side_px)
+            usual_confidence += CONFIDENCE_SMOOTHING * (pose.limb_confidence - usual_confidence)
 
-    def estimate_settled_pose(self, frame: Frame, region: Region) -> Pose:
-        """Estimate again from the pose's own region if region framed it badly."""
-        pose = self.landmarker.estimate_pose(frame, region, self.netting_filter)
-        if _is_near(pose.region, region, MAX_SETTLED_DISTANCE, MAX_SETTLED_SIDE_RATIO):
-            return pose
-        second_pose = self.landmarker.estimate_pose(frame, pose.region, self.netting_filter)
-        return max(pose, second_pose, key=lambda candidate: candidate.limb_confidence)
+    def estimate_first_pose(self, frame: Frame, detected: Region) -> Pose:
+        """Estimate twice, because the detector's region is only approximate."""
+        return self.estimate_lite_pose(frame, self.estimate_full_pose(frame, detected).region)
 
-    def _find_pose_near(self, frame: Frame, expected: Region) -> Pose | None:
-        pose = self.estimate_settled_pose(frame, expected)
-        if _continues_track(pose, expected):
-            return pose
-        tile = Region(expected.centre_px, DETECTION_TILE_SIDE_RATIO * expected.side_px)
-        regions = self.detector.detect_people(frame, tile)
-        if not regions:
+    def estimate_lite_pose(self, frame: Frame, region: Region) -> Pose:
+        return self.models.lite.estimate_pose(frame, region, self.netting_filter)
+
+    def estimate_full_pose(self, frame: Frame, region: Region) -> Pose:
+        return self.models.full.estimate_pose(frame, region, self.netting_filter)
+
+    def _find_pose_near(
+        self, frame: Frame, expected: Region, clear_confidence: float
+    ) -> Pose | None:
+        if not frame.contains_point(expected.centre_px):
             return None
-        pose = self.estimate_settled_pose(frame, min(regions, key=expected.compute_distance))
-        return pose if _continues_track(pose, expected) else None
+        plausible_poses = []
+        for attempt_index, pose in enumerate(self._generate_estimates(frame, expected)):
+            mismatch = pose.region.compute_mismatch(expected)
+            if pose.limb_confidence < MIN_TRACKING_CONFIDENCE or mismatch > MAX_STEP_MISMATCH:
+                continue
+            # After a person leaves, the model sees a thin figure along the edge of the frame.
+            margin_px = MIN_EDGE_MARGIN_PER_REGION_SIDE * pose.region.side_px
+            if not frame.contains_point(pose.region.centre_px, margin_px):
+                continue
+            plausible_poses.append(pose)
+            if pose.limb_confidence >= clear_confidence and mismatch <= 1 + attempt_index / 2:
+                break
+        return max(
+            plausible_poses,
+            key=lambda pose: (
+                pose.limb_confidence
+                - CONFIDENCE_PER_MISMATCH * pose.region.compute_mismatch(expected) ** 2
+            ),
+            default=None,
+        )
 
-
-def _continues_track(pose: Pose, expected: Region) -> bool:
-    return pose.limb_confidence >= MIN_TRACKING_CONFIDENCE and _is_near(
-        pose.region, expected, MAX_STEP_DISTANCE, MAX_STEP_SIDE_RATIO
-    )
-
-
-def _is_near(first: Region, second: Region, max_distance: float, max_side_ratio: float) -> bool:
-    return (
-        first.compute_distance(second) <= max_distance
-        and 1 / max_side_ratio <= first.side_px / second.side_px <= max_side_ratio
-    )
+    def _generate_estimates(self, frame: Frame, expected: Region) -> Iterator[Pose]:
+        """Yield the cheapest estimate first."""
+        yield self.estimate_lite_pose(frame, expected)
+        yield self.estimate_full_pose(frame, expected)
+        tile = Region(expected.centre_px, DETECTION_TILE_SIDE_RATIO * expected.side_px)
+        if detections := self.models.detector.detect_people(frame, [tile]):
+            regions = [detection.region for detection in detections]
+            yield self.estimate_full_pose(frame, min(regions, key=expected.compute_mismatch))

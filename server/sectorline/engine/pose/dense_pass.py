@@ -1,0 +1,67 @@
+"""Estimates the thrower's pose precisely, on full-size frames."""
+
+from collections.abc import Iterable, Sequence
+from concurrent.futures import Executor, Future
+from dataclasses import dataclass
+from itertools import pairwise
+from pathlib import Path
+
+from sectorline.engine.pose.camera_motion import create_thumbnail
+from sectorline.engine.pose.frames import Frame, read_frames
+from sectorline.engine.pose.fusion import PosePair, fuse_pose_pairs
+from sectorline.engine.pose.landmarker import Landmarker
+from sectorline.engine.pose.netting import NettingFilter
+from sectorline.engine.pose.repeats import pair_with_originals
+from sectorline.engine.pose.samples import Sample
+from sectorline.engine.pose.sampling import MAX_DENSE_FRAME_STEP
+from sectorline.engine.pose.track import Track
+
+# Decoding outruns inference, and a queued frame holds several megabytes.
+MAX_QUEUED_FRAME_COUNT = 8
+
+
+def list_covered_frames(dense_indices: Sequence[int]) -> list[int]:
+    """Return dense_indices and the few frames between them, any of which may start a repeat."""
+    covered_indices = set(dense_indices)
+    for index, next_index in pairwise(dense_indices):
+        if next_index - index <= MAX_DENSE_FRAME_STEP:
+            covered_indices.update(range(index, next_index))
+    return sorted(covered_indices)
+
+
+@dataclass(frozen=True)
+class DensePass:
+    """Every region comes from track, so the frames are independent and can run in parallel."""
+
+    landmarker: Landmarker
+    netting_filter: NettingFilter
+    track: Track
+    executor: Executor
+
+    def estimate_samples(self, clip_path: Path, dense_indices: Sequence[int]) -> list[Sample]:
+        futures: list[Future[tuple[Frame, PosePair]]] = []
+        for frame in self._read_distinct_frames(clip_path, dense_indices):
+            futures.append(self.executor.submit(self._estimate_frame, frame))
+            if len(futures) >= MAX_QUEUED_FRAME_COUNT:
+                futures[-MAX_QUEUED_FRAME_COUNT].result()
+        results = [future.result() for future in futures]
+
+        thumbnails = [thumbnail for thumbnail, _ in results]
+        frame_indices = [thumbnail.index for thumbnail in thumbnails]
+        poses = fuse_pose_pairs(frame_indices, [pair for _, pair in results])
+        return list(map(Sample, thumbnails, poses))
+
+    def _read_distinct_frames(self, clip_path: Path, indices: Sequence[int]) -> Iterable[Frame]:
+        frames = read_frames(clip_path, list_covered_frames(indices))
+        previous: Frame | None = None
+        for index, original in pair_with_originals(frames, self.track.interpolate_region):
+            if index in indices and original is not previous:
+                previous = original
+                yield original
+
+    def _estimate_frame(self, frame: Frame) -> tuple[Frame, PosePair]:
+        region = self.track.interpolate_region(frame.index)
+        return create_thumbnail(frame), (
+            self.landmarker.estimate_pose(frame, region, self.netting_filter),
+            self.landmarker.estimate_pose(frame, region, self.netting_filter, is_mirrored=True),
+        )

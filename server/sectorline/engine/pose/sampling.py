@@ -1,0 +1,81 @@
+"""Spends a fixed number of precise estimates on the frames that most need them."""
+
+from pathlib import Path
+
+import numpy as np
+from numpy.typing import NDArray
+from scipy.ndimage import gaussian_filter1d
+
+from sectorline.engine.pose.activity import measure_hand_heights, measure_limb_speeds
+from sectorline.engine.pose.frames import read_frames
+from sectorline.engine.pose.repeats import measure_repeat_length
+from sectorline.engine.pose.sequence import FloatArray
+from sectorline.engine.pose.track import Track
+
+DENSE_FRAME_FRACTION = 0.5
+MIN_DENSE_FRAME_COUNT = 120
+MAX_DENSE_FRAME_COUNT = 300
+MAX_DENSE_FRAME_STEP = 4
+MIN_FRAME_PRIORITY = 0.25
+
+BUILD_UP_SEC = 1.0
+HAND_HEIGHT_SIGMA_SEC = 0.1
+# In region sides above the hips: from the waist to above the head.
+HAND_HEIGHT_RANGE = (0.05, 0.35)
+# The relevance of a frame by its time from a release. Most checks precede the release.
+RELEVANCE_BY_OFFSET_SEC = {-8.0: 0.0, -4.0: 0.4, -1.5: 0.8, 0.0: 1.0, 0.4: 1.0, 1.0: 0.55, 2.5: 0.0}
+# The benefit of raising the sampling rate to each value.
+BENEFIT_BY_RATE_HZ = {15.0: 1.0, 30.0: 0.62, 60.0: 0.33}
+
+
+def plan_dense_frames(
+    clip_path: Path, frame_rate: float, track: Track, pixel_motion: FloatArray
+) -> list[int]:
+    likelihood = estimate_release_likelihood(track, pixel_motion, frame_rate)
+    build_up_start = max(0, int(likelihood.argmax() - BUILD_UP_SEC * frame_rate))
+    build_up_frames = read_frames(clip_path, track.frame_span[build_up_start:].tolist())
+    repeat_length = measure_repeat_length(build_up_frames, track.interpolate_region)
+    return select_dense_frames(track.frame_span, likelihood, frame_rate, repeat_length)
+
+
+def estimate_release_likelihood(
+    track: Track, pixel_motion: FloatArray, frame_rate: float
+) -> FloatArray:
+    """Rate each frame of track's span from 0 to 1: a release is a high hand after fast motion.
+
+    Any vigorous movement rates well, so a second throw, or a release whose arm the search missed,
+    is sampled densely too.
+    """
+    indices, span = track.frame_indices, track.frame_span
+    limb_speeds = np.interp(span, (indices[1:] + indices[:-1]) / 2, measure_limb_speeds(track))
+    activity = np.sqrt(limb_speeds * np.interp(span, indices, pixel_motion))
+    build_up = np.convolve(activity, np.ones(int(BUILD_UP_SEC * frame_rate) + 1))[: len(span)]
+    hand_heights = gaussian_filter1d(
+        np.interp(span, indices, measure_hand_heights(track)), HAND_HEIGHT_SIGMA_SEC * frame_rate
+    )
+    likelihood = np.sqrt(build_up * hand_heights.clip(*HAND_HEIGHT_RANGE))
+    return np.asarray(likelihood / max(likelihood.max(), np.finfo(float).tiny))
+
+
+def select_dense_frames(
+    frame_span: NDArray[np.int_], likelihood: FloatArray, frame_rate: float, repeat_length: int = 1
+) -> list[int]:
+    """Return ascending frame indices: every frame near a likely release, and fewer further away.
+
+    A repeat_length above 1 stretches the throw, and the budget too, since a repeat costs nothing.
+    """
+    offsets_sec = (frame_span[:, None] - frame_span[None, :]) / (frame_rate * repeat_length)
+    relevance = (_interpolate(offsets_sec, RELEVANCE_BY_OFFSET_SEC) * likelihood).max(axis=1)
+    # Every fourth frame is taken first, then the even frames between them, then the odd frames.
+    rates_hz = frame_rate / np.gcd(frame_span, MAX_DENSE_FRAME_STEP)
+    priorities = relevance * _interpolate(rates_hz, BENEFIT_BY_RATE_HZ)
+
+    frame_budget = repeat_length * np.clip(
+        round(DENSE_FRAME_FRACTION * len(frame_span)), MIN_DENSE_FRAME_COUNT, MAX_DENSE_FRAME_COUNT
+    )
+    ranking = np.argsort(-priorities, kind="stable")[:frame_budget]
+    return sorted(frame_span[ranking[priorities[ranking] >= MIN_FRAME_PRIORITY]].tolist())
+
+
+def _interpolate(values: FloatArray, curve: dict[float, float]) -> FloatArray:
+    return np.interp(values, list(curve), list(curve.values()))

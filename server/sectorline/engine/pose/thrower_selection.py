@@ -1,0 +1,88 @@
+"""Decides which of several tracks is the thrower's, and joins the fragments of it."""
+
+from collections.abc import Sequence
+
+import numpy as np
+
+from sectorline.engine.pose.activity import (
+    average_highest_values,
+    measure_limb_excursion,
+    measure_pixel_motion,
+)
+from sectorline.engine.pose.search_frames import SearchFrame
+from sectorline.engine.pose.track import Track
+
+# Whoever films puts the thrower near the middle and close by, but a bystander can be both.
+EDGE_SCORE_PENALTY = 0.4
+SIZE_SCORE_EXPONENT = 0.25
+MIN_DUPLICATE_FRACTION = 0.75
+MAX_GAP_MISMATCH = 3.0
+MIN_REPLACEMENT_SCORE_RATIO = 2.0
+
+
+def select_thrower(tracks: Sequence[Track], search_frames: Sequence[SearchFrame]) -> Track:
+    """tracks must not be empty."""
+    thrower, *others = sorted(
+        _merge_duplicates(tracks), key=lambda track: -_score_track(track, search_frames)
+    )
+    for other in others:
+        thrower = _join_fragment(thrower, other, search_frames)
+    return thrower
+
+
+def _merge_duplicates(tracks: Sequence[Track]) -> list[Track]:
+    """Merge the tracks that mostly lie on one person. The more confident one takes precedence."""
+    merged_tracks: list[Track] = []
+    for track in sorted(tracks, key=lambda track: -track.limb_confidences.mean()):
+        poses = track.poses_by_frame_index
+        for index, merged in enumerate(merged_tracks):
+            overlap_count = sum(merged.overlaps_pose(*item) for item in poses.items())
+            if overlap_count >= MIN_DUPLICATE_FRACTION * min(len(poses), len(merged.poses)):
+                merged_tracks[index] = Track({**poses, **merged.poses_by_frame_index})
+                break
+        else:
+            merged_tracks.append(track)
+    return merged_tracks
+
+
+def _score_track(track: Track, search_frames: Sequence[SearchFrame]) -> float:
+    x_px = np.array([pose.region.centre_px[0] for pose in track.poses])
+    edge_proximity = np.median(np.abs(2 * x_px / search_frames[0].frame.width_px - 1))
+    return float(
+        measure_limb_excursion(track)
+        * np.sqrt(average_highest_values(measure_pixel_motion(track, search_frames)))
+        * (1 - EDGE_SCORE_PENALTY * edge_proximity)
+        * np.median(track.region_sides_px) ** SIZE_SCORE_EXPONENT
+    )
+
+
+def _join_fragment(thrower: Track, other: Track, search_frames: Sequence[SearchFrame]) -> Track:
+    """Take other's poses if it is the same person and thrower was lost or astray meanwhile."""
+    if not _is_connected(thrower, other):
+        return thrower
+    first_index, last_index = other.frame_indices[[0, -1]]
+    rival_poses = {
+        index: pose
+        for index, pose in thrower.poses_by_frame_index.items()
+        if first_index < index < last_index
+    }
+    rival_score = _score_track(Track(rival_poses), search_frames) if rival_poses else 0
+    if _score_track(other, search_frames) < MIN_REPLACEMENT_SCORE_RATIO * rival_score:
+        return thrower
+    kept_poses = {
+        index: pose
+        for index, pose in thrower.poses_by_frame_index.items()
+        if index not in rival_poses
+    }
+    return Track({**other.poses_by_frame_index, **kept_poses})
+
+
+def _is_connected(first: Track, second: Track) -> bool:
+    """Return whether the tracks meet, or one starts where the other ended."""
+    earlier, later = sorted([first, second], key=lambda track: int(track.frame_indices[0]))
+    if earlier.frame_indices[-1] < later.frame_indices[0]:
+        return earlier.poses[-1].region.compute_mismatch(later.poses[0].region) <= MAX_GAP_MISMATCH
+    return any(
+        first.matches_region(index, pose.region)
+        for index, pose in second.poses_by_frame_index.items()
+    )

@@ -1,0 +1,66 @@
+"""Replaces the stretches of a track in which a bystander's trunk was taken for the athlete's."""
+
+import math
+from collections.abc import Sequence
+from dataclasses import replace
+from statistics import fmean
+
+from sectorline.engine.pose.frames import Frame
+from sectorline.engine.pose.pose import Pose
+from sectorline.engine.pose.search_frames import SearchFrame
+from sectorline.engine.pose.track import Track
+from sectorline.engine.pose.tracker import Tracker
+
+PROBE_INTERVAL_SAMPLES = 8
+MAX_DOUBTFUL_CONFIDENCE = 0.48
+PROBE_ROTATION_RAD = math.radians(50)
+MIN_PROBE_CONFIDENCE_GAIN = 0.05
+MAX_HIP_SHIFT = 0.25
+
+
+def repair_track(tracker: Tracker, search_frames: Sequence[SearchFrame], track: Track) -> Track:
+    """Try other trunk angles on doubtful frames, and track outwards from any that fits better."""
+    poses = dict(track.poses_by_frame_index)
+    tracked_frames = [search_frame for search_frame, _ in track.pair_with_frames(search_frames)]
+    for start in range(0, len(tracked_frames), PROBE_INTERVAL_SAMPLES):
+        probe_index = min(
+            range(len(tracked_frames))[start : start + PROBE_INTERVAL_SAMPLES],
+            key=lambda index: poses[tracked_frames[index].frame.index].limb_confidence,
+        )
+        frame = tracked_frames[probe_index].frame
+        better_pose = _find_better_trunk_angle(tracker, frame, poses[frame.index])
+        if better_pose is None:
+            continue
+
+        new_poses = {frame.index: better_pose}
+        for frames in (tracked_frames[probe_index::-1], tracked_frames[probe_index:]):
+            for frame_index, pose in tracker.follow_person(frames, better_pose):
+                if pose.region.compute_mismatch(poses[frame_index].region) < 1:
+                    break
+                new_poses[frame_index] = pose
+        confidence_gain = fmean(
+            pose.limb_confidence - poses[index].limb_confidence for index, pose in new_poses.items()
+        )
+        # A bystander who stands still is easier to read, so the hips must stay where they were.
+        is_same_person = all(
+            pose.region.compute_distance(poses[index].region) <= MAX_HIP_SHIFT
+            for index, pose in new_poses.items()
+        )
+        if confidence_gain > 0 and is_same_person:
+            poses |= new_poses
+    return Track(poses)
+
+
+def _find_better_trunk_angle(tracker: Tracker, frame: Frame, pose: Pose) -> Pose | None:
+    if pose.limb_confidence > MAX_DOUBTFUL_CONFIDENCE:
+        return None
+    rotated_regions = [
+        replace(pose.region, angle_rad=pose.region.angle_rad + rotation_rad)
+        for rotation_rad in (-PROBE_ROTATION_RAD, PROBE_ROTATION_RAD)
+    ]
+    best_pose = max(
+        (tracker.estimate_lite_pose(frame, region) for region in rotated_regions),
+        key=lambda candidate: candidate.limb_confidence,
+    )
+    is_better = best_pose.limb_confidence >= pose.limb_confidence + MIN_PROBE_CONFIDENCE_GAIN
+    return tracker.estimate_full_pose(frame, best_pose.region) if is_better else None

@@ -1,0 +1,45 @@
+import numpy as np
+import pytest
+
+from evaluation.synthetic.camera import CameraSetup
+from evaluation.synthetic.video import encode_video
+from sectorline.engine.pose.frames import ClipFormat, read_clip_format, read_frames
+
+FRAME_COUNT = 160
+
+
+def write_numbered_clip(path, frame_rate):
+    """Each frame has a white column at its own index."""
+    images = np.zeros((FRAME_COUNT, 16, FRAME_COUNT, 3), np.uint8)
+    for index, image in enumerate(images):
+        image[:, index] = 255
+    encode_video(
+        images, CameraSetup(width_px=FRAME_COUNT, height_px=16, frame_rate=frame_rate), path
+    )
+    return path
+
+
+def test_clip_format_is_read(tmp_path):
+    clip_path = write_numbered_clip(tmp_path / "clip.mp4", frame_rate=50)
+
+    assert read_clip_format(clip_path) == ClipFormat(160, 16, 50, FRAME_COUNT)
+
+
+@pytest.mark.parametrize("frame_rate", [29.97, 60])
+def test_exact_frames_are_read_across_short_and_long_gaps(tmp_path, frame_rate):
+    clip_path = write_numbered_clip(tmp_path / "clip.mp4", frame_rate)
+
+    frames = read_frames(clip_path, [0, 1, 7, 100, 101, 159])
+
+    assert [frame.image[8, :, 1].argmax() for frame in frames] == [0, 1, 7, 100, 101, 159]
+
+
+def test_reading_stops_at_the_end_of_the_clip(tmp_path):
+    clip_path = write_numbered_clip(tmp_path / "clip.mp4", frame_rate=30)
+
+    assert [frame.index for frame in read_frames(clip_path, [159, 160, 161])] == [159]
+
+
+def test_unreadable_clip_is_named_in_the_error(tmp_path):
+    with pytest.raises(ValueError, match=r"clip_path=.*absent\.mp4"):
+        read_clip_format(tmp_path / "absent.mp4")
