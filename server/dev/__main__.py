@@ -1,4 +1,4 @@
-"""The dev entry points: python -m dev prepare | api | worker | scheduler."""
+"""The dev entry points: python -m dev prepare | migrate | api | worker | scheduler."""
 
 import logging
 
@@ -47,7 +47,16 @@ def prepare_services(recreate: bool) -> None:
     with app.app_context():
         flask_migrate.upgrade()
         if recreate:
-            delete_orphan_objects()
+            delete_orphan_objects(prefix="")
+
+
+@cli.command("migrate")
+@click.argument("message")
+def generate_migration(message: str) -> None:
+    """Write a migration for the changes to the models. Run prepare first."""
+    _, app = load_dev_app()
+    with app.app_context():
+        flask_migrate.migrate(message=message)
 
 
 @cli.command("api")
@@ -77,7 +86,7 @@ def run_worker() -> None:
 def run_scheduler() -> None:
     """Enqueue the periodic jobs."""
     _, app = load_dev_app()
-    app.extensions["celery"].start(["--quiet", "beat", "--scheduler=celery.beat:Scheduler"])
+    app.extensions["celery"].start(["--quiet", "beat"])
 
 
 cli()

@@ -17,7 +17,7 @@ from sectorline.engine.report import ThrowReport, parse_report
 from sectorline.limits import INPUT_LIMITS
 from sectorline.media.cut import cut_clip
 from sectorline.media.probe import probe_video
-from sectorline.media.stills import encode_frame_jpeg
+from sectorline.media.stills import encode_frame_jpegs
 
 MAX_SCORE_DIFFERENCE = 0.5
 CONTAINER_TAGS = {"major_brand", "minor_version", "compatible_brands", "encoder"}
@@ -47,7 +47,7 @@ def evaluate_files(directory: Path, output_directory: Path) -> None:
         clip_path = output_directory / f"{source_path.stem}-cut.mp4"
         with TemporaryDirectory() as loop_directory:
             clip = cut_clip(_loop_to_minimum(source_path, Path(loop_directory)), clip_path)
-        clip_path.with_suffix(".jpg").write_bytes(encode_frame_jpeg(clip_path, 0))
+        clip_path.with_suffix(".jpg").write_bytes(encode_frame_jpegs(clip_path, [0])[0])
         defects = _list_defects(clip_path)
         failure_count += bool(defects)
         click.echo(

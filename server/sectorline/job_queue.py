@@ -17,6 +17,7 @@ logger = structlog.get_logger(__name__)
 
 RECOVERY_INTERVAL = timedelta(seconds=10)
 RETENTION_INTERVAL = timedelta(minutes=10)
+ORPHAN_SWEEP_INTERVAL_MIN = 5
 
 
 class TaskName(StrEnum):
@@ -37,7 +38,10 @@ BEAT_SCHEDULE = {
         "options": {"expires": 60},
     },
     "retention": {"task": TaskName.APPLY_RETENTION.value, "schedule": RETENTION_INTERVAL},
-    "orphans": {"task": TaskName.DELETE_ORPHANS.value, "schedule": crontab(hour=3, minute=0)},
+    "orphans": {
+        "task": TaskName.DELETE_ORPHANS.value,
+        "schedule": crontab(minute=f"*/{ORPHAN_SWEEP_INTERVAL_MIN}"),
+    },
 }
 
 
@@ -57,10 +61,13 @@ def init_celery(app: Flask, settings: Settings) -> None:
         },
         broker_connection_max_retries=None,
         beat_schedule=BEAT_SCHEDULE,
+        beat_scheduler="celery.beat:Scheduler",
         task_ignore_result=True,
         # Together these stop a busy worker from reserving a job that an idle one could run.
         task_acks_late=True,
         worker_prefetch_multiplier=1,
+        # A job needs no Redis to finish.
+        worker_cancel_long_running_tasks_on_connection_loss=False,
         worker_enable_remote_control=False,
         # Inference and FFmpeg use several cores each. Capacity grows by adding workers.
         worker_concurrency=1,

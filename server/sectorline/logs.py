@@ -12,8 +12,8 @@ from sectorline.config import Settings
 
 logger = structlog.get_logger(__name__)
 
-# At INFO, werkzeug logs query strings, and celery logs every periodic task.
-VERBOSE_LOGGER_NAMES = ("werkzeug", "celery")
+# At INFO these log query strings, socket packets with their tokens, and every periodic task.
+VERBOSE_LOGGER_NAMES = ("werkzeug", "engineio", "socketio", "celery")
 
 
 def configure_logging(settings: Settings) -> None:

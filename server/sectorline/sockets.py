@@ -1,5 +1,6 @@
 """Socket.IO: a connection joins its user's room and receives the status of their analyses."""
 
+import logging
 from uuid import UUID
 
 from flask import Flask, current_app
@@ -24,6 +25,8 @@ def init_sockets(app: Flask, settings: Settings) -> None:
         channel=f"{settings.redis_key_prefix}:sockets",
         # The token is in the payload, not in a cookie, so an origin check would protect nothing.
         cors_allowed_origins="*",
+        logger=logging.getLogger("socketio"),
+        engineio_logger=logging.getLogger("engineio"),
     )
     socketio.on_event("connect", _authenticate_connection)
 

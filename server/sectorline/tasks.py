@@ -12,8 +12,8 @@ from sectorline.job_queue import TaskName
 from sectorline.users.deletion import purge_marked_users
 from sectorline.videos.cleanup import (
     delete_abandoned_uploads,
-    delete_orphan_objects,
     delete_unreferenced_objects,
+    sweep_current_shard,
 )
 from sectorline.videos.keys import VideoKeys
 
@@ -53,4 +53,4 @@ def apply_retention() -> None:
 
 @shared_task(name=TaskName.DELETE_ORPHANS.value)
 def delete_orphans() -> None:
-    delete_orphan_objects()
+    sweep_current_shard()

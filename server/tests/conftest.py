@@ -131,7 +131,7 @@ def run_jobs(app):
 @pytest.fixture
 def clock(time_machine):
     """A clock for shift and move_to. It starts at noon UTC tomorrow, far from a quota reset."""
-    time_machine.move_to((get_utc_now() + timedelta(days=1)).replace(hour=12))
+    time_machine.move_to((get_utc_now() + timedelta(days=1)).replace(hour=12, minute=0))
     return time_machine
 
 

@@ -4,7 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import delete
 
-from sectorline.analyses.models import THROW_ATTRIBUTES, Analysis
+from sectorline.analyses.models import Analysis
 from sectorline.analyses.queries import get_owned_analysis, list_video_analyses
 from sectorline.analyses.schemas import AnalysisStatus, AnalysisUpdate
 from sectorline.analyses.validation import check_event_ranges, check_not_in_future
@@ -16,9 +16,10 @@ from sectorline.users.locking import lock_user
 from sectorline.users.models import User
 from sectorline.videos.models import Video
 
+THROW_ATTRIBUTES = ("athlete_label", "distance", "implement_weight_kg", "thrown_at")
+
 
 def update_analysis(user: User, analysis_id: UUID, update: AnalysisUpdate) -> Analysis:
-    """Apply update. Details of the throw itself also change in the video's other analyses."""
     lock_user(user.id)
     analysis = get_owned_analysis(user, analysis_id)
     check_event_ranges(update, analysis.event)
@@ -26,19 +27,22 @@ def update_analysis(user: User, analysis_id: UUID, update: AnalysisUpdate) -> An
     if update.thrown_at:
         check_not_in_future(update.thrown_at)
         changes["thrown_at"] = min(update.thrown_at, get_utc_now())
-
-    video_analyses = list_video_analyses(analysis.video_id)
     for name, value in changes.items():
-        for target in video_analyses if name in THROW_ATTRIBUTES else [analysis]:
-            setattr(target, name, value)
-    db.session.flush()
-
-    if changes.keys() & {"athlete_label", "thrown_at"}:
-        for target in video_analyses:
-            if target.status == AnalysisStatus.COMPLETE:
-                update_fix_tracking(target)
+        setattr(analysis, name, value)
+    share_throw_details(analysis)
     db.session.commit()
     return analysis
+
+
+def share_throw_details(analysis: Analysis) -> None:
+    """Copy the details of the throw to its other analyses, and let the tracker see them."""
+    for target in list_video_analyses(analysis.video_id):
+        if target.event != analysis.event:
+            continue
+        for name in THROW_ATTRIBUTES:
+            setattr(target, name, getattr(analysis, name))
+        if target.status == AnalysisStatus.COMPLETE:
+            update_fix_tracking(target)
 
 
 def delete_analysis(user: User, analysis_id: UUID) -> None:

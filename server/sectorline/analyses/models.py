@@ -25,8 +25,6 @@ from sectorline.videos.models import Video
 
 MAX_RETRY_COUNT = 3
 PENDING_STATUSES = (AnalysisStatus.QUEUED, AnalysisStatus.ANALYSING)
-THROW_ATTRIBUTES = ("athlete_label", "distance", "implement_weight_kg", "thrown_at")
-"""These describe the throw, so the analyses of one video share them."""
 
 
 class Analysis(Base):

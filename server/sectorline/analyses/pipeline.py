@@ -20,7 +20,7 @@ from sectorline.engine.interface import AnalysisRequest
 from sectorline.engine.report import NoThrowReport, ThrowReport, parse_report
 from sectorline.error_codes import ErrorCode
 from sectorline.extensions import get_analysis_engine, get_object_store
-from sectorline.media.stills import encode_frame_jpeg, encode_thumbnail_jpeg
+from sectorline.media.stills import encode_frame_jpegs, encode_thumbnail_jpeg
 from sectorline.progress.service import get_athlete_history
 from sectorline.timing import StageTimer
 from sectorline.videos.clips import fetch_clip, try_download_object
@@ -60,8 +60,8 @@ def run_pipeline(analysis: Analysis, timer: StageTimer) -> ThrowReport | Failure
 def store_report_images(analysis: Analysis, report: ThrowReport, clip_path: Path) -> None:
     """Store the key frames, and the release frame as the thumbnail."""
     object_store, keys = get_object_store(), analysis.video_keys
-    for time_sec in list_key_frame_times(report):
-        image = encode_frame_jpeg(clip_path, time_sec)
+    times_sec = list_key_frame_times(report)
+    for time_sec, image in zip(times_sec, encode_frame_jpegs(clip_path, times_sec), strict=True):
         object_store.put_object(keys.build_key_frame_key(analysis.id, time_sec), image)
     athlete_box = compute_athlete_box(find_joint_positions(report.pose_track, report.release_sec))
     thumbnail = encode_thumbnail_jpeg(clip_path, report.release_sec, athlete_box)

@@ -4,7 +4,8 @@ from typing import Any
 from uuid import UUID
 
 from sectorline.analyses.athletes import get_athlete
-from sectorline.analyses.models import MAX_RETRY_COUNT, THROW_ATTRIBUTES, Analysis
+from sectorline.analyses.editing import share_throw_details
+from sectorline.analyses.models import MAX_RETRY_COUNT, Analysis
 from sectorline.analyses.queries import get_owned_analysis, list_video_analyses
 from sectorline.analyses.schemas import AnalysisCreation, AnalysisStatus
 from sectorline.analyses.validation import check_event_ranges
@@ -35,6 +36,7 @@ def submit_analysis(user: User, creation: AnalysisCreation) -> Analysis:
     _apply_athlete_defaults(user, analysis)
     db.session.add(analysis)
     db.session.flush()
+    share_throw_details(analysis)
     _enqueue_analysis(user, analysis)
     return analysis
 
@@ -75,11 +77,12 @@ def _collect_columns(creation: AnalysisCreation) -> dict[str, Any]:
         return columns | {"thrown_at": min(creation.thrown_at or now, now)}
 
     previous = earlier_analyses[-1]
-    inherited_names = {"athlete_label", "handedness"}
-    if previous.event == creation.event:
-        inherited_names |= {"shot_style", *THROW_ATTRIBUTES}
-    inherited_columns = {name: getattr(previous, name) for name in inherited_names}
-    return inherited_columns | columns | {"thrown_at": previous.thrown_at}
+    columns.setdefault("athlete_label", previous.athlete_label)
+    event_attributes = ("shot_style", "distance", "implement_weight_kg")
+    for name in ("handedness", *(event_attributes if previous.event == creation.event else ())):
+        # Null inherits too: a request that waited on the phone must not erase a later edit.
+        columns[name] = columns.get(name) or getattr(previous, name)
+    return columns | {"thrown_at": previous.thrown_at}
 
 
 def _apply_athlete_defaults(user: User, analysis: Analysis) -> None:

@@ -1,5 +1,6 @@
 """Encodes single frames of a cut clip as JPEG images."""
 
+from collections.abc import Sequence
 from pathlib import Path
 
 import cv2
@@ -13,9 +14,9 @@ THUMBNAIL_HEIGHT_PX = 240
 THUMBNAIL_MARGIN_FACTOR = 1.25
 
 
-def encode_frame_jpeg(clip_path: Path, time_sec: float) -> bytes:
-    """Return the whole frame nearest to time_sec."""
-    return _encode_jpeg(read_frame(clip_path, time_sec))
+def encode_frame_jpegs(clip_path: Path, times_sec: Sequence[float]) -> list[bytes]:
+    """Return the whole frame nearest to each of times_sec."""
+    return [_encode_jpeg(frame) for frame in _read_frames(clip_path, times_sec)]
 
 
 def encode_thumbnail_jpeg(
@@ -29,15 +30,25 @@ def encode_thumbnail_jpeg(
 
 
 def read_frame(clip_path: Path, time_sec: float) -> MatLike:
+    return _read_frames(clip_path, [time_sec])[0]
+
+
+def _read_frames(clip_path: Path, times_sec: Sequence[float]) -> list[MatLike]:
+    """Seek once and decode forward, because a seek costs as much as a second of frames."""
     capture = cv2.VideoCapture(str(clip_path))
     last_frame_index = int(capture.get(cv2.CAP_PROP_FRAME_COUNT)) - 1
-    frame_index = min(round(time_sec * capture.get(cv2.CAP_PROP_FPS)), last_frame_index)
-    capture.set(cv2.CAP_PROP_POS_FRAMES, frame_index)
-    has_frame, frame = capture.read()
+    frame_rate = capture.get(cv2.CAP_PROP_FPS)
+    frame_indices = [min(round(time_sec * frame_rate), last_frame_index) for time_sec in times_sec]
+    capture.set(cv2.CAP_PROP_POS_FRAMES, min(frame_indices))
+    frames_by_index = {
+        frame_index: capture.retrieve()[1]
+        for frame_index in range(min(frame_indices), max(frame_indices) + 1)
+        if capture.grab() and frame_index in frame_indices
+    }
     capture.release()
-    if not has_frame:
-        raise ValueError(f"clip_path={clip_path} has no frame at {time_sec=}")
-    return frame
+    if frames_by_index.keys() != set(frame_indices):
+        raise ValueError(f"clip_path={clip_path} lacks a frame at {times_sec=}")
+    return [frames_by_index[frame_index] for frame_index in frame_indices]
 
 
 def _crop_to_subject(frame: MatLike, box: BoundingBox) -> MatLike:

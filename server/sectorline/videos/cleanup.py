@@ -13,6 +13,7 @@ from sectorline.analyses.queries import list_video_analyses
 from sectorline.clock import get_utc_now
 from sectorline.database import db
 from sectorline.extensions import get_object_store
+from sectorline.job_queue import ORPHAN_SWEEP_INTERVAL_MIN
 from sectorline.users.locking import try_lock_user
 from sectorline.videos.keys import VideoKeys
 from sectorline.videos.models import Video
@@ -24,9 +25,15 @@ def delete_unreferenced_objects(video_keys: VideoKeys) -> None:
     _delete_unreferenced_keys(video_keys, set(get_object_store().list_keys(video_keys.prefix)))
 
 
-def delete_orphan_objects() -> None:
-    """Check the whole store, for uploads that arrived late and deletions whose job was lost."""
-    for video_keys, keys in groupby(get_object_store().list_keys(""), VideoKeys.parse_key):
+def sweep_current_shard() -> None:
+    """Check one of the 256 user id prefixes in turn, so that no run keeps a worker for long."""
+    run_index = int(get_utc_now().timestamp()) // (60 * ORPHAN_SWEEP_INTERVAL_MIN)
+    delete_orphan_objects(prefix=f"{run_index % 256:02x}")
+
+
+def delete_orphan_objects(prefix: str) -> None:
+    """Delete uploads that arrived after their cancel, and objects whose deletion job was lost."""
+    for video_keys, keys in groupby(get_object_store().list_keys(prefix), VideoKeys.parse_key):
         if video_keys:
             _delete_unreferenced_keys(video_keys, set(keys))
 

@@ -43,6 +43,20 @@ def test_reanalysis_inherits_the_details_that_it_omits(client, video_id):
     assert post_analysis(client, video_id).json.items() >= details.items()
 
 
+def test_reanalysis_cannot_erase_the_distance(client, video_id):
+    submit_analysis(client, video_id, distance=40)
+
+    assert post_analysis(client, video_id, distance=None).json["distance"] == 40
+
+
+def test_reanalysis_for_another_athlete_moves_the_throw(client, user):
+    first = create_completed_analysis(user, athlete_label="Sam")
+
+    submit_analysis(client, first.video_id, athleteLabel="Kim")
+
+    assert first.athlete_label == "Kim"
+
+
 def test_reanalysis_as_another_event_does_not_inherit_the_distance(client, video_id):
     submit_analysis(client, video_id, distance=60)
 

@@ -2,7 +2,7 @@ import pytest
 
 from sectorline.engine.report import BoundingBox
 from sectorline.media.cut import cut_clip
-from sectorline.media.stills import encode_frame_jpeg, encode_thumbnail_jpeg
+from sectorline.media.stills import encode_frame_jpegs, encode_thumbnail_jpeg
 from tests.media.videos import MARKED_PICTURE, decode_jpeg, write_video
 
 
@@ -15,12 +15,14 @@ def clip_path(tmp_path_factory):
     return directory / "clip.mp4"
 
 
-def test_frame_is_the_one_at_the_requested_time(clip_path):
-    assert decode_jpeg(encode_frame_jpeg(clip_path, 37 / 30)).min() > 240
+def test_each_frame_is_the_one_at_its_requested_time(clip_path):
+    images = encode_frame_jpegs(clip_path, [37 / 30, 36 / 30, 38 / 30, 0.3])
+
+    assert [decode_jpeg(image).min() > 240 for image in images] == [True, False, False, False]
 
 
 def test_time_at_the_end_of_the_clip_gives_the_last_frame(clip_path):
-    assert decode_jpeg(encode_frame_jpeg(clip_path, 2.0)).shape == (96, 160, 3)
+    assert decode_jpeg(encode_frame_jpegs(clip_path, [2.0])[0]).shape == (96, 160, 3)
 
 
 def test_thumbnail_is_cropped_to_the_athlete(clip_path):

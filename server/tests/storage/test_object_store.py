@@ -72,6 +72,12 @@ def test_listing_is_recursive_and_limited_to_the_prefix(store):
     assert list(store.list_keys(f"{prefix}/")) == expected_keys
 
 
+def test_prefix_can_end_inside_a_directory_name(store, key):
+    store.put_object(key, CONTENT)
+
+    assert list(store.list_keys(key[:12])) == [key]
+
+
 def test_deletion_ignores_missing_keys(store, key):
     store.put_object(key, CONTENT)
 

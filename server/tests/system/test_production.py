@@ -2,10 +2,13 @@
 
 import json
 import os
+import re
+import shutil
 import subprocess
 import sys
 from contextlib import ExitStack
 from unittest.mock import patch
+from urllib.parse import urlsplit
 
 import pytest
 import requests
@@ -88,6 +91,8 @@ def test_logs_are_json_without_code_token_address_or_signed_url(
         requests.post(f"{url}/auth/code", json={"email": user.email})
         verification = {"email": user.email, "code": inbox.get_latest_code()}
         token = requests.post(f"{url}/auth/verify", json=verification).json()["token"]
+        with socketio.SimpleClient() as socket:
+            socket.connect(url, auth={"token": token}, transports=["websocket"])
         page = ApiClient(url, token).send_request("GET", "/analyses?label=Sam")
 
     log_text = log_path.read_text()
@@ -119,3 +124,23 @@ def test_two_workers_complete_real_analyses_on_s3(client, s3_settings, settings,
     assert first_result["modelVersion"] == MODEL_VERSION
     assert first_result["measurements"] == second_result["measurements"]
     assert requests.get(first_result["clip"]["url"]).headers["Content-Type"] == "video/mp4"
+
+
+@pytest.mark.skipif(not shutil.which("strace"), reason="strace is not installed")
+def test_worker_contacts_only_its_own_services(client, s3_settings, settings, tmp_path):
+    environment = build_environment(settings, s3_settings)
+    trace_path = tmp_path / "trace.log"
+    strace = ["strace", "-f", "--seccomp-bpf", "--trace=connect,sendto", f"--output={trace_path}"]
+    with (
+        run_production_api(environment, tmp_path / "api.log") as api_url,
+        run_production_worker(environment, tmp_path / "worker.log", strace),
+    ):
+        (analysis,) = ApiClient(api_url, client.token).analyse_clips([SAMPLE_CLIP_PATH])
+
+    contacted_ports = set(map(int, re.findall(r"port=htons\((\d+)\)", trace_path.read_text())))
+    database_port = urlsplit(settings.database_url).port or 5432
+    assert analysis["status"] == "complete"
+    assert contacted_ports - {database_port} == {
+        urlsplit(settings.redis_url).port,
+        urlsplit(s3_settings.endpoint_url).port,
+    }

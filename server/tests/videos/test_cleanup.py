@@ -2,7 +2,7 @@ from datetime import timedelta
 
 import pytest
 
-from sectorline.job_queue import RETENTION_INTERVAL, TaskName
+from sectorline.job_queue import ORPHAN_SWEEP_INTERVAL_MIN, RETENTION_INTERVAL, TaskName
 from sectorline.videos.models import Video
 from tests.support.api import (
     build_video_body,
@@ -14,6 +14,16 @@ from tests.support.api import (
 )
 from tests.support.database import count_rows
 from tests.support.jobs import pop_job, run_task
+
+
+@pytest.fixture
+def run_sweeps_for_a_day(app, clock):
+    def run_sweeps():
+        for _ in range(24 * 60 // ORPHAN_SWEEP_INTERVAL_MIN):
+            run_task(app, TaskName.DELETE_ORPHANS)
+            clock.shift(timedelta(minutes=ORPHAN_SWEEP_INTERVAL_MIN))
+
+    return run_sweeps
 
 
 @pytest.mark.parametrize(
@@ -45,29 +55,35 @@ def test_upload_that_could_not_be_cut_is_deleted_and_its_analysis_stays(
     assert get_error(client.post(f"{path}/retry")) == (409, "upload_missing")
 
 
-def test_sweep_deletes_an_upload_that_arrived_after_its_cancel(app, client, object_store, run_jobs):
+def test_sweep_deletes_an_upload_that_arrived_after_its_cancel(
+    client, object_store, run_jobs, run_sweeps_for_a_day
+):
     video = client.post("/videos", json=build_video_body()).json
     client.delete(f"/videos/{video['id']}")
     run_jobs()
     assert post_file(client, video["uploadTarget"], b"late").status_code == 204
 
-    run_task(app, TaskName.DELETE_ORPHANS)
+    run_sweeps_for_a_day()
 
     assert list(object_store.list_keys("")) == []
 
 
-def test_sweep_deletes_objects_whose_deletion_job_was_lost(app, client, object_store, run_jobs):
+def test_sweep_deletes_objects_whose_deletion_job_was_lost(
+    app, client, object_store, run_jobs, run_sweeps_for_a_day
+):
     path = submit_analysis(client)
     run_jobs()
     client.delete(path)
     assert pop_job(app)
 
-    run_task(app, TaskName.DELETE_ORPHANS)
+    run_sweeps_for_a_day()
 
     assert list(object_store.list_keys("")) == []
 
 
-def test_sweep_keeps_objects_that_are_in_use_or_not_ours(app, client, object_store, run_jobs):
+def test_sweep_keeps_objects_that_are_in_use_or_not_ours(
+    client, object_store, run_jobs, run_sweeps_for_a_day
+):
     submit_analysis(client)
     run_jobs()
     submit_analysis(client)
@@ -75,7 +91,7 @@ def test_sweep_keeps_objects_that_are_in_use_or_not_ours(app, client, object_sto
     object_store.put_object("backups/daily/database.dump", b"dump")
     expected_keys = list(object_store.list_keys(""))
 
-    run_task(app, TaskName.DELETE_ORPHANS)
+    run_sweeps_for_a_day()
 
     assert list(object_store.list_keys("")) == expected_keys
 
