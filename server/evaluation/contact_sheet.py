@@ -143,7 +143,8 @@ def _fit_crop(points_px: FloatArray) -> FloatArray:
 
 
 def _draw_caption(image: MatLike, lines: list[str]) -> None:
-    image[: CAPTION_LINE_HEIGHT_PX * len(lines) + 6] //= 3
+    rows = slice(CAPTION_LINE_HEIGHT_PX * len(lines) + 6)
+    image[rows] = image[rows] // 3
     for line_number, line in enumerate(lines, start=1):
         origin = (4, line_number * CAPTION_LINE_HEIGHT_PX)
         cv2.putText(image, line, origin, cv2.FONT_HERSHEY_SIMPLEX, 0.45, NEUTRAL_COLOUR_BGR)

@@ -46,7 +46,7 @@ def _measure_px_per_metre(poses: PoseSequence) -> FloatArray:
 
     def measure_spread(points: FloatArray) -> FloatArray:
         offsets = points - points.mean(axis=1, keepdims=True)
-        return np.maximum(compute_length(offsets).mean(axis=1), MIN_SPREAD)
+        return np.asarray(compute_length(offsets).mean(axis=1).clip(min=MIN_SPREAD))
 
     spread_px = measure_spread(poses.xy_px[:, LIMB_LANDMARKS])
     return spread_px / measure_spread(poses.world_xyz_m[:, LIMB_LANDMARKS, :2])
@@ -54,4 +54,4 @@ def _measure_px_per_metre(poses: PoseSequence) -> FloatArray:
 
 def _measure_longer_limb_px(poses: PoseSequence, limbs: tuple[list[Landmark], ...]) -> FloatArray:
     segments_px = np.diff(poses.xy_px[:, np.array(limbs)], axis=2)
-    return np.maximum(compute_length(segments_px).sum(axis=2).max(axis=1), MIN_LENGTH_PX)
+    return np.asarray(compute_length(segments_px).sum(axis=2).max(axis=1).clip(min=MIN_LENGTH_PX))

@@ -5,7 +5,7 @@ import numpy as np
 from sectorline.engine.motion.geometry import wrap_angle_deg
 from sectorline.engine.motion.landmark_groups import SHOULDERS
 from sectorline.engine.motion.prior import MotionPrior
-from sectorline.engine.motion.smoothing import downweight_outliers, smooth_samples
+from sectorline.engine.motion.smoothing import compute_inlier_shares, smooth_samples
 from sectorline.engine.pose.sequence import FloatArray, Landmark, PoseSequence
 
 YAW_CUTOFF_HZ = 4.0
@@ -24,10 +24,11 @@ def estimate_chest_yaw_deg(
     poses: PoseSequence, grid_sec: FloatArray, prior: MotionPrior
 ) -> FloatArray:
     yaw_deg = _unwrap_yaw_deg(np.degrees(measure_shoulder_yaw_rad(poses)), prior)[:, None]
-    weights = downweight_outliers(
+    weights = poses.confidence[:, SHOULDERS].mean(axis=1)
+    weights *= compute_inlier_shares(
         poses.times_sec,
         yaw_deg,
-        poses.confidence[:, SHOULDERS].mean(axis=1),
+        weights,
         grid_sec,
         OUTLIER_CUTOFF_HZ * prior.playback_speed,
         OUTLIER_TOLERANCE_DEG,

@@ -1,15 +1,18 @@
 """From raw poses to a Motion: mirror, repair swaps, reject outliers, filter and resample."""
 
+from dataclasses import replace
+
 import numpy as np
 from numpy.typing import NDArray
 
 from sectorline.engine.enums import Handedness
 from sectorline.engine.motion.body_scale import estimate_body_scale
 from sectorline.engine.motion.chest_yaw import estimate_chest_yaw_deg
+from sectorline.engine.motion.landmark_groups import EARS, HIPS, SHOULDERS
 from sectorline.engine.motion.mirroring import convert_to_right_handed
 from sectorline.engine.motion.motion import SAMPLE_RATE_HZ, Motion
 from sectorline.engine.motion.prior import MotionPrior, create_neutral_prior
-from sectorline.engine.motion.smoothing import downweight_outliers, smooth_samples
+from sectorline.engine.motion.smoothing import compute_inlier_shares, smooth_samples
 from sectorline.engine.motion.swap_repair import repair_swaps
 from sectorline.engine.pose.sequence import LANDMARK_COUNT, FloatArray, Landmark, PoseSequence
 
@@ -18,22 +21,15 @@ LIMB_CUTOFF_HZ = 8.0
 OUTLIER_CUTOFF_HZ = 5.0
 OUTLIER_TOLERANCE_TORSOS = 0.45
 """A throwing wrist leaves the path that is smoothed at OUTLIER_CUTOFF_HZ by less than this."""
-FULL_WEIGHT_CONFIDENCE = 0.5
+FULL_WEIGHT_CONFIDENCE = 0.65
+"""A clearly seen joint. Below it, a sample's weight falls with the square of its confidence."""
 MIN_SEEN_CONFIDENCE = 0.1
 MAX_BRIDGED_GAP_SEC = 0.2
 """Real time. A landmark that is hidden for longer is unseen, not interpolated."""
 MAX_SAMPLE_INTERVAL_SEC = 0.6
 """Clip time. Sparse sampling stays below it, so a longer interval means that tracking was lost."""
 
-_TRUNK_LANDMARKS = {
-    Landmark.NOSE,
-    Landmark.LEFT_EAR,
-    Landmark.RIGHT_EAR,
-    Landmark.LEFT_SHOULDER,
-    Landmark.RIGHT_SHOULDER,
-    Landmark.LEFT_HIP,
-    Landmark.RIGHT_HIP,
-}
+_TRUNK_LANDMARKS = [Landmark.NOSE, *EARS, *SHOULDERS, *HIPS]
 
 
 def clean_poses(
@@ -42,52 +38,61 @@ def clean_poses(
     """Return the right-handed Motion of poses, which must have at least three samples."""
     poses = convert_to_right_handed(poses, handedness)
     prior = prior or create_neutral_prior(len(poses.times_sec))
-    times_sec, playback_speed = poses.times_sec, prior.playback_speed
-    first_index, last_index = np.round(times_sec[[0, -1]] * SAMPLE_RATE_HZ)
+    first_index, last_index = np.round(poses.times_sec[[0, -1]] * SAMPLE_RATE_HZ)
     grid_sec = np.arange(first_index, last_index + 1) / SAMPLE_RATE_HZ
     scale = estimate_body_scale(poses, grid_sec)
-    torso_length_px = np.interp(times_sec, grid_sec, scale.torso_length_px)
+    torso_length_px = np.interp(poses.times_sec, grid_sec, scale.torso_length_px)
     poses = repair_swaps(poses, torso_length_px, prior)
-    is_inside = is_inside_frame(poses)
+    poses = replace(poses, confidence=poses.confidence * is_inside_frame(poses))
 
     xy_px = np.full((len(grid_sec), LANDMARK_COUNT, 2), np.nan)
     world_xyz_m = np.full((len(grid_sec), LANDMARK_COUNT, 3), np.nan)
     confidence = np.zeros((len(grid_sec), LANDMARK_COUNT))
     for landmark in Landmark:
-        raw_xy_px = poses.xy_px[:, landmark] * (1, -1) + (0, poses.frame_height_px)
-        raw_xyz_m = poses.world_xyz_m[:, landmark] * (1, -1, -1)
-        raw_confidence = poses.confidence[:, landmark] * is_inside[:, landmark]
-        weights = downweight_outliers(
-            times_sec,
-            raw_xy_px,
-            np.minimum(raw_confidence / FULL_WEIGHT_CONFIDENCE, 1.0),
-            grid_sec,
-            OUTLIER_CUTOFF_HZ * playback_speed,
-            tolerance=OUTLIER_TOLERANCE_TORSOS * torso_length_px,
+        xy_px[:, landmark], world_xyz_m[:, landmark], confidence[:, landmark] = _filter_landmark(
+            poses, landmark, torso_length_px, grid_sec, prior.playback_speed
         )
-        cutoff_hz = TRUNK_CUTOFF_HZ if landmark in _TRUNK_LANDMARKS else LIMB_CUTOFF_HZ
-        path = smooth_samples(
-            times_sec,
-            np.hstack([raw_xy_px, raw_xyz_m]),
-            weights,
-            grid_sec,
-            cutoff_hz * playback_speed,
-        )
-        is_trusted = weights * FULL_WEIGHT_CONFIDENCE >= MIN_SEEN_CONFIDENCE
-        is_seen = _find_seen_samples(times_sec, is_trusted, grid_sec, playback_speed)
-        xy_px[is_seen, landmark] = path[is_seen, :2]
-        world_xyz_m[is_seen, landmark] = path[is_seen, 2:]
-        confidence[is_seen, landmark] = np.interp(grid_sec[is_seen], times_sec, raw_confidence)
 
     return Motion(
         times_sec=grid_sec,
-        xy_px=xy_px,
-        world_xyz_m=world_xyz_m,
+        xy_px=xy_px * (1, -1) + (0, poses.frame_height_px),
+        world_xyz_m=world_xyz_m * (1, -1, -1),
         confidence=confidence,
         chest_yaw_deg=estimate_chest_yaw_deg(poses, grid_sec, prior),
         scale=scale,
-        playback_speed=playback_speed,
+        playback_speed=prior.playback_speed,
     )
+
+
+def _filter_landmark(
+    poses: PoseSequence,
+    landmark: Landmark,
+    torso_length_px: FloatArray,
+    grid_sec: FloatArray,
+    playback_speed: float,
+) -> tuple[FloatArray, FloatArray, FloatArray]:
+    """Return xy_px, world_xyz_m and confidence at grid_sec, in the axes of poses."""
+    times_sec, xy_px = poses.times_sec, poses.xy_px[:, landmark]
+    weights = np.minimum(poses.confidence[:, landmark] / FULL_WEIGHT_CONFIDENCE, 1.0) ** 2
+    inlier_shares = compute_inlier_shares(
+        times_sec,
+        xy_px,
+        weights,
+        grid_sec,
+        OUTLIER_CUTOFF_HZ * playback_speed,
+        tolerance=OUTLIER_TOLERANCE_TORSOS * torso_length_px,
+    )
+    cutoff_hz = TRUNK_CUTOFF_HZ if landmark in _TRUNK_LANDMARKS else LIMB_CUTOFF_HZ
+    values = np.hstack([xy_px, poses.world_xyz_m[:, landmark]])
+    path = smooth_samples(
+        times_sec, values, weights * inlier_shares, grid_sec, cutoff_hz * playback_speed
+    )
+
+    confidence = poses.confidence[:, landmark] * inlier_shares
+    is_trusted = confidence >= MIN_SEEN_CONFIDENCE
+    is_seen = _find_seen_samples(times_sec, is_trusted, grid_sec, playback_speed)
+    path[~is_seen] = np.nan
+    return path[:, :2], path[:, 2:], np.interp(grid_sec, times_sec, confidence) * is_seen
 
 
 def is_inside_frame(poses: PoseSequence) -> NDArray[np.bool_]:

@@ -3,6 +3,7 @@
 import numpy as np
 
 from sectorline.engine.enums import Handedness, Joint
+from sectorline.engine.motion.landmark_groups import EARS
 from sectorline.engine.motion.mirroring import OPPOSITE_INDICES
 from sectorline.engine.motion.motion import Motion
 from sectorline.engine.pose.sequence import Landmark, PoseSequence
@@ -33,6 +34,4 @@ def build_pose_track(motion: Motion, poses: PoseSequence, handedness: Handedness
 
 
 def _get_landmarks(joint: Joint) -> list[Landmark]:
-    if joint is Joint.HEAD:
-        return [Landmark.LEFT_EAR, Landmark.RIGHT_EAR]
-    return [Landmark[joint.name]]
+    return EARS if joint is Joint.HEAD else [Landmark[joint.name]]

@@ -48,7 +48,7 @@ def interpolate_columns(
     return np.column_stack([np.interp(query_sec, times_sec, column) for column in values.T])
 
 
-def downweight_outliers(
+def compute_inlier_shares(
     times_sec: FloatArray,
     values: FloatArray,
     weights: FloatArray,
@@ -56,10 +56,10 @@ def downweight_outliers(
     cutoff_hz: float,
     tolerance: FloatArray | float,
 ) -> FloatArray:
-    """Return weights that halve at a distance of tolerance from the smoothed path."""
-    robust_weights = weights
+    """Return a factor for each weight: 1 on the smoothed path, and 0.5 at tolerance from it."""
+    shares = np.ones_like(weights)
     for _ in range(REWEIGHTING_COUNT):
-        path = smooth_samples(times_sec, values, robust_weights, grid_sec, cutoff_hz)
+        path = smooth_samples(times_sec, values, weights * shares, grid_sec, cutoff_hz)
         residuals = compute_length(values - interpolate_columns(times_sec, grid_sec, path))
-        robust_weights = weights / (1 + (residuals / tolerance) ** 4)
-    return robust_weights
+        shares = 1 / (1 + (residuals / tolerance) ** 4)
+    return shares

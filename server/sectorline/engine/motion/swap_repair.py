@@ -21,11 +21,11 @@ EVIDENCE_WEIGHT = 0.04
 
 _BODY_HALVES = (
     (
-        range(Landmark.LEFT_HIP),
+        np.arange(Landmark.LEFT_HIP),
         [Landmark.LEFT_SHOULDER, Landmark.LEFT_ELBOW, Landmark.LEFT_WRIST],
     ),
     (
-        range(Landmark.LEFT_HIP, LANDMARK_COUNT),
+        np.arange(Landmark.LEFT_HIP, LANDMARK_COUNT),
         [Landmark.LEFT_HIP, Landmark.LEFT_KNEE, Landmark.LEFT_ANKLE],
     ),
 )

@@ -36,13 +36,19 @@ class _Alignment:
     """It runs backwards in time, from the end of the template to the release."""
 
 
-def match_template(posture: Posture, template: Template) -> Match | None:
-    """Return the best match, or None if the track is too short for the required steps."""
-    if len(posture.times_sec) < MIN_SAMPLE_COUNT:
+def match_template(
+    posture: Posture, template: Template, start_sec: float = -np.inf, end_sec: float = np.inf
+) -> Match | None:
+    """Return the best match from start_sec to end_sec, or None if the required steps do not fit."""
+    samples = np.flatnonzero((posture.times_sec > start_sec) & (posture.times_sec < end_sec))
+    if len(samples) < MIN_SAMPLE_COUNT:
         return None
     evidence = compute_evidence(posture, template, THROW_YAWS_RAD)
     alignment = max(
-        (_align_steps(posture.times_sec, evidence, template, speed) for speed in PLAYBACK_SPEEDS),
+        (
+            _align_steps(posture.times_sec[samples], evidence[:, samples], template, speed)
+            for speed in PLAYBACK_SPEEDS
+        ),
         key=lambda candidate: candidate.totals.max(),
     )
     if np.isneginf(alignment.totals.max()):

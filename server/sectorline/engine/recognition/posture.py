@@ -12,7 +12,7 @@ from sectorline.engine.motion.chest_yaw import measure_shoulder_yaw_rad
 from sectorline.engine.motion.geometry import compute_length
 from sectorline.engine.motion.landmark_groups import ANKLES, HIPS, SHOULDERS
 from sectorline.engine.motion.mirroring import OPPOSITE_INDICES, convert_to_right_handed
-from sectorline.engine.pose.sequence import FloatArray, Landmark, PoseSequence
+from sectorline.engine.pose.sequence import LANDMARK_COUNT, FloatArray, Landmark, PoseSequence
 
 LEG_LENGTH_TORSOS = 1.7
 TRUNK_LENGTH_TORSOS = 1.04
@@ -57,21 +57,6 @@ class Posture:
     swapped_parts: dict[BodyPart, PartTrack]
     """Where each part is if the model exchanged left and right."""
 
-    def cut(self, start_sec: float, end_sec: float) -> "Posture":
-        is_kept = (self.times_sec > start_sec) & (self.times_sec < end_sec)
-
-        def cut_tracks(tracks: dict[BodyPart, PartTrack]) -> dict[BodyPart, PartTrack]:
-            return {part: PartTrack(*np.array(track)[:, is_kept]) for part, track in tracks.items()}
-
-        return Posture(
-            self.handedness,
-            self.times_sec[is_kept],
-            self.chest_yaw_rad[is_kept],
-            self.ankle_gap_m[is_kept],
-            cut_tracks(self.parts),
-            cut_tracks(self.swapped_parts),
-        )
-
 
 def measure_posture(poses: PoseSequence, handedness: Handedness) -> Posture:
     poses = convert_to_right_handed(poses, handedness)
@@ -106,6 +91,6 @@ def measure_posture(poses: PoseSequence, handedness: Handedness) -> Posture:
         poses.times_sec,
         chest_yaw_rad=measure_shoulder_yaw_rad(poses),
         ankle_gap_m=compute_length(np.diff(poses.world_xyz_m[:, ANKLES], axis=1)[:, 0]),
-        parts=measure_parts(sorted(OPPOSITE_INDICES)),
+        parts=measure_parts(list(range(LANDMARK_COUNT))),
         swapped_parts=measure_parts(list(OPPOSITE_INDICES)),
     )

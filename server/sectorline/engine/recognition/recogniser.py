@@ -1,6 +1,6 @@
 """Decides whether the poses show the throw that the athlete selected."""
 
-from collections.abc import Iterable
+from itertools import product, starmap
 
 from sectorline.engine.enums import Handedness, NoThrowReason, ShotStyle, ThrowEvent
 from sectorline.engine.motion.cleaning import clean_poses
@@ -10,11 +10,11 @@ from sectorline.engine.recognition.camera_view import classify_camera_view
 from sectorline.engine.recognition.framing import find_framing_fault, has_person
 from sectorline.engine.recognition.match import Match
 from sectorline.engine.recognition.motion_prior import build_motion_prior
-from sectorline.engine.recognition.posture import Posture, measure_posture
+from sectorline.engine.recognition.posture import measure_posture
 from sectorline.engine.recognition.recognised_throw import RecognisedThrow
 from sectorline.engine.recognition.selection import select_throw
 from sectorline.engine.recognition.shot_style import detect_shot_style
-from sectorline.engine.recognition.templates import Template, load_templates
+from sectorline.engine.recognition.templates import load_templates
 from sectorline.engine.recognition.verification import DELIVERY_SEC, is_convincing
 from sectorline.engine.report import NoThrowDetails
 
@@ -67,7 +67,8 @@ def _find_throw(poses: PoseSequence, event: ThrowEvent, handedness: Handedness) 
     """Return a throw of event and handedness or, if another is clearly shown, that one."""
     postures = [measure_posture(poses, assumed_hand) for assumed_hand in Handedness]
     templates = [template for template in load_templates() if template.event]
-    matches = list(filter(is_convincing, _match_templates(postures, templates)))
+    candidates = starmap(match_template, product(postures, templates))
+    matches = [match for match in candidates if match and is_convincing(match)]
     if not matches:
         return None
 
@@ -88,11 +89,9 @@ def _is_other_sport(match: Match) -> bool:
         match.release_sec + offset_sec / match.playback_speed
         for offset_sec in OTHER_SPORT_RANGE_SEC
     )
-    templates = [template for template in load_templates() if template.event is None]
-    rivals = _match_templates([match.posture.cut(start_sec, end_sec)], templates)
-    return any(rival.evidence > match.evidence for rival in rivals)
-
-
-def _match_templates(postures: Iterable[Posture], templates: list[Template]) -> list[Match]:
-    matches = (match_template(posture, template) for posture in postures for template in templates)
-    return [match for match in matches if match is not None]
+    rivals = (
+        match_template(match.posture, template, start_sec, end_sec)
+        for template in load_templates()
+        if template.event is None
+    )
+    return any(rival and rival.evidence > match.evidence for rival in rivals)

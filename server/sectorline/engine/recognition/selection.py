@@ -38,8 +38,9 @@ def _iterate_repeats(match: Match | None, min_evidence: float) -> Iterator[Match
         return
     yield match
     start_sec, end_sec = match.step_times_sec[[0, -1]]
-    for remainder in (match.posture.cut(-np.inf, start_sec), match.posture.cut(end_sec, np.inf)):
-        yield from _iterate_repeats(match_template(remainder, match.full_template), min_evidence)
+    for range_sec in ((-np.inf, start_sec), (end_sec, np.inf)):
+        repeat = match_template(match.posture, match.full_template, *range_sec)
+        yield from _iterate_repeats(repeat, min_evidence)
 
 
 def _get_interval_sec(first: Match, second: Match) -> float:
