@@ -6,7 +6,7 @@ from sectorline.engine import ranking, wording
 from sectorline.engine.catalogue.definitions import substitute_sides
 from sectorline.engine.drill_selection import select_drills
 from sectorline.engine.enums import PHASE_NAMES_BY_EVENT, Handedness, Joint, NoThrowReason
-from sectorline.engine.events.phases import PhaseRange, find_phase_ranges, find_timeline
+from sectorline.engine.events.phases import find_phase_ranges, find_timeline
 from sectorline.engine.interface import AnalysisRequest
 from sectorline.engine.measuring import SkippedCheck, run_checks
 from sectorline.engine.motion.mirroring import OPPOSITE_INDICES
@@ -42,7 +42,10 @@ def build_throw_report(
     fixes = ranking.rank_fixes(scored_checks, focus_areas, request.athlete_history.tracked_fix_keys)
     displaced_keys = ranking.find_displaced_fix_keys(scored_checks, fixes, focus_areas)
     strengths = ranking.select_strengths(scored_checks, fixes)
-    phase_ranges = find_phase_ranges(throw.event, timeline)
+    phase_times_sec = {
+        name: [_snap_to_frame(throw.motion.times_sec[index], pose_track) for index in indices]
+        for name, indices in find_phase_ranges(throw.event, timeline).items()
+    }
     return ThrowReport(
         model_version=model_version,
         event=throw.event,
@@ -53,14 +56,14 @@ def build_throw_report(
         release_sec=round(throw.release_sec, TIME_DECIMALS),
         strengths=[wording.describe_strength(scored, handedness) for scored in strengths],
         phases=[
-            _build_phase(
-                name, phase_ranges.get(name), scored_checks, skipped_checks, throw, request
-            )
+            _build_phase(name, phase_times_sec.get(name), scored_checks, skipped_checks, request)
             for name in PHASE_NAMES_BY_EVENT[throw.event]
         ],
         fixes=[_build_fix(scored, rank, request) for rank, scored in enumerate(fixes, start=1)],
         measurements=[
-            _build_measurement(scored, handedness, is_displaced=scored.check.key in displaced_keys)
+            _build_measurement(
+                scored, handedness, pose_track, is_displaced=scored.check.key in displaced_keys
+            )
             for scored in scored_checks
         ],
         unmeasured_checks=[_build_unmeasured_check(skipped) for skipped in skipped_checks],
@@ -70,31 +73,32 @@ def build_throw_report(
 
 def _build_phase(
     name: str,
-    phase_range: PhaseRange | None,
+    times_sec: Sequence[float] | None,
     scored_checks: Sequence[ScoredCheck],
     skipped_checks: Sequence[SkippedCheck],
-    throw: RecognisedThrow,
     request: AnalysisRequest,
 ) -> ReportPhase:
-    start_sec = end_sec = key_frame_sec = sub_score = None
-    if phase_range:
-        indices = [phase_range.start_index, phase_range.end_index, phase_range.key_frame_index]
-        start_sec, end_sec, key_frame_sec = throw.motion.times_sec[indices].round(TIME_DECIMALS)
-    if phase_checks := [scored for scored in scored_checks if scored.check.phase == name]:
-        sub_score = compute_mean_score(phase_checks)
-        comment = wording.describe_phase(phase_checks, request.handedness, request.focus_areas)
-    else:
-        comment = wording.describe_unmeasured_phase(
-            [skipped for skipped in skipped_checks if skipped.check.phase == name]
-        )
+    start_sec, key_frame_sec, end_sec = times_sec or (None, None, None)
+    measured = [scored for scored in scored_checks if scored.check.phase == name]
+    unmeasured = [skipped for skipped in skipped_checks if skipped.check.phase == name]
     return ReportPhase(
         name=name,
-        sub_score=sub_score,
-        comment=comment,
+        sub_score=compute_mean_score(measured) if measured else None,
+        comment=(
+            wording.describe_phase(measured, request.handedness, request.focus_areas)
+            if measured
+            else wording.describe_unmeasured_phase(unmeasured)
+        ),
         start_sec=start_sec,
         end_sec=end_sec,
         key_frame_sec=key_frame_sec,
     )
+
+
+def _snap_to_frame(time_sec: float, pose_track: PoseTrack) -> float:
+    """Return the time of the nearest tracked frame, so that a still and its skeleton agree."""
+    frame_times_sec = (frame.time_sec for frame in pose_track.frames)
+    return min(frame_times_sec, key=lambda frame_sec: abs(frame_sec - time_sec), default=time_sec)
 
 
 def _build_fix(scored: ScoredCheck, rank: int, request: AnalysisRequest) -> ReportFix:
@@ -113,7 +117,7 @@ def _build_fix(scored: ScoredCheck, rank: int, request: AnalysisRequest) -> Repo
 
 
 def _build_measurement(
-    scored: ScoredCheck, handedness: Handedness, *, is_displaced: bool
+    scored: ScoredCheck, handedness: Handedness, pose_track: PoseTrack, *, is_displaced: bool
 ) -> Measurement:
     check, observation = scored.check, scored.observation
     scale_min, scale_max = _compute_gauge_range(scored)
@@ -131,7 +135,7 @@ def _build_measurement(
         noise=scored.noise,
         score=scored.score,
         status=scored.status,
-        time_sec=round(observation.time_sec, TIME_DECIMALS),
+        time_sec=_snap_to_frame(observation.time_sec, pose_track),
         joints=[_get_joint(landmark, handedness) for landmark in observation.landmarks],
         cue=wording.get_cue(scored, handedness),
         is_displaced=is_displaced,

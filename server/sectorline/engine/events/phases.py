@@ -1,6 +1,7 @@
 """Finds a throw's timeline and divides it into the phases of its event."""
 
 from dataclasses import dataclass
+from typing import NamedTuple
 
 from sectorline.engine.enums import PHASE_NAMES_BY_EVENT, ShotStyle, ThrowEvent
 from sectorline.engine.events.body import Body
@@ -22,11 +23,10 @@ class PhaseDefinition:
     """The first of these that the timeline has shows it best. With none, the phase is absent."""
 
 
-@dataclass(frozen=True)
-class PhaseRange:
+class PhaseRange(NamedTuple):
     start_index: int
-    end_index: int
     key_frame_index: int
+    end_index: int
 
 
 _POWER_POSITION = PhaseDefinition((KeyMoment.RIGHT_TOUCHDOWN,), (KeyMoment.LEFT_TOUCHDOWN,))
@@ -97,6 +97,6 @@ def find_phase_ranges(event: ThrowEvent, timeline: Timeline) -> dict[str, PhaseR
         start_index = find_index(definition.start_moments)
         key_frame_index = find_index(definition.key_frame_moments)
         if start_index is not None and key_frame_index is not None:
-            ranges[name] = PhaseRange(start_index, end_index, key_frame_index)
+            ranges[name] = PhaseRange(start_index, key_frame_index, end_index)
             end_index = start_index
     return ranges

@@ -15,7 +15,7 @@ from sectorline.engine.interface import AnalysisRequest
 from sectorline.engine.motion.cleaning import clean_poses
 from sectorline.engine.motion.prior import create_neutral_prior
 from sectorline.engine.recognition.recognised_throw import RecognisedThrow
-from sectorline.engine.report import PoseTrack
+from sectorline.engine.report import PoseFrame, PoseTrack
 from sectorline.engine.report_builder import build_throw_report
 from sectorline.engine.scoring import ScoredCheck
 
@@ -84,11 +84,12 @@ def hide_landmarks(throw, landmarks, samples=slice(None)):
     return replace(throw, motion=motion)
 
 
-def create_report(throw, **request_fields):
+def create_report(throw, frame_times_sec=(), **request_fields):
     request = AnalysisRequest(
         Path(), throw.event, throw.handedness, throw.shot_style, **request_fields
     )
-    return build_throw_report(throw, request, PoseTrack(joints=[], frames=[]), "test")
+    frames = [PoseFrame(time_sec=time_sec, coordinates=[]) for time_sec in frame_times_sec]
+    return build_throw_report(throw, request, PoseTrack(joints=[], frames=frames), "test")
 
 
 def find_by_key(items, fix_key):

@@ -55,6 +55,15 @@ def test_evidence_names_the_own_joints_of_a_left_hander():
     assert measurement.joints == [Joint.RIGHT_HIP, Joint.RIGHT_KNEE, Joint.RIGHT_ANKLE]
 
 
+def test_evidence_and_key_frames_fall_on_tracked_frames(throw):
+    frame_times_sec = {index / 25 for index in range(200)}
+
+    report = create_report(throw, frame_times_sec)
+
+    assert {measurement.time_sec for measurement in report.measurements} <= frame_times_sec
+    assert {phase.key_frame_sec for phase in report.phases} <= frame_times_sec
+
+
 def test_focus_changes_no_score(throw):
     focused_report = create_report(throw, focus_areas=("entry", "block"))
 

@@ -37,10 +37,9 @@ def find_glide_timeline(body: Body) -> Timeline:
     count_samples, release_index = body.motion.count_samples, body.throw.release_index
     stride_legs = _trace_split_legs(body)
     planted_index = max(release_index - count_samples(MIN_PUT_SEC), 0)
-    first_index = release_index - count_samples(MAX_CROUCH_TO_RELEASE_SEC)
-    gathered_index = find_min_index(stride_legs, first_index, planted_index)
+    first_index = max(release_index - count_samples(MAX_CROUCH_TO_RELEASE_SEC), 0)
+    gathered_index, split_index = _find_largest_rise(stride_legs, first_index, planted_index)
     kick_legs = stride_legs - stride_legs[gathered_index]
-    split_index = find_max_index(kick_legs, gathered_index, planted_index)
     if kick_legs[split_index] < MIN_KICK_LEGS:
         return find_standing_timeline(body)
 
@@ -73,6 +72,12 @@ def _trace_split_legs(body: Body) -> FloatArray:
         return np.maximum(stride_legs, 0.0)
     gap_legs = compute_length(body.compute_offset_legs(RIGHT_ANKLE, LEFT_ANKLE))
     return np.hypot(stride_legs, smooth_series(body.motion, gap_legs))
+
+
+def _find_largest_rise(values: FloatArray, first_index: int, last_index: int) -> tuple[int, int]:
+    window = values[first_index : last_index + 1]
+    top_index = first_index + int((window - np.minimum.accumulate(window)).argmax())
+    return find_min_index(values, first_index, top_index), top_index
 
 
 def _find_left_touchdown_index(height_px: FloatArray, top_index: int, planted_index: int) -> int:
