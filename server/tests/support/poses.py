@@ -8,7 +8,7 @@ import numpy as np
 from evaluation.synthetic.camera import CameraSetup
 from evaluation.synthetic.projection import project_poses
 from evaluation.synthetic.throws import create_throw
-from sectorline.engine.motion.mirroring import OPPOSITE_INDICES
+from sectorline.engine.pose.sequence import OPPOSITE_INDICES
 
 
 @cache

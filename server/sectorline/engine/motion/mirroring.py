@@ -2,24 +2,10 @@
 
 from dataclasses import replace
 
-import numpy as np
-
 from sectorline.engine.enums import Handedness
-from sectorline.engine.pose.sequence import LANDMARK_COUNT, Landmark, PoseSequence
+from sectorline.engine.pose.sequence import OPPOSITE_INDICES, PoseSequence
 
 OPPOSITE_HANDEDNESS = {Handedness.LEFT: Handedness.RIGHT, Handedness.RIGHT: Handedness.LEFT}
-
-# The face is the nose, three points of each eye, the ears and the corners of the mouth. From the
-# shoulders on, left and right alternate.
-_OPPOSITE_FACE_INDICES = [0, 4, 5, 6, 1, 2, 3, 8, 7, 10, 9]
-OPPOSITE_INDICES = np.array(
-    _OPPOSITE_FACE_INDICES
-    + [
-        index + 1 if index % 2 else index - 1
-        for index in range(Landmark.LEFT_SHOULDER, LANDMARK_COUNT)
-    ]
-)
-"""For each landmark, the index of the same landmark on the other side of the body."""
 
 
 def mirror_poses(poses: PoseSequence) -> PoseSequence:

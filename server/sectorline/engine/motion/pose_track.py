@@ -4,9 +4,8 @@ import numpy as np
 
 from sectorline.engine.enums import Handedness, Joint
 from sectorline.engine.motion.landmark_groups import EARS
-from sectorline.engine.motion.mirroring import OPPOSITE_INDICES
 from sectorline.engine.motion.motion import Motion
-from sectorline.engine.pose.sequence import Landmark, PoseSequence
+from sectorline.engine.pose.sequence import OPPOSITE_INDICES, Landmark, PoseSequence
 from sectorline.engine.report import PoseFrame, PoseTrack
 
 COORDINATE_DECIMALS = 4

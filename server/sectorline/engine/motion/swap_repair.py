@@ -10,9 +10,14 @@ import numpy as np
 from numpy.typing import NDArray
 
 from sectorline.engine.motion.geometry import compute_length
-from sectorline.engine.motion.mirroring import OPPOSITE_INDICES
 from sectorline.engine.motion.prior import MotionPrior
-from sectorline.engine.pose.sequence import LANDMARK_COUNT, FloatArray, Landmark, PoseSequence
+from sectorline.engine.pose.sequence import (
+    LANDMARK_COUNT,
+    OPPOSITE_INDICES,
+    FloatArray,
+    Landmark,
+    PoseSequence,
+)
 
 RELABEL_COST = 0.06
 """Torso lengths of acceleration for each relabelled sample: the model is right on most frames."""

@@ -11,8 +11,14 @@ from sectorline.engine.motion.body_scale import estimate_body_scale
 from sectorline.engine.motion.chest_yaw import measure_shoulder_yaw_rad
 from sectorline.engine.motion.geometry import compute_length
 from sectorline.engine.motion.landmark_groups import ANKLES, HIPS, SHOULDERS
-from sectorline.engine.motion.mirroring import OPPOSITE_INDICES, convert_to_right_handed
-from sectorline.engine.pose.sequence import LANDMARK_COUNT, FloatArray, Landmark, PoseSequence
+from sectorline.engine.motion.mirroring import convert_to_right_handed
+from sectorline.engine.pose.sequence import (
+    LANDMARK_COUNT,
+    OPPOSITE_INDICES,
+    FloatArray,
+    Landmark,
+    PoseSequence,
+)
 
 LEG_LENGTH_TORSOS = 1.7
 TRUNK_LENGTH_TORSOS = 1.04

@@ -32,13 +32,14 @@ def select_throw(matches: Sequence[Match]) -> Match:
     return max(throws, key=lambda throw: throw.measure_tempo(*DELIVERY_SEC))
 
 
-def _iterate_repeats(match: Match | None, min_evidence: float) -> Iterator[Match]:
-    """Yield match, and the convincing matches of its template before and after it."""
+def _iterate_repeats(
+    match: Match | None, min_evidence: float, start_sec: float = -np.inf, end_sec: float = np.inf
+) -> Iterator[Match]:
+    """Yield match, and the other convincing matches of its template from start_sec to end_sec."""
     if match is None or match.evidence < min_evidence or not is_convincing(match):
         return
     yield match
-    start_sec, end_sec = match.step_times_sec[[0, -1]]
-    for range_sec in ((-np.inf, start_sec), (end_sec, np.inf)):
+    for range_sec in ((start_sec, match.step_times_sec[0]), (match.step_times_sec[-1], end_sec)):
         repeat = match_template(match.posture, match.full_template, *range_sec)
         yield from _iterate_repeats(repeat, min_evidence)
 
