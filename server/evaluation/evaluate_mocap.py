@@ -5,6 +5,7 @@ from pathlib import Path
 
 import click
 import numpy as np
+from tabulate import tabulate
 
 from evaluation.mocap.recordings import read_recording
 from evaluation.mocap.true_values import compute_true_values
@@ -12,7 +13,6 @@ from evaluation.options import model_directory_option
 from evaluation.synthetic.camera import AZIMUTH_DEG_BY_VIEW
 from evaluation.synthetic.cases import analyse_motion
 from evaluation.synthetic.rendered_poses import extract_rendered_poses
-from evaluation.table import format_table
 from sectorline.engine.catalogue.lookup import list_checks
 from sectorline.engine.enums import CameraView, ShotStyle, ThrowEvent
 from sectorline.engine.report import ThrowReport
@@ -39,7 +39,7 @@ def evaluate_mocap(directory: Path, model_directory: Path) -> None:
     for row in rows:
         row += [format_errors(errors[row[0], view]) for view in AZIMUTH_DEG_BY_VIEW]
     click.echo("Each cell is the root-mean-square error (mean error, throws measured).")
-    click.echo(format_table(["Check", "Unit", "Noise", *AZIMUTH_DEG_BY_VIEW], rows))
+    click.echo(tabulate(rows, ["Check", "Unit", "Noise", *AZIMUTH_DEG_BY_VIEW], "github"))
 
 
 def measure_errors(csv_paths: list[Path], model_directory: Path) -> Errors:

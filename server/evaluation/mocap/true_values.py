@@ -47,6 +47,8 @@ def compute_true_values(motion: BodyMotion) -> dict[str, float]:
 
 def _compute_true_angles_deg(motion: BodyMotion) -> dict[str, float]:
     moments_sec = motion.key_moments_sec
+    toe_off_sec = moments_sec["right_toe_off"]
+    start = _cut_interval(motion, toe_off_sec - WIND_UP_SEC, toe_off_sec)
     landing = _cut_interval(motion, moments_sec["right_touchdown"], moments_sec["release"])
     power = _cut_interval(motion, moments_sec["left_touchdown"])
     strike = _cut_interval(motion, moments_sec["release"] - ARM_STRIKE_SEC, moments_sec["release"])
@@ -57,6 +59,7 @@ def _compute_true_angles_deg(motion: BodyMotion) -> dict[str, float]:
     arm = release.compute_offset("right_shoulder", "right_wrist")
     _, trunk_y, trunk_z = release.compute_offset("hip", "shoulder")[0]
     return {
+        "shot.rotational_upright_start": start.compute_knee_angle_deg("left").min(),
         "shot.upright_power_position": landing.compute_knee_angle_deg("right").min(),
         "shot.early_shoulder_rotation": np.degrees(np.arctan2(-shoulder_x, shoulder_z)) % 360,
         "shot.low_elbow": _compute_angle_deg(upper_arm, -UP)[0],
@@ -74,14 +77,13 @@ def _compute_true_percentages(motion: BodyMotion) -> dict[str, float]:
     power = _cut_interval(motion, moments_sec["left_touchdown"])
     recovery = _cut_interval(motion, release_sec, release_sec + RECOVERY_SEC)
 
-    sweep_m = drive.compute_offset("left_ankle", "right_ankle")
+    sweep_x_m, _, sweep_z_m = drive.compute_offset("left_ankle", "right_ankle").T
+    is_sweeping = (sweep_x_m < 0) & (sweep_z_m > 0)
     stance_m = (power.compute_offset("right_ankle", "left_ankle") @ TOWARD_SECTOR)[0]
     drifts_m = _compute_hip_offsets(recovery, "ankle") @ RIGHTWARD
     lengths_m = {
-        "shot.upright_start": (_compute_hip_offsets(start, "ankle") @ UP).max(axis=0).min(),
-        "shot.rotational_narrow_sweep": np.hypot(*sweep_m[sweep_m[:, 0] < 0, ::2].T).max(),
-        "shot.rotational_short_drive": (sweep_m @ TOWARD_SECTOR).max(),
-        "shot.base_width": stance_m,
+        "shot.rotational_narrow_sweep": np.hypot(sweep_x_m, sweep_z_m)[is_sweeping].max(),
+        "shot.rotational_short_drive": sweep_x_m.max(),
         "shot.forward_imbalance": _compute_hip_offsets(recovery, "toe")[..., 0].min(axis=0).max(),
         "shot.lateral_imbalance": max(drifts_m.min(axis=0).max(), -drifts_m.max(axis=0).min(), 0),
     }
