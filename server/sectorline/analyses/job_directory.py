@@ -1,26 +1,45 @@
-"""Temporary directories of jobs. They hold the original upload, so none may be left behind."""
+"""Temporary directories of jobs. They hold the original upload, so none may be left behind.
 
+A job locks its directory before it writes to it. A directory with files and no lock therefore
+belongs to a worker that was killed, and the next job on the host deletes it.
+"""
+
+import fcntl
+import os
 import shutil
-import time
 from collections.abc import Iterator
 from contextlib import contextmanager, suppress
 from pathlib import Path
 from tempfile import TemporaryDirectory, gettempdir
 
-JOB_DIRECTORY_PREFIX = "sectorline-job-"
-STALE_DIRECTORY_AGE_SEC = 600
+JOB_DIRECTORY_PREFIX = "sectorline-analysis-"
 
 
 @contextmanager
 def create_job_directory() -> Iterator[Path]:
     _delete_stale_directories()
-    with TemporaryDirectory(prefix=JOB_DIRECTORY_PREFIX) as directory:
+    with (
+        TemporaryDirectory(prefix=JOB_DIRECTORY_PREFIX, ignore_cleanup_errors=True) as directory,
+        _lock_directory(Path(directory)),
+    ):
         yield Path(directory)
 
 
+@contextmanager
+def _lock_directory(directory: Path) -> Iterator[None]:
+    """Raise BlockingIOError if another job holds the lock."""
+    descriptor = os.open(directory, os.O_RDONLY)
+    try:
+        fcntl.flock(descriptor, fcntl.LOCK_EX | fcntl.LOCK_NB)
+        yield
+    finally:
+        os.close(descriptor)
+
+
 def _delete_stale_directories() -> None:
-    """Delete the directories of workers on this host that were killed during a job."""
     for directory in Path(gettempdir()).glob(f"{JOB_DIRECTORY_PREFIX}*"):
-        with suppress(FileNotFoundError):
-            if time.time() - directory.stat().st_mtime > STALE_DIRECTORY_AGE_SEC:
-                shutil.rmtree(directory, ignore_errors=True)
+        # It may be locked, already deleted, or another user's.
+        with suppress(OSError):
+            if any(directory.iterdir()):
+                with _lock_directory(directory):
+                    shutil.rmtree(directory)

@@ -2,13 +2,17 @@ from datetime import datetime, timedelta
 
 import pytest
 
+from dev.canned_report import CannedResult, build_canned_report
 from sectorline.clock import get_utc_now
+from sectorline.engine.enums import ThrowEvent
 from tests.factories import create_completed_analysis
 from tests.support.api import get_error
 
 
 @pytest.fixture
-def path(user):
+def path(user, time_machine):
+    """The clock is stopped, so that the signed URLs of two responses are equal."""
+    time_machine.move_to(get_utc_now(), tick=False)
     return f"/analyses/{create_completed_analysis(user, note='Windy', distance=30).id}"
 
 
@@ -58,7 +62,20 @@ def test_date_within_clock_skew_is_clamped_to_now(client, path):
 
     response = client.patch(path, json={"thrownAt": thrown_at.isoformat()})
 
-    assert datetime.fromisoformat(response.json["thrownAt"]) <= get_utc_now()
+    assert datetime.fromisoformat(response.json["thrownAt"]) == get_utc_now()
+
+
+def test_corrected_label_counts_for_the_athletes_tracker(client, user):
+    create_completed_analysis(user)
+    tracking = {"event": "discus", "fixKey": "discus.early_arm", "status": "active"}
+    client.put("/fix-tracking", json=tracking)
+    report = build_canned_report(ThrowEvent.DISCUS, CannedResult(fix_keys=[]))
+    create_completed_analysis(user, report)
+    mislabelled = create_completed_analysis(user, report, athlete_label="Sam")
+
+    client.patch(f"/analyses/{mislabelled.id}", json={"athleteLabel": None})
+
+    assert client.get("/progress?event=discus").json["trackedFixes"][0]["status"] == "resolved"
 
 
 def test_deleted_analysis_is_not_found(client, path):

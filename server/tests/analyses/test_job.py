@@ -1,5 +1,4 @@
 import json
-import os
 import tempfile
 
 import pytest
@@ -7,7 +6,7 @@ from structlog.contextvars import merge_contextvars
 from structlog.testing import capture_logs
 
 from dev.canned_report import build_canned_report
-from sectorline.analyses.job_directory import JOB_DIRECTORY_PREFIX
+from sectorline.analyses.job_directory import JOB_DIRECTORY_PREFIX, create_job_directory
 from sectorline.engine.enums import PHASE_NAMES_BY_EVENT, ThrowEvent
 from tests.media.videos import decode_jpeg
 from tests.support.api import (
@@ -230,15 +229,22 @@ def test_failed_job_leaves_no_temporary_file(client, engine, run_jobs, temporary
 
 def test_job_deletes_the_directory_of_a_killed_worker(client, run_jobs, temporary_directory):
     stale_directory = temporary_directory / f"{JOB_DIRECTORY_PREFIX}stale"
-    live_directory = temporary_directory / f"{JOB_DIRECTORY_PREFIX}live"
     stale_directory.mkdir()
-    live_directory.mkdir()
-    os.utime(stale_directory, (0, 0))
+    (stale_directory / "upload").touch()
     submit_analysis(client)
 
     run_jobs()
 
-    assert list(temporary_directory.iterdir()) == [live_directory]
+    assert not stale_directory.exists()
+
+
+@pytest.mark.usefixtures("temporary_directory")
+def test_job_keeps_the_directory_of_a_running_job():
+    with create_job_directory() as running_directory:
+        (running_directory / "upload").touch()
+
+        with create_job_directory():
+            assert (running_directory / "upload").exists()
 
 
 def test_job_logs_the_analysis_id_with_stage_timings(client, run_jobs):

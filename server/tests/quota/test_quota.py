@@ -23,7 +23,7 @@ ONE_MINUTE_TO_MIDNIGHT = datetime(2030, 7, 2, 3, 59, tzinfo=UTC)
 
 @pytest.fixture
 def user(app, clock):
-    clock.move_to(ONE_MINUTE_TO_MIDNIGHT)
+    clock.move_to(ONE_MINUTE_TO_MIDNIGHT, tick=False)
     return create_user(time_zone="America/New_York")
 
 
