@@ -101,7 +101,11 @@ test('the score, cue and first fix of a portrait clip need no scrolling', async 
   page,
   account,
 }) => {
-  const { result } = await account.analyseClip(CLIP_GENERATORS.portrait());
+  const { result } = await account.addScriptedThrow(
+    { throwType: 'partial' },
+    {},
+    CLIP_GENERATORS.portrait(),
+  );
   await openApp(page, account);
 
   await openResult(page, /^Discus/);

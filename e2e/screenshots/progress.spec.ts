@@ -11,6 +11,7 @@ import {
   getDateDaysAgo,
 } from '../../src/testing/progressFixtures';
 import { getButton, openApp, openTab, pressButton } from '../support/app';
+import { captureOnText } from '../support/captureOnText';
 import { captureFallbackStates } from '../support/fallbackStates';
 import { expect, test } from '../support/fixtures';
 import { scrollToTop } from '../support/results';
@@ -129,28 +130,24 @@ test('a season of throws', async ({ page, account }) => {
   await pressButton(page, 'Close');
 
   await selectOption(page, 'Shot put');
-  await expect(page.getByText('No fixes tracked yet')).toBeVisible();
-  await captureState(page, 'progress-tracker-empty');
+  await captureOnText(page, 'No fixes tracked yet', 'progress-tracker-empty');
   await scrollToTop(page.getByText('Not enough throws yet'));
   await captureState(page, 'progress-plateau-too-few');
 
   await selectOption(page, 'Hammer');
-  await expect(page.getByText('No throws in the last 30 days')).toBeVisible();
-  await captureState(page, 'progress-none-in-range');
+  await captureOnText(page, 'No throws in the last 30 days', 'progress-none-in-range');
   await pressButton(page, 'Show all throws');
   await captureState(page, 'progress-many-throws');
   await scrollToTop(page.getByText('Nothing we measure'));
   await captureState(page, 'progress-plateau-none');
 
   await selectOption(page, 'Javelin');
-  await expect(page.getByText('one more javelin throw')).toBeVisible();
-  await captureState(page, 'progress-one-analysis');
+  await captureOnText(page, 'one more javelin throw', 'progress-one-analysis');
 });
 
 test('progress without data', async ({ page, account }) => {
   await openApp(page, account);
   await captureFallbackStates(page, 'progress', /\/progress\?/, () => openTab(page, 'Progress'));
 
-  await expect(page.getByText('No trend yet')).toBeVisible();
-  await captureState(page, 'progress-empty');
+  await captureOnText(page, 'No trend yet', 'progress-empty');
 });

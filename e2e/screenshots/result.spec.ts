@@ -1,4 +1,5 @@
 import { getButton, openApp, openTab, pressButton } from '../support/app';
+import { captureOnText } from '../support/captureOnText';
 import { getSamplePath } from '../support/clips';
 import { expect, test } from '../support/fixtures';
 import { emulatePhone, LANDSCAPE_PHONE, STANDARD_PHONE } from '../support/phone';
@@ -75,14 +76,12 @@ test('the actions of a result', async ({ page, account }) => {
 
   await page.getByRole('textbox', { name: 'Distance' }).fill('540');
   await pressButton(page, 'Save');
-  await expect(page.getByText(/distances run from/)).toBeVisible();
-  await captureState(page, 'edit-invalid');
+  await captureOnText(page, /distances run from/, 'edit-invalid');
 
   await page.getByRole('textbox', { name: 'Distance' }).fill('54');
   await page.context().setOffline(true);
   await pressButton(page, 'Save');
-  await expect(page.getByText('Not saved')).toBeVisible();
-  await captureState(page, 'edit-failed');
+  await captureOnText(page, 'Not saved', 'edit-failed');
 
   await pressButton(page, 'Back');
   await captureState(page, 'edit-discard');
@@ -123,6 +122,5 @@ test('a result that cannot load', async ({ page, account }) => {
   await captureState(page, 'result-video-failed');
 
   await page.context().setOffline(true);
-  await expect(page.getByText('Offline: the video needs signal')).toBeVisible();
-  await captureState(page, 'result-video-offline');
+  await captureOnText(page, 'Offline: the video needs signal', 'result-video-offline');
 });

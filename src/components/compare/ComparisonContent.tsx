@@ -9,6 +9,7 @@ import { usePlaybackValue } from '@/hooks/usePlaybackValue';
 import { usePlayerViewport } from '@/hooks/usePlayerViewport';
 import { useScrollToStart } from '@/hooks/useScrollToStart';
 import { findReleaseFixKey, isMeasuredAtRelease } from '@/lib/result/releaseChecks';
+import { describeMismatch } from '@/lib/result/resultWording';
 import { spacing } from '@/utils/theme';
 
 import { ChangeList } from './ChangeList';
@@ -20,6 +21,7 @@ export function ComparisonContent({ earlier, later, changes, isLikeForLike }: Co
   const [scrollRef, scrollToPlayers] = useScrollToStart();
   const controller = usePlaybackController(later.result, findReleaseFixKey(results));
   const evidenceKey = usePlaybackValue(controller, 'evidenceKey');
+  const isReady = usePlaybackValue(controller, 'isReady');
   const isSyncedAtRelease = evidenceKey === null || isMeasuredAtRelease(evidenceKey, results);
 
   function showCheck(fixKey: string) {
@@ -29,9 +31,11 @@ export function ComparisonContent({ earlier, later, changes, isLikeForLike }: Co
 
   const header = (
     <StackHeader title="Compare">
-      <AppText variant="detail" color="onSurfaceVariant" style={styles.syncLabel}>
-        {isSyncedAtRelease ? 'Synced at release' : 'Synced at this check'}
-      </AppText>
+      {isReady && (
+        <AppText variant="detail" color="onSurfaceVariant" style={styles.syncLabel}>
+          {isSyncedAtRelease ? 'Synced at release' : 'Synced at this check'}
+        </AppText>
+      )}
     </StackHeader>
   );
 
@@ -55,7 +59,8 @@ export function ComparisonContent({ earlier, later, changes, isLikeForLike }: Co
         {!isLikeForLike && (
           <Banner
             tone="info"
-            message="These throws differ in camera view, throw type or scoring version, so their scores aren't like for like."
+            title="Not like for like"
+            message={describeMismatch(earlier.result, later.result)}
           />
         )}
         <ChangeList changes={changes} selectedKey={evidenceKey} onSelect={showCheck} />

@@ -1,6 +1,5 @@
-import { useEventListener } from 'expo';
-import { useVideoPlayer, VideoView } from 'expo-video';
-import { useEffect, useState } from 'react';
+import { useVideoPlayer, VideoView, type VideoPlayerStatus } from 'expo-video';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { ClipSource } from '@/hooks/useClipSource';
@@ -29,10 +28,18 @@ export function ClipVideo({ source, isPrimary, ...overlayProps }: ClipVideoProps
     () => new ClipSynchroniser(player, controller, result, isPrimary),
   );
 
-  useEventListener(player, 'statusChange', ({ status }) => {
+  const handleStatus = useEffectEvent((status: VideoPlayerStatus) => {
     if (status === 'readyToPlay') source.setStatus('ready');
     if (status === 'error') source.setStatus('failed');
   });
+
+  useEffect(() => {
+    // Seeking during the load keeps the clip's first frame from showing under another's skeleton.
+    synchroniser.seekToFrame();
+    handleStatus(player.status);
+    const subscription = player.addListener('statusChange', ({ status }) => handleStatus(status));
+    return () => subscription.remove();
+  }, [player, synchroniser]);
 
   const isReady = source.status === 'ready';
   useEffect(() => (isReady ? synchroniser.connect() : undefined), [isReady, synchroniser]);

@@ -1,4 +1,4 @@
-import { useMemo, useSyncExternalStore } from 'react';
+import { useMemo, useState, useSyncExternalStore } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
@@ -16,6 +16,7 @@ import {
   positionSegments,
   type PositionedSegment,
 } from '@/lib/playback/timeline';
+import type { Point } from '@/utils/geometry';
 import { radii, spacing, type Theme } from '@/utils/theme';
 
 const THUMB_SIZE = 20;
@@ -42,17 +43,24 @@ export function PhaseScrubber({ controller, disabled }: PhaseScrubberProps) {
     () => positionSegments(controller.timeline, width, fontScale),
     [controller, width, fontScale],
   );
-  const dragGesture = useMemo(
-    () =>
-      Gesture.Pan()
-        .withTestId('scrub')
-        .enabled(!disabled)
-        .runOnJS(true)
-        .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-        .onUpdate(({ x }) => controller.scrubToFrame(getFrameAtX(segments, x)))
-        .onEnd(controller.pause),
-    [controller, segments, disabled],
-  );
+  // A drag that starts on a phase must not also count as a press of that phase.
+  const [hasDragged, setHasDragged] = useState(false);
+  const dragGesture = useMemo(() => {
+    const scrubToTouch = ({ x }: Point) => {
+      setHasDragged(true);
+      controller.scrubToFrame(getFrameAtX(segments, x));
+    };
+    return Gesture.Pan()
+      .withTestId('scrub')
+      .enabled(!disabled)
+      .runOnJS(true)
+      .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+      .onUpdate(scrubToTouch)
+      .onEnd((touch) => {
+        scrubToTouch(touch);
+        controller.pause();
+      });
+  }, [controller, segments, disabled]);
 
   return (
     <GestureDetector gesture={dragGesture}>
@@ -71,7 +79,8 @@ export function PhaseScrubber({ controller, disabled }: PhaseScrubberProps) {
               key={startIndex}
               aria-label={`Go to ${phaseName}`}
               disabled={disabled}
-              onPress={() => controller.showPhase(phaseName)}
+              onPressIn={() => setHasDragged(false)}
+              onPress={() => (hasDragged ? setHasDragged(false) : controller.showPhase(phaseName))}
               style={{ flex }}
             >
               <View style={[styles.bar, isCurrent && styles.currentBar]} />

@@ -3,6 +3,7 @@ import Svg, { G, Path } from 'react-native-svg';
 
 import { useTheme } from '@/contexts/ThemeContext';
 import type { Measurement } from '@/lib/api/types';
+import { computeBadgePosition } from '@/lib/playback/badgePosition';
 import { projectPoint } from '@/lib/playback/framing';
 import type { Pose } from '@/lib/playback/pose';
 import { getHighlight, getSkeletonLines } from '@/lib/playback/skeleton';
@@ -56,9 +57,7 @@ export function PoseDrawing({ pose, evidence, frameRect, viewport }: PoseDrawing
       {evidence && highlight && highlight.points.length > 0 && (
         <ValueBadge
           measurement={evidence}
-          highlight={highlight}
-          jointPoints={jointPoints}
-          viewport={viewport}
+          position={computeBadgePosition(highlight, jointPoints, viewport)}
         />
       )}
     </View>

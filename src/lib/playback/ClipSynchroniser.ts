@@ -40,6 +40,10 @@ export class ClipSynchroniser {
     return () => this.listeners.delete(listener);
   };
 
+  seekToFrame(): void {
+    seekPlayer(this.player, getSeekPositionSec(this.frameIndex, this.result.clip));
+  }
+
   /** Start following, once the player has loaded its source. Return a function that stops. */
   connect(): () => void {
     const unsubscribe = this.controller.subscribe(this.applyState);
@@ -74,7 +78,7 @@ export class ClipSynchroniser {
       if (!isRunning) this.applyRate(0);
       this.player.scrubbingModeOptions = { scrubbingModeEnabled: mode === 'scrubbing' };
       this.publishFrame(getNearestFrameIndex(targetSec, clip));
-      seekPlayer(this.player, getSeekPositionSec(this.frameIndex, clip));
+      this.seekToFrame();
     }
     this.applyRate(isRunning ? rate * this.rateFactor : 0);
   };

@@ -7,7 +7,6 @@ import {
   clamp,
   getBoundingRect,
   getCentre,
-  sum,
   type Point,
   type Rect,
   type Size,
@@ -28,6 +27,7 @@ export type Framing = (timeSec: number) => Rect;
 interface AthleteSample {
   timeSec: number;
   box: Rect;
+  centre: Point;
 }
 
 /** Joints exclude the top of the head, the hands and the implement, so they need a margin. */
@@ -87,21 +87,22 @@ export function projectPoint({ x, y }: Point, frameRect: Rect): Point {
 function getAthleteSamples(track: PoseTrack): AthleteSample[] {
   return track.frames.flatMap((frame) => {
     const points = [...getSamplePose(track, frame).values()];
-    return points.length > 0 ? { timeSec: frame.timeSec, box: getBoundingRect(points) } : [];
+    if (points.length === 0) return [];
+    const box = getBoundingRect(points);
+    return { timeSec: frame.timeSec, box, centre: getCentre(box) };
   });
 }
 
 /** The weights never reach zero, so the nearest samples decide across a gap in the track. */
 function computeSmoothedCentre(samples: AthleteSample[], timeSec: number): Point {
-  const weightedCentres = samples.map((sample) => ({
-    ...getCentre(sample.box),
-    weight: 1 / (1 + ((sample.timeSec - timeSec) / PANNING_WINDOW_SEC) ** 2) ** 4,
-  }));
-  const totalWeight = sum(weightedCentres.map(({ weight }) => weight));
-  return {
-    x: sum(weightedCentres.map(({ x, weight }) => x * weight)) / totalWeight,
-    y: sum(weightedCentres.map(({ y, weight }) => y * weight)) / totalWeight,
-  };
+  const total = { x: 0, y: 0, weight: 0 };
+  for (const sample of samples) {
+    const weight = (1 + ((sample.timeSec - timeSec) / PANNING_WINDOW_SEC) ** 2) ** -4;
+    total.x += weight * sample.centre.x;
+    total.y += weight * sample.centre.y;
+    total.weight += weight;
+  }
+  return { x: total.x / total.weight, y: total.y / total.weight };
 }
 
 /** Return the size of a box that holds the athlete in each of `samples` as the view pans. */
@@ -109,12 +110,11 @@ function computePanningSize(
   samples: AthleteSample[],
   getViewCentre: (timeSec: number) => Point,
 ): Size {
-  const sizes = samples.map(({ timeSec, box }) => {
+  const sizes = samples.map(({ timeSec, box, centre }) => {
     const viewCentre = getViewCentre(timeSec);
-    const boxCentre = getCentre(box);
     return {
-      width: box.width + 2 * Math.abs(boxCentre.x - viewCentre.x),
-      height: box.height + 2 * Math.abs(boxCentre.y - viewCentre.y),
+      width: box.width + 2 * Math.abs(centre.x - viewCentre.x),
+      height: box.height + 2 * Math.abs(centre.y - viewCentre.y),
     };
   });
   return {

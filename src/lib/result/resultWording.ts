@@ -61,6 +61,16 @@ export function describeThrowKind(
   return `${kind.throwType} ${noun} filmed ${CAMERA_VIEW_PHRASES[kind.cameraView]}`;
 }
 
+/** Say why the scores of two results that are not like for like cannot be compared. */
+export function describeMismatch(first: AnalysisResult, second: AnalysisResult): string {
+  const [firstView, secondView] = [first, second].map(
+    ({ cameraView }) => CAMERA_VIEW_PHRASES[cameraView],
+  );
+  if (firstView !== secondView) return `One was filmed ${firstView}, the other ${secondView}.`;
+  if (first.throwType !== second.throwType) return 'One is a full throw, the other partial.';
+  return 'They were scored by different versions of Sectorline.';
+}
+
 export function describeCoverage(result: AnalysisResult): string {
   const measuredCount = result.measurements.length;
   const checkCount = measuredCount + result.unmeasuredChecks.length;
