@@ -41,7 +41,7 @@ def _iterate_repeats(
     yield match
     for range_sec in ((start_sec, match.step_times_sec[0]), (match.step_times_sec[-1], end_sec)):
         repeat = match_template(match.posture, match.full_template, *range_sec)
-        yield from _iterate_repeats(repeat, min_evidence)
+        yield from _iterate_repeats(repeat, min_evidence, *range_sec)
 
 
 def _get_interval_sec(first: Match, second: Match) -> float:
