@@ -50,7 +50,7 @@
     school_limit: 58
     fault_value: 30
     title: Wind with a higher arm
-    remark: which left the discus hanging by your hip
+    remark: which left the discus hanging low
     explanation: >-
       The discus hangs low at the end of your wind-up, so it starts on a small circle close to your
       body. Take it back nearer shoulder height and it will stay wide as you turn.
@@ -139,8 +139,8 @@
     title: Sit lower into the turn
     remark: too straight to drive
     explanation: >-
-      You turn out of the back almost standing up. A straight $block leg has no push left in it, so
-      you spin on the spot when you should be sprinting to the middle.
+      You stay tall as you turn out of the back. Your $block leg needs a good bend to push from, or
+      you spin round when you should be sprinting to the middle.
     drills: [quarter_turn, cone_sweep, pivot_360, south_african]
 
 - key: discus.short_drive
@@ -162,14 +162,14 @@
   refinement_title: Keep driving to the middle
   refinement_advice: Push off your $block foot as you face the sector, as a sprinter would.
   too_low:
-    elite_limit: 115
-    school_limit: 88
-    fault_value: 48
+    elite_limit: 110
+    school_limit: 82
+    fault_value: 45
     title: Drive to the middle
-    remark: so you turned almost on the spot
+    remark: too short to build much speed
     explanation: >-
-      Your $throw foot comes down close to where you started. You bring little forward speed to the
-      front, and your $block foot has to reach for its place.
+      You step to the middle when you could sprint there. A harder push from your $block leg brings
+      more speed to the front, and gets your legs ahead of the discus.
     drills: [line_step_through, cone_sweep, south_african, turn_and_hold]
 
 - key: discus.dropped_arm
@@ -226,8 +226,8 @@
     title: Keep the discus back longer
     remark: so your arm had already caught up
     explanation: >-
-      Your arm is already swinging through when your $block foot lands. You can only speed the
-      discus up with both feet down, so most of your pull is gone before it starts.
+      Your arm is already swinging through when your $block foot lands. The discus gains most of its
+      speed with both feet down, so much of your pull is gone before it starts.
     drills: [hip_lead, half_turn, standing_throw, turn_and_hold, half_turn_throw]
 
 - key: discus.upright_power_position
@@ -255,8 +255,8 @@
     title: Land lower in the middle
     remark: too tall for your legs to lift
     explanation: >-
-      You reach the front with your legs nearly straight. They are your strongest muscles, and from
-      this height they have nothing to give, so your arm throws alone.
+      You land in the middle with little bend in your $throw knee. Your legs are your strongest
+      muscles, and from this height they have little to give, so your arm throws alone.
     drills: [half_turn, standing_throw, turn_and_hold, half_turn_throw]
 
 - key: discus.early_weight_transfer

@@ -110,8 +110,8 @@
     title: Sit into your entry
     remark: too tall to hold the ball's pull
     explanation: >-
-      You go into the first turn on straight legs. With your weight that high the ball pulls you
-      about, and it gets worse with every turn.
+      You go into the first turn with little bend in your knees. With your weight that high the ball
+      pulls you about, and it gets worse with every turn.
     drills: [wind_and_turn, counter_sit, multiple_turns]
 
 - key: hammer.entry_trunk_flexion
@@ -198,8 +198,8 @@
     title: Stay lower in your turns
     remark: too tall to counter the ball
     explanation: >-
-      Your legs stay nearly straight as the ball goes over its high point. You land late and tall,
-      with no bend left to push the ball down and round.
+      You stay tall as the ball goes over its high point. You land late, with little bend left to
+      push the ball down and round.
     drills: [stick_turns, counter_sit, multiple_turns]
 
 - key: hammer.no_acceleration
@@ -282,11 +282,11 @@
     elite_limit: 44
     school_limit: 57
     fault_value: 82
-    title: Keep your knees closer
+    title: Keep your feet closer
     remark: wide enough to slow you down
     explanation: >-
-      Your $throw leg swings out wide as you turn. A wide leg turns slowly, so your hips can't get
-      ahead of the ball.
+      Your feet drift wide apart as you turn. A wide $throw leg comes round slowly, so your hips
+      can't get ahead of the ball.
     drills: [early_catch, stick_turns, multiple_turns]
 
 - key: hammer.no_leg_extension
@@ -314,8 +314,8 @@
     title: Lift with your legs
     remark: so your legs added little
     explanation: >-
-      Your hips stay at one height as you deliver. Straightening your legs gives the hammer its
-      last burst of speed and most of its height.
+      Your hips rise very little as you deliver. Straightening your legs gives the hammer its last
+      burst of speed and most of its height.
     drills: [hammer_style_toss, turn_and_finish, turn_and_toss]
 
 - key: hammer.low_finish

@@ -167,10 +167,10 @@
     school_limit: 65
     fault_value: 30
     title: Drive your last crossover further
-    remark: more of a shuffle than a bound
+    remark: too short to carry your speed
     explanation: >-
-      Your $throw leg hardly gets past your $block in the last crossover. That step is what puts
-      your legs ahead of your shoulders without slowing you down.
+      Your $throw leg doesn't get far past your $block in the last crossover. A longer, driving step
+      puts your legs ahead of your shoulders without slowing you down.
     drills: [impulse_step, continuous_crossovers, three_step_throw, approach_run_through]
 
 - key: javelin.landing_trunk_lean
@@ -238,7 +238,7 @@
     school_limit: 153
     fault_value: 128
     title: Brace your $block leg
-    remark: so you ran through the block
+    remark: so the block gave way
     explanation: >-
       Your $block knee folds as you throw. A braced leg stops your hips and catapults your chest
       and arm; a bent one lets the run-up leak away.
@@ -269,8 +269,8 @@
     title: Plant further out in front
     remark: too short to stop you
     explanation: >-
-      Your $block foot lands almost underneath you. Your body passes straight over it, so the speed
-      of your run never transfers to the javelin.
+      Your $block foot lands too close to your body. You pass over it instead of stopping against
+      it, so less of your run-up reaches the javelin.
     drills: [step_and_block, standing_throw, three_step_throw, five_step_throw]
 
 - key: javelin.early_arm

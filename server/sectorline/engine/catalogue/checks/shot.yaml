@@ -24,8 +24,8 @@
     title: Start lower
     remark: too straight to push from
     explanation: >-
-      Your knees barely bend at the back of the circle. A straight leg can't drive you across, and
-      the shot has less height to climb through on its way out.
+      You don't sink far into your $throw leg at the back of the circle. It needs a deep bend to
+      drive you across, and a lower start gives the shot a longer climb.
     drills: [start_hold, step_back_put, cross_and_hold]
 
 - key: shot.rotational_upright_start
@@ -54,8 +54,8 @@
     title: Sit lower before you spin
     remark: too straight to push from
     explanation: >-
-      You start the spin almost standing up. A straight $block leg can't drive you to the middle,
-      and it is harder to balance on with the shot at your neck.
+      You start the spin standing tall. Your $block leg needs a good bend to drive you to the
+      middle, and it is easier to balance on with the shot at your neck.
     drills: [start_hold, pivot_360, south_african]
 
 - key: shot.glide_upright_trunk
@@ -84,8 +84,8 @@
     title: Get your chest down at the start
     remark: so the shot started high
     explanation: >-
-      You start with your chest up, which puts the shot almost over your feet. Folding over your
-      $throw thigh gives you a much longer path to push it along.
+      Your chest stays high in the crouch, so the shot starts close above your feet. Folding over
+      your $throw thigh gives you a much longer path to push it along.
     drills: [start_hold, a_drill, repeated_glides]
 
 - key: shot.glide_short_kick
@@ -112,7 +112,7 @@
     school_limit: 115
     fault_value: 78
     title: Kick further towards the board
-    remark: more of a shuffle than a drive
+    remark: too short a kick to pull you across
     explanation: >-
       Your $block leg makes only a short reach for the board. That kick is what pulls your hips
       across the circle, so you reach the front with little speed.
@@ -132,7 +132,7 @@
   noise: 6
   plausible_range: [0, 110]
   cue: Stay down
-  observation: You finished the glide with your chest tipped $value from upright
+  observation: You glided with your chest tipped $value from upright
   pass_remark: still down over your back leg
   strength: Your chest stays down through the glide
   refinement_title: Stay down through the glide
@@ -142,10 +142,10 @@
     school_limit: 36
     fault_value: 12
     title: Stay down as you glide
-    remark: so you had already stood up
+    remark: too tall too soon
     explanation: >-
-      You stand up while you are crossing the circle. The lift that should go into the shot is
-      spent before your feet are down to push against.
+      Your chest is already high while you are crossing the circle. The lift that should go into the
+      shot is spent before your feet are down to push against.
     drills: [a_drill, step_back_put, repeated_glides, cross_and_hold]
 
 - key: shot.rotational_incomplete_weight_shift
@@ -232,7 +232,7 @@
     school_limit: 60
     fault_value: 32
     title: Drive to the middle
-    remark: so you turned almost on the spot
+    remark: too short to build much speed
     explanation: >-
       Your $throw foot lands short of the middle. You arrive with spin but no speed towards the
       board, and your $block foot has a long way to reach.
@@ -452,8 +452,7 @@
     cue: Aim higher
     remark: too flat to give the shot much flight
     explanation: >-
-      Your arm pushes almost straight ahead. The shot has little time in the air, however hard you
-      hit it.
+      Your arm pushes on a low line. The shot has little time in the air, however hard you hit it.
     drills: [front_put, chest_pass, fixed_feet_put]
   too_high:
     elite_limit: 50

@@ -79,6 +79,9 @@ def measure_turn_knee_angle(body: Body, timeline: Timeline) -> Observation:
 
 def measure_turn_tempo(body: Body, timeline: Timeline) -> Observation:
     """The duration of the last turn, as a share of the first turn's."""
+    # Without the winds, the first turn in the clip may be a later one, already near full speed.
+    if KeyMoment.WIND_PEAK not in timeline.indices:
+        raise UnmeasurableError(timeline.missing_reason)
     turn_ranges = _get_turn_ranges(timeline, min_count=2)
     log_changes = np.diff(np.log([last - first for first, last in turn_ranges]))
     if np.abs(log_changes).max() > np.log(MAX_TURN_TIME_CHANGE):
