@@ -78,11 +78,11 @@ def _compute_true_percentages(motion: BodyMotion) -> dict[str, float]:
     recovery = _cut_interval(motion, release_sec, release_sec + RECOVERY_SEC)
 
     sweep_x_m, _, sweep_z_m = drive.compute_offset("left_ankle", "right_ankle").T
-    is_sweeping = (sweep_x_m < 0) & (sweep_z_m > 0)
     stance_m = (power.compute_offset("right_ankle", "left_ankle") @ TOWARD_SECTOR)[0]
     drifts_m = _compute_hip_offsets(recovery, "ankle") @ RIGHTWARD
     lengths_m = {
-        "shot.rotational_narrow_sweep": np.hypot(sweep_x_m, sweep_z_m)[is_sweeping].max(),
+        # The mean of the reach to the back and to the side.
+        "shot.rotational_narrow_sweep": (sweep_z_m.max() - sweep_x_m.min()) / 2,
         "shot.rotational_short_drive": sweep_x_m.max(),
         "shot.forward_imbalance": _compute_hip_offsets(recovery, "toe")[..., 0].min(axis=0).max(),
         "shot.lateral_imbalance": max(drifts_m.min(axis=0).max(), -drifts_m.max(axis=0).min(), 0),

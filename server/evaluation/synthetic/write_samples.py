@@ -13,49 +13,42 @@ from sectorline.engine.enums import ThrowEvent
 
 SAMPLE_CAMERA = CameraSetup()
 
+DISCUS_SEVERITIES_BY_WEEK = {
+    "discus.early_arm": (1.2, 1.0, 0.0),
+    "discus.bent_block_leg": (0.9, 0.8, 0.7),
+    "discus.narrow_sweep": (1.0, 0.75, 0.3),
+    "discus.upright_entry": (0.9, 0.6, 0.45),
+    "discus.low_backswing": (1.0, 0.9, 0.85),
+    "discus.dropped_arm": (0.6, 0.45, 0.3),
+}
+
 SAMPLE_THROWS: dict[str, tuple[Technique, dict[str, float]]] = {
     "discus": (
         Technique.DISCUS,
-        {"discus.early_arm": 1.0, "discus.bent_block_leg": 1.0, "discus.low_backswing": 1.0},
+        {"discus.early_arm": 1.15, "discus.bent_block_leg": 0.95, "discus.narrow_sweep": 1.0},
     ),
     "shot-glide": (
         Technique.SHOT_GLIDE,
-        {"shot.glide_early_rise": 0.9, "shot.bent_block_leg": 1.0, "shot.release_direction": 0.9},
+        {"shot.glide_early_rise": 1.0, "shot.bent_block_leg": 1.0, "shot.release_direction": 1.0},
     ),
     "shot-rotational": (
         Technique.SHOT_ROTATIONAL,
-        {"shot.upright_start": 1.0, "shot.early_weight_transfer": 1.0, "shot.bent_block_leg": 1.0},
+        {"shot.rotational_narrow_sweep": 1.0, "shot.early_weight_transfer": 1.0, "shot.bent_block_leg": 1.0},
     ),
     "hammer": (
         Technique.HAMMER,
-        {"hammer.bent_arms": 1.0, "hammer.entry_trunk_flexion": 0.9, "hammer.high_right_foot": 1.0},
+        {"hammer.bent_arms": 1.0, "hammer.entry_trunk_flexion": 1.0, "hammer.high_right_foot": 1.0},
     ),
     "javelin": (
         Technique.JAVELIN,
-        {"javelin.bent_block_leg": 1.0, "javelin.bent_arm": 1.0, "javelin.landing_trunk_lean": 0.9},
+        {"javelin.bent_block_leg": 1.0, "javelin.bent_arm": 1.0, "javelin.landing_trunk_lean": 1.0},
     ),
-    "discus-week-1": (
+} | {
+    f"discus-week-{week_index + 1}": (
         Technique.DISCUS,
-        {
-            "discus.early_arm": 1.1,
-            "discus.bent_block_leg": 1.1,
-            "discus.upright_entry": 1.0,
-            "discus.low_backswing": 1.0,
-        },
-    ),
-    "discus-week-2": (
-        Technique.DISCUS,
-        {
-            "discus.early_arm": 0.8,
-            "discus.bent_block_leg": 1.0,
-            "discus.upright_entry": 0.6,
-            "discus.low_backswing": 0.9,
-        },
-    ),
-    "discus-week-3": (
-        Technique.DISCUS,
-        {"discus.bent_block_leg": 0.9, "discus.upright_entry": 0.5, "discus.low_backswing": 0.8},
-    ),
+        {key: severities[week_index] for key, severities in DISCUS_SEVERITIES_BY_WEEK.items()},
+    )
+    for week_index in range(3)
 }
 
 
