@@ -43,6 +43,7 @@ module.exports = defineConfig([
     settings: { 'import/resolver': { typescript: true } },
     rules: { eqeqeq: 'error' },
   },
+  { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx}'],
     rules: {
