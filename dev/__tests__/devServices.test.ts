@@ -2,6 +2,7 @@ import { camera } from '@/services/camera';
 
 import { createDevServices } from '../devServices';
 
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-constants', () => ({ expoConfig: { hostUri: 'studio.local:8081' } }));
 jest.mock('../browser/browserServices', () => ({}));
 

@@ -128,6 +128,19 @@ test('Processing with each no-throw reason', async ({ page, account }) => {
   }
 });
 
+test('Processing while its analysis loads and fails', async ({ page, account }) => {
+  const { id } = await account.addScriptedThrow({ kind: 'malformed' });
+  const pendingRoutes = [];
+  await page.route(`**/analyses/${id}`, (route) => void pendingRoutes.push(route));
+  await openApp(page, account);
+  await pressButton(page, /^Discus, Today/);
+  await captureState(page, 'processing-loading');
+
+  await page.route(`**/analyses/${id}`, (route) => route.abort());
+  await Promise.all(pendingRoutes.map((route) => route.abort()));
+  await captureHeading(page, 'No connection', 'load-error');
+});
+
 test('Processing with the wrong shot style', async ({ page, account }) => {
   await account.addScriptedThrow(
     { kind: 'no_throw', reason: 'wrong_shot_style', detectedShotStyle: 'rotational' },

@@ -1,7 +1,7 @@
 import { chooseClip, getVisibleText, openApp, pressButton } from '../support/app';
 import { getSamplePath } from '../support/clips';
 import { expect, test } from '../support/fixtures';
-import { emulatePhone, STANDARD_PHONE } from '../support/phone';
+import { emulatePhone, SMALL_PHONE, STANDARD_PHONE } from '../support/phone';
 import { captureScreen, captureState } from '../support/screenshots';
 
 /** A browser shows no keyboard, so this is the part of the screen that one leaves. */
@@ -49,6 +49,9 @@ test('Setup', async ({ page, account }) => {
   await pressButton(page, 'Submit');
   await getVisibleText(page, 'distances run from').scrollIntoViewIfNeeded();
   await captureState(page, 'setup-invalid-distance');
+  await emulatePhone(page, SMALL_PHONE);
+  await page.getByLabel('Note').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'small', 'setup-invalid-distance');
 
   await emulatePhone(page, PHONE_WITH_KEYBOARD);
   await page.getByLabel('Distance').fill('41.2');

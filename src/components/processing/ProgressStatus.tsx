@@ -96,10 +96,10 @@ function Indicator({ progress: { indicator, title }, details }: ProgressStatusPr
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.xl },
+  content: { justifyContent: 'center', gap: spacing.xl },
   actions: { flexDirection: 'row', gap: spacing.sm },
   action: { flex: 1, paddingHorizontal: spacing.xs },
-  indicator: { marginTop: '8%', marginBottom: spacing.sm },
+  indicator: { marginBottom: spacing.sm },
   // Android applies a nested line height to the whole line.
   percentSign: { lineHeight: undefined },
 });

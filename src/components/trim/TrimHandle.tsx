@@ -42,7 +42,7 @@ export function TrimHandle({ bound, timeSec, maxSec, color, gesture, onAdjust }:
         style={styles.touchTarget}
       >
         <View style={[styles.handle, styles[bound], { backgroundColor: color }]}>
-          <View style={[styles.grip, { backgroundColor: colors.onAction }]} />
+          <View style={[styles.grip, { backgroundColor: colors.screenBackground }]} />
         </View>
       </View>
     </GestureDetector>

@@ -13,7 +13,7 @@ export function TrimMessage({ validity, onShorten }: TrimMessageProps) {
     case 'valid':
       return (
         <AppText variant="detail" color="onSurfaceVariant" align="center">
-          Keep the start and the finish. {maximum} seconds at most.
+          Keep the whole throw. {maximum} seconds at most.
         </AppText>
       );
     case 'too_short':

@@ -5,6 +5,7 @@ import { getThumbnailAsync } from 'expo-video-thumbnails';
 
 import { createDeviceServices } from '../deviceServices';
 
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-haptics');
 jest.mock('expo-keep-awake');
 jest.mock('expo-linking', () => ({ openSettings: jest.fn() }));
