@@ -9,8 +9,7 @@ from sectorline.engine.enums import PHASE_NAMES_BY_EVENT, Handedness, Joint, NoT
 from sectorline.engine.events.phases import find_phase_ranges, find_timeline
 from sectorline.engine.interface import AnalysisRequest
 from sectorline.engine.measuring import SkippedCheck, run_checks
-from sectorline.engine.motion.mirroring import OPPOSITE_INDICES
-from sectorline.engine.pose.sequence import Landmark
+from sectorline.engine.pose.sequence import OPPOSITE_INDICES, Landmark
 from sectorline.engine.recognition.recognised_throw import RecognisedThrow
 from sectorline.engine.report import (
     FIX_COUNT,
