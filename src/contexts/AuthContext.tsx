@@ -11,7 +11,13 @@ import { useRequiredContext } from '@/hooks/useRequiredContext';
 import { setApiCredentials, setApiUrl, type TokenRejection } from '@/lib/api/client';
 import type { Profile, Session } from '@/lib/api/types';
 import { createAccountCache, type AccountCache } from '@/lib/query/accountCache';
-import { deleteSession, loadSession, saveSession } from '@/lib/storedSession';
+import { subscribeToRetryEvents } from '@/lib/query/deviceListeners';
+import {
+  deleteSessionProfile,
+  loadSession,
+  revokeOrphanedToken,
+  saveSession,
+} from '@/lib/storedSession';
 import { clearUploadQueue } from '@/lib/uploadQueue/UploadQueue';
 
 import { useServices } from './ServicesContext';
@@ -24,7 +30,7 @@ interface ActiveSession {
   /** The profile at sign-in or launch. useProfile has the current one. */
   initialProfile: Profile;
   cache: AccountCache;
-  /** Returns to Sign in, and removes the token and the account's cache from the phone. */
+  /** Returns to Sign in, and removes the session and the account's cache from the phone. */
   endSession: (reason: SessionEndReason) => Promise<void>;
 }
 
@@ -60,7 +66,12 @@ export function AuthProvider({ children }: PropsWithChildren) {
           status: 'signedOut',
           endedSession: { reason, userId: profile.id, email: profile.email },
         });
-        await Promise.all([deleteSession(tokenStorage), cache.clearCache()]);
+        await Promise.all([
+          deleteSessionProfile(),
+          // After a sign-out the token is still valid, so it is kept until it has been revoked.
+          reason !== 'signed_out' && tokenStorage.deleteToken(),
+          cache.clearCache(),
+        ]);
       }
 
       setApiCredentials({ token, onRejected: endSession });
@@ -80,6 +91,13 @@ export function AuthProvider({ children }: PropsWithChildren) {
     );
   }, [apiUrl, startSession, tokenStorage]);
 
+  useEffect(() => {
+    if (state.status !== 'signedOut') return;
+    const revokeToken = () => void revokeOrphanedToken(tokenStorage);
+    revokeToken();
+    return subscribeToRetryEvents(revokeToken);
+  }, [state.status, tokenStorage]);
+
   // As an effect, this runs after the signed-in tree has unmounted and stopped the queue.
   useEffect(() => {
     if (state.status === 'signedOut' && state.endedSession?.reason === 'account_deleted') {
@@ -91,6 +109,7 @@ export function AuthProvider({ children }: PropsWithChildren) {
     () => ({
       state,
       signIn: async (session) => {
+        await revokeOrphanedToken(tokenStorage);
         await saveSession(tokenStorage, session);
         startSession(session);
       },

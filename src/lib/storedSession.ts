@@ -1,5 +1,11 @@
+/**
+ * A session is a token in the secure store and a profile in AsyncStorage. A token without a
+ * profile is orphaned: its user signed out, or an earlier install left it in the iOS keychain.
+ */
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { ApiError } from '@/lib/api/ApiError';
+import { revokeToken } from '@/lib/api/auth';
 import type { Profile, Session } from '@/lib/api/types';
 import type { TokenStorage } from '@/services/types';
 
@@ -10,13 +16,12 @@ export async function loadSession(tokenStorage: TokenStorage): Promise<Session |
     tokenStorage.readToken(),
     AsyncStorage.getItem(PROFILE_STORAGE_KEY),
   ]);
-  if (token && profileJson) return { token, profile: JSON.parse(profileJson) as Profile };
-  // The iOS keychain outlives an uninstall, so a token without a profile is an earlier install's.
-  if (token) await tokenStorage.deleteToken();
-  return null;
+  return token && profileJson ? { token, profile: JSON.parse(profileJson) as Profile } : null;
 }
 
+/** In this order, an interrupted save never pairs the profile with another account's token. */
 export async function saveSession(tokenStorage: TokenStorage, session: Session): Promise<void> {
+  await tokenStorage.deleteToken();
   await saveSessionProfile(session.profile);
   await tokenStorage.saveToken(session.token);
 }
@@ -25,6 +30,20 @@ export async function saveSessionProfile(profile: Profile): Promise<void> {
   await AsyncStorage.setItem(PROFILE_STORAGE_KEY, JSON.stringify(profile));
 }
 
-export async function deleteSession(tokenStorage: TokenStorage): Promise<void> {
-  await Promise.all([tokenStorage.deleteToken(), AsyncStorage.removeItem(PROFILE_STORAGE_KEY)]);
+export async function deleteSessionProfile(): Promise<void> {
+  await AsyncStorage.removeItem(PROFILE_STORAGE_KEY);
+}
+
+/** Revokes and deletes an orphaned token. After a transient error it stays for the next call. */
+export async function revokeOrphanedToken(tokenStorage: TokenStorage): Promise<void> {
+  // A token that the secure store cannot decrypt must not block the sign-in that replaces it.
+  const token = await tokenStorage.readToken().catch(() => null);
+  if (!token || (await AsyncStorage.getItem(PROFILE_STORAGE_KEY))) return;
+  try {
+    await revokeToken(token);
+  } catch (error) {
+    if (error instanceof ApiError && error.isTransient) return;
+  }
+  // A sign-in can replace the token during the request.
+  if ((await tokenStorage.readToken()) === token) await tokenStorage.deleteToken();
 }

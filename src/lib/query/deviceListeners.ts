@@ -12,9 +12,21 @@ export function registerDeviceListeners(): void {
   );
 
   focusManager.setEventListener((setFocused) => {
-    const subscription = AppState.addEventListener('change', (state) =>
-      setFocused(state === 'active'),
-    );
+    const subscription = AppState.addEventListener('change', (state) => {
+      // iOS sends no connection changes to an app in the background.
+      if (state === 'active') void NetInfo.refresh();
+      setFocused(state === 'active');
+    });
     return () => subscription.remove();
   });
+}
+
+/** Calls `listener` when the connection or the foreground returns. Returns an unsubscribe. */
+export function subscribeToRetryEvents(listener: () => void): () => void {
+  const unsubscribeCallbacks = [onlineManager, focusManager].map((manager) =>
+    manager.subscribe((isAvailable) => {
+      if (isAvailable) listener();
+    }),
+  );
+  return () => unsubscribeCallbacks.forEach((unsubscribe) => unsubscribe());
 }

@@ -31,3 +31,11 @@ it('loses focus when the app leaves the foreground', () => {
 
   expect(focusManager.isFocused()).toBe(false);
 });
+
+it('reads the connection state again when the app returns to the foreground', () => {
+  const [, listener] = AppState.addEventListener.mock.lastCall;
+
+  listener('active');
+
+  expect(NetInfo.refresh).toHaveBeenCalled();
+});
