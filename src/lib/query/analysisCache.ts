@@ -1,4 +1,5 @@
 import {
+  hashKey,
   infiniteQueryOptions,
   queryOptions,
   type InfiniteData,
@@ -70,17 +71,24 @@ async function fetchAnalysis(
   return analysis;
 }
 
-/** Caches an analysis that was just created, retried or edited. */
+/** Caches an analysis that was just created or retried. */
 export function storeAnalysis(queryClient: QueryClient, analysis: AnalysisDetail): void {
   queryClient.setQueryData(queryKeys.analysis(analysis.id), analysis);
   updateListItem(queryClient, analysis);
   invalidateDerivedQueries(queryClient);
 }
 
+/** Caches an analysis that was just edited. */
+export function storeEditedAnalysis(queryClient: QueryClient, analysis: AnalysisDetail): void {
+  invalidateResults(queryClient);
+  storeAnalysis(queryClient, analysis);
+}
+
 /** Drops an analysis that was just deleted. */
 export function removeAnalysis(queryClient: QueryClient, analysisId: string): void {
   queryClient.removeQueries({ queryKey: queryKeys.analysis(analysisId) });
   updateLists(queryClient, (items) => items.filter((item) => item.id !== analysisId));
+  invalidateResults(queryClient);
   invalidateDerivedQueries(queryClient);
 }
 
@@ -122,6 +130,17 @@ function updateLists(
   );
 }
 
+/** A result's score change depends on other throws, and a re-analysis shares its throw's details. */
+function invalidateResults(queryClient: QueryClient): void {
+  void queryClient.invalidateQueries({ queryKey: queryKeys.analyses, refetchType: 'none' });
+}
+
 function invalidateDerivedQueries(queryClient: QueryClient): void {
+  // An inactive filtered list is not refetched, so offline it would hide the newer throws.
+  queryClient.removeQueries({
+    queryKey: queryKeys.analysisLists,
+    type: 'inactive',
+    predicate: ({ queryHash }) => queryHash !== hashKey(queryKeys.analysisList({})),
+  });
   for (const queryKey of DERIVED_QUERY_KEYS) void queryClient.invalidateQueries({ queryKey });
 }

@@ -14,6 +14,7 @@ export const queryKeys = {
   analysisList: (filter: AnalysisFilter) => ['analysisList', filter] as const,
   analyses: ['analysis'],
   analysis: (analysisId: string) => ['analysis', analysisId] as const,
+  resultImages: (analysisId: string) => ['resultImages', analysisId] as const,
   allPoses: ['poses'],
   poses: (analysisId: string) => ['poses', analysisId] as const,
   allProgress: ['progress'],
