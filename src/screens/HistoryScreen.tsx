@@ -5,7 +5,7 @@ import { AthleteFilter } from '@/components/history/AthleteFilter';
 import { EventFilter } from '@/components/history/EventFilter';
 import { HistoryEmptyState } from '@/components/history/HistoryEmptyState';
 import { HistoryList } from '@/components/history/HistoryList';
-import { Banner, OfflineBanner, Screen, TabHeader } from '@/components/ui';
+import { OfflineBanner, OutdatedBanner, Screen, TabHeader } from '@/components/ui';
 import { useHistory } from '@/hooks/useHistory';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
@@ -20,7 +20,7 @@ export function HistoryScreen() {
   useRefetchOnFocus(queryKeys.analysisLists);
 
   const { query, days, isAccountEmpty } = history;
-  const isOutOfDate =
+  const isOutdated =
     isOnline &&
     days.length > 0 &&
     query.isError &&
@@ -48,14 +48,7 @@ export function HistoryScreen() {
           />
         )}
         {days.length > 0 && <OfflineBanner />}
-        {isOutOfDate && (
-          <Banner
-            icon="cloud-offline"
-            message="Couldn't update. Showing saved results."
-            actionLabel="Retry"
-            onAction={history.refreshHistory}
-          />
-        )}
+        {isOutdated && <OutdatedBanner onRetry={history.refreshHistory} />}
       </View>
       <HistoryList
         // A new key starts each filter's list at its top.

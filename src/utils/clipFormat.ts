@@ -13,6 +13,7 @@ export function formatSeconds(durationSec: number): string {
 
 /** "0:12", or "0:12.4" with one fraction digit. */
 export function formatTimecode(timeSec: number, fractionDigitCount: 0 | 1 = 0): string {
-  const seconds = (timeSec % 60).toFixed(fractionDigitCount);
-  return `${Math.floor(timeSec / 60)}:${seconds.padStart(fractionDigitCount ? 4 : 2, '0')}`;
+  const roundedSec = Number(timeSec.toFixed(fractionDigitCount));
+  const seconds = (roundedSec % 60).toFixed(fractionDigitCount);
+  return `${Math.floor(roundedSec / 60)}:${seconds.padStart(fractionDigitCount ? 4 : 2, '0')}`;
 }

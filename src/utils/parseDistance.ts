@@ -60,9 +60,9 @@ function parseImperial(input: string, units: DistanceUnit): ParsedDistance | nul
 
 /** Throwers type "46.7" both for 46 feet 7 inches and for 46.7 feet, so it needs a unit. */
 function parseBareFeet(input: string): ParsedDistance {
-  const [feet, decimals] = input.split('.');
+  const [feet, decimals = ''] = input.split('.');
   const possibleInches = Number(decimals);
-  if (feet && possibleInches > 0 && possibleInches < INCHES_PER_FOOT) {
+  if (feet && decimals.length <= 2 && possibleInches > 0 && possibleInches < INCHES_PER_FOOT) {
     return {
       message: `${input} could mean several things. Type ${feet}-${possibleInches} for feet and inches, or add ft or m.`,
     };

@@ -4,6 +4,7 @@ import { AppText, Button, ErrorBanner } from '@/components/ui';
 import { useToast } from '@/contexts/ToastContext';
 import { useRequestCode } from '@/hooks/useRequestCode';
 import { useResendCountdown } from '@/hooks/useResendCountdown';
+import { formatTimecode } from '@/utils/clipFormat';
 import { spacing } from '@/utils/theme';
 
 interface ResendCodeProps {
@@ -11,10 +12,6 @@ interface ResendCodeProps {
   /** Hides the advice on finding the mail. */
   isMailReceived: boolean;
   onResent: () => void;
-}
-
-function formatCountdown(totalSec: number): string {
-  return `${Math.floor(totalSec / 60)}:${String(totalSec % 60).padStart(2, '0')}`;
 }
 
 export function ResendCode({ email, isMailReceived, onResent }: ResendCodeProps) {
@@ -31,7 +28,7 @@ export function ResendCode({ email, isMailReceived, onResent }: ResendCodeProps)
   if (remainingSec > 0) {
     return (
       <AppText variant="detail" color="onSurfaceVariant" align="center" style={styles.countdown}>
-        Resend in {formatCountdown(remainingSec)}
+        Resend in {formatTimecode(remainingSec)}
       </AppText>
     );
   }

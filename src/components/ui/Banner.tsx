@@ -1,6 +1,7 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useTheme } from '@/contexts/ThemeContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { getErrorWording } from '@/lib/api/errorWording';
 import { radii, spacing, tones, type Tone } from '@/utils/theme';
@@ -29,10 +30,11 @@ export function Banner({
   style,
 }: BannerProps) {
   const { colors } = useTheme();
+  useAnnouncement(tone === 'error' ? message : null);
   return (
     <View style={[styles.banner, { backgroundColor: colors[tones[tone].fill] }, style]}>
       <Icon name={icon} color={tones[tone].text} />
-      <View accessible role="alert" aria-live="polite" style={styles.text}>
+      <View accessible role="alert" style={styles.text}>
         {!!title && <AppText variant="bodyStrong">{title}</AppText>}
         <AppText variant="detail" color={tone === 'neutral' ? 'onSurfaceVariant' : 'onSurface'}>
           {message}
@@ -58,10 +60,23 @@ export function ErrorBanner({ error }: { error: Error | null }) {
 
 export function OfflineBanner({
   message = "You're offline. Showing saved results.",
-  style,
-}: Partial<Pick<BannerProps, 'message' | 'style'>>) {
+}: {
+  message?: string;
+}) {
   const isOnline = useIsOnline();
-  return isOnline ? null : <Banner icon="cloud-offline" message={message} style={style} />;
+  return isOnline ? null : <Banner icon="cloud-offline" message={message} />;
+}
+
+/** For cached data whose refetch failed although the phone has a connection. */
+export function OutdatedBanner({ onRetry }: { onRetry: () => void }) {
+  return (
+    <Banner
+      icon="cloud-offline"
+      message="Couldn't update. Showing saved results."
+      actionLabel="Retry"
+      onAction={onRetry}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

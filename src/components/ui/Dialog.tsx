@@ -18,7 +18,6 @@ interface DialogProps {
   onClose: () => void;
   isDestructive?: boolean;
   isConfirming?: boolean;
-  isConfirmDisabled?: boolean;
   children?: ReactNode;
 }
 
@@ -32,12 +31,16 @@ export function Dialog({
   onClose,
   isDestructive = false,
   isConfirming = false,
-  isConfirmDisabled = false,
   children,
 }: DialogProps) {
   const styles = useThemedStyles(createStyles);
+
+  function closeIfIdle() {
+    if (!isConfirming) onClose();
+  }
+
   return (
-    <ModalOverlay isVisible={isVisible} onClose={onClose} justifyContent="center">
+    <ModalOverlay isVisible={isVisible} onClose={closeIfIdle} justifyContent="center">
       <View style={styles.dialog}>
         <ScrollView
           alwaysBounceVertical={false}
@@ -54,7 +57,6 @@ export function Dialog({
               label={confirmLabel}
               variant={isDestructive ? 'danger' : 'primary'}
               isLoading={isConfirming}
-              disabled={isConfirmDisabled}
               onPress={() => onConfirm()}
             />
             <Button

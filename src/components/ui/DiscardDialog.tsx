@@ -5,7 +5,6 @@ import { Dialog } from './Dialog';
 interface DiscardDialogProps extends DiscardGuard {
   title?: string;
   message?: string;
-  cancelLabel?: string;
 }
 
 export function DiscardDialog({
@@ -14,7 +13,6 @@ export function DiscardDialog({
   cancelDiscard,
   title = 'Discard your changes?',
   message = "They haven't been saved.",
-  cancelLabel = 'Keep editing',
 }: DiscardDialogProps) {
   return (
     <Dialog
@@ -22,7 +20,7 @@ export function DiscardDialog({
       title={title}
       message={message}
       confirmLabel="Discard"
-      cancelLabel={cancelLabel}
+      cancelLabel="Keep editing"
       isDestructive
       onConfirm={confirmDiscard}
       onClose={cancelDiscard}

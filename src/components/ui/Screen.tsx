@@ -13,7 +13,6 @@ import { useThemedStyles } from '@/hooks/useThemedStyles';
 import { spacing, type Theme } from '@/utils/theme';
 
 import { ScreenStatusBar } from './ScreenStatusBar';
-import { ThemedRefreshControl } from './ThemedRefreshControl';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -26,8 +25,6 @@ interface ScreenProps {
   /** The tab bar already covers the bottom safe area. */
   isTab?: boolean;
   scrollRef?: Ref<ScrollView>;
-  onRefresh?: () => void;
-  isRefreshing?: boolean;
   contentStyle?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
@@ -40,8 +37,6 @@ export function Screen({
   isPadded = true,
   isTab = false,
   scrollRef,
-  onRefresh,
-  isRefreshing = false,
   contentStyle,
   children,
 }: ScreenProps) {
@@ -73,9 +68,6 @@ export function Screen({
               { paddingBottom: spacing.xl + scrollInset },
               contentStyles,
             ]}
-            refreshControl={
-              onRefresh && <ThemedRefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />
-            }
           >
             {children}
           </ScrollView>

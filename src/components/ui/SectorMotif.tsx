@@ -1,4 +1,4 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { CIRCLE_SECTOR_ANGLE_DEG } from '@/constants/filming';
@@ -31,14 +31,13 @@ const SECTOR_PATH = [
 interface SectorMotifProps {
   size: number;
   strokeWidth?: number;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** The throwing circle and sector from above, drawn in its parent's top right corner. */
-export function SectorMotif({ size, strokeWidth = 1, style }: SectorMotifProps) {
+export function SectorMotif({ size, strokeWidth = 1 }: SectorMotifProps) {
   const { colors } = useTheme();
   return (
-    <View style={[styles.motif, style]} aria-hidden>
+    <View style={styles.motif} aria-hidden>
       <Svg
         width={size}
         height={size}

@@ -9,17 +9,15 @@ import { IconButton } from './IconButton';
 
 interface StackHeaderProps {
   title?: string;
-  /** Replaces the default action of going back one screen. */
-  onBack?: () => void;
   /** Actions at the right. */
   children?: ReactNode;
 }
 
-export function StackHeader({ title, onBack, children }: StackHeaderProps) {
+export function StackHeader({ title, children }: StackHeaderProps) {
   const navigation = useNavigation();
   return (
     <View style={styles.header}>
-      <IconButton icon="chevron-back" label="Back" onPress={onBack ?? navigation.goBack} />
+      <IconButton icon="chevron-back" label="Back" onPress={navigation.goBack} />
       <View style={styles.title}>
         {!!title && (
           <AppText role="heading" variant="headline" numberOfLines={1}>

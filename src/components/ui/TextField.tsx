@@ -27,7 +27,6 @@ export interface TextFieldProps extends TextInputProps {
   /** Leaves the label to screen readers, where a nearby heading already shows it. */
   isLabelHidden?: boolean;
   suffix?: string;
-  hint?: string;
   error?: string;
   containerStyle?: StyleProp<ViewStyle>;
   ref?: Ref<TextInput>;
@@ -37,7 +36,6 @@ export function TextField({
   label,
   isLabelHidden = false,
   suffix,
-  hint,
   error,
   containerStyle,
   style,
@@ -62,6 +60,8 @@ export function TextField({
           keyboardAppearance={isDark ? 'dark' : 'light'}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.onSurfaceVariant}
+          // iOS scrolls a multiline input clear of the keyboard only if it does not scroll itself.
+          scrollEnabled={!inputProps.multiline}
           selectionColor={colors.actionFill}
           style={[styles.input, inputProps.multiline && styles.multilineInput, style]}
           onFocus={(event) => {
@@ -81,11 +81,6 @@ export function TextField({
         )}
       </View>
       {!!error && <FieldError message={error} />}
-      {!error && !!hint && (
-        <AppText variant="detail" color="onSurfaceVariant">
-          {hint}
-        </AppText>
-      )}
     </View>
   );
 }

@@ -1,6 +1,6 @@
 export { ActionSheet, type SheetAction } from './ActionSheet';
 export { AppText, type AppTextProps } from './AppText';
-export { Banner, ErrorBanner, OfflineBanner } from './Banner';
+export { Banner, ErrorBanner, OfflineBanner, OutdatedBanner } from './Banner';
 export { BottomSheet } from './BottomSheet';
 export { Button, type ButtonProps } from './Button';
 export { Card } from './Card';

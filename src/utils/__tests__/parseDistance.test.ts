@@ -53,7 +53,11 @@ it.each([
   [`46'`, 0],
   ['46.0', 0],
   ['46.5 ft', 6],
+  ['46.00', 0],
+  ['46.25', 3],
+  ['46.50', 6],
   ['46.75', 9],
+  ['46.005', 0.06],
 ])('parses %j as 46 feet %d inches', (text, inches) => {
   expect(parseDistance(text, 'ft')).toEqual({ metres: convertToMetres(46, inches) });
 });
@@ -62,8 +66,12 @@ it('lets a typed unit override the profile units', () => {
   expect(parseDistance('14.2 m', 'ft')).toEqual({ metres: 14.2 });
 });
 
-it('asks for a unit when the decimals of a number of feet could be inches', () => {
-  expect(parseDistance('46.7', 'ft')).toEqual({ message: expect.stringContaining('46-7') });
+it.each([
+  ['46.7', '46-7'],
+  ['46,07', '46-7'],
+  ['46.11', '46-11'],
+])('asks for a unit when %j in feet could mean %s', (text, feetAndInches) => {
+  expect(parseDistance(text, 'ft')).toEqual({ message: expect.stringContaining(feetAndInches) });
 });
 
 it('refuses 12 or more inches', () => {
