@@ -22,5 +22,6 @@ export const clipFiles: ClipFiles = {
   },
 
   // Temporary files are object URLs, which end with the page.
+  deleteTemporaryFile: async () => {},
   deleteTemporaryFiles: async () => {},
 };

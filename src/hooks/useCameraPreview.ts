@@ -1,15 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { useIsLandscape } from './useIsLandscape';
 
-type PreviewStatus = 'starting' | 'ready' | 'unavailable';
+type PreviewStatus = 'releasing' | 'starting' | 'ready' | 'unavailable';
 
 export interface CameraPreviewState {
   status: PreviewStatus;
   isMounted: boolean;
-  /** The key of the preview element; it changes when the camera has to restart. */
-  mountIndex: number;
   setStatus: (status: PreviewStatus) => void;
   restartPreview: () => void;
 }
@@ -22,16 +20,24 @@ export function useCameraPreview(isRecording: boolean): CameraPreviewState {
   const isLandscape = useIsLandscape();
   const isFocused = useIsFocused();
   const [status, setStatus] = useState<PreviewStatus>('starting');
-  const [mount, setMount] = useState({ isLandscape, isFocused, index: 0 });
+  const [mount, setMount] = useState({ isLandscape, isFocused });
 
   function restartPreview(): void {
-    setMount({ isLandscape, isFocused, index: mount.index + 1 });
-    setStatus('starting');
+    setMount({ isLandscape, isFocused });
+    setStatus('releasing');
   }
 
   if (!isRecording && (mount.isLandscape !== isLandscape || mount.isFocused !== isFocused)) {
     restartPreview();
   }
 
-  return { status, isMounted: mount.isFocused, mountIndex: mount.index, setStatus, restartPreview };
+  // On Android a preview that unmounts unbinds every camera, so the next one mounts in a later task.
+  useEffect(() => {
+    if (status !== 'releasing') return;
+    const timeoutId = setTimeout(() => setStatus('starting'), 0);
+    return () => clearTimeout(timeoutId);
+  }, [status]);
+
+  const isMounted = mount.isFocused && (status === 'starting' || status === 'ready');
+  return { status, isMounted, setStatus, restartPreview };
 }

@@ -1,3 +1,4 @@
+import { selectUnsentItem } from '@/lib/uploadQueue/selectors';
 import type { QueueItem } from '@/lib/uploadQueue/types';
 
 import { useAnalysis } from './useAnalysis';
@@ -14,7 +15,7 @@ interface SubmittedThrow {
 /** Follows a throw through the upload queue and then on the server. */
 export function useSubmittedThrow(analysisId: string | undefined): SubmittedThrow {
   const item = useQueueState().items.find(({ id }) => id === analysisId);
-  const unsentItem = item?.state.status === 'submitted' ? undefined : item;
+  const unsentItem = selectUnsentItem(item);
   const analysisQuery = useAnalysis(analysisId ?? '', { enabled: !!analysisId && !unsentItem });
   return { item, unsentItem, analysisQuery };
 }

@@ -25,7 +25,7 @@ function configurePlayer(player: VideoPlayer, startSec: number): void {
 }
 
 /** Returns a player that loops inside the trim range. */
-export function useTrimPlayer(uri: string | null, { startSec, endSec }: TrimRange): TrimPlayer {
+export function useTrimPlayer(uri: string, { startSec, endSec }: TrimRange): TrimPlayer {
   const navigation = useNavigation();
   const player = useVideoPlayer(uri, (newPlayer) => configurePlayer(newPlayer, startSec));
   const playheadSec = useSharedValue(startSec);

@@ -28,6 +28,8 @@ export const clipFiles: ClipFiles = {
 
   deleteFile: async (fileName) => deleteIfExists(getFile(fileName)),
 
+  deleteTemporaryFile: async (uri) => deleteIfExists(new File(uri)),
+
   async deleteTemporaryFiles() {
     CACHE_DIRECTORY_NAMES.forEach((name) => deleteIfExists(new Directory(Paths.cache, name)));
   },

@@ -56,6 +56,8 @@ export interface ClipFiles {
   getFileUri(fileName: string): Promise<string | null>;
   /** Does nothing if fileName does not exist. */
   deleteFile(fileName: string): Promise<void>;
+  /** Deletes a video in the cache directory that will not be stored. */
+  deleteTemporaryFile(uri: string): Promise<void>;
   /** Deletes the videos, thumbnails and shared files that are left in the cache directory. */
   deleteTemporaryFiles(): Promise<void>;
 }

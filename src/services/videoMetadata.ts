@@ -7,7 +7,8 @@ const LOAD_TIMEOUT_SEC = 15;
 
 export const videoMetadata: VideoMetadata = {
   async readDurationSec(uri) {
-    const player = createVideoPlayer(null);
+    // On iOS a null source starts a task that can cancel the replaceAsync call that follows it.
+    const player = createVideoPlayer(uri);
     let intervalId: ReturnType<typeof setInterval> | undefined;
     try {
       return await new Promise<number>((resolve, reject) => {
@@ -19,13 +20,13 @@ export const videoMetadata: VideoMetadata = {
             reject(new Error(`uri=${uri} did not load within ${LOAD_TIMEOUT_SEC} s`));
         }, 1000);
         player.addListener('statusChange', ({ status, error }) => {
-          if (status === 'readyToPlay') {
+          // iOS can report readyToPlay before the player has its item.
+          if (status === 'readyToPlay' && player.duration > 0) {
             resolve(player.duration);
           } else if (status === 'error') {
             reject(new Error(`uri=${uri} cannot be decoded: ${error?.message}`));
           }
         });
-        player.replaceAsync(uri).catch(reject);
       });
     } finally {
       clearInterval(intervalId);

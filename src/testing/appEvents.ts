@@ -1,9 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { AppState, type AppStateStatus } from 'react-native';
 
-export async function sendAppToBackground() {
+export async function setAppState(appState: AppStateStatus) {
   const listeners = jest.mocked(AppState.addEventListener).mock.calls.map((call) => call[1]);
-  await act(async () => listeners.forEach((listener) => listener('background')));
+  await act(async () => listeners.forEach((listener) => listener(appState)));
+}
+
+export function sendAppToBackground() {
+  return setAppState('background');
 }
 
 /** Advances Jest's fake timers, and lets storage reads and mocked requests settle. */

@@ -38,6 +38,7 @@ function createFakeClipFiles() {
       fileNames.has(fileName) ? `file:///documents/${fileName}` : null,
     ),
     deleteFile: jest.fn(async (fileName) => void fileNames.delete(fileName)),
+    deleteTemporaryFile: jest.fn(async () => {}),
     deleteTemporaryFiles: jest.fn(async () => {}),
   };
 }

@@ -44,9 +44,8 @@ export function CameraLayout({
     <DarkTheme>
       <View style={styles.screen}>
         <ScreenStatusBar />
-        {preview.isMounted && !isUnavailable && (
+        {preview.isMounted && (
           <Preview
-            key={preview.mountIndex}
             ref={recorderRef}
             style={StyleSheet.absoluteFill}
             onReady={() => preview.setStatus('ready')}

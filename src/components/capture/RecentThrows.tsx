@@ -37,7 +37,10 @@ export function RecentThrows({ analyses }: { analyses: AnalysisSummary[] }) {
       .map((item) => <QueueItemRow key={item.id} item={item} hasDay />),
   ];
   const hiddenRowCount = inProgressRows.length - MAX_IN_PROGRESS_ROW_COUNT;
-  const lastAnalysis = analyses.find((analysis) => !isAnalysisPending(analysis));
+  const replacedIds = items.map(({ replacedAnalysisId }) => replacedAnalysisId);
+  const lastAnalysis = analyses.find(
+    (analysis) => !isAnalysisPending(analysis) && !replacedIds.includes(analysis.id),
+  );
 
   return (
     <>

@@ -8,7 +8,8 @@ import { describeRefund } from '@/lib/processing/quotaWording';
 import { getRemedy, isRetryable } from '@/lib/processing/remedies';
 import type { QueueItem } from '@/lib/uploadQueue/types';
 
-import { RemedyButton, RetryButton } from './RemedyButton';
+import { RemedyButton } from './RemedyButton';
+import { RetryButton } from './RetryButton';
 import { SavedClipCard } from './SavedClipCard';
 import { StoppedStatus } from './StoppedStatus';
 
@@ -45,7 +46,7 @@ export function FailedAnalysisStatus({ analysis, item }: FailedAnalysisStatusPro
       {...getWording()}
       footer={
         canRetry ? (
-          <RetryButton analysis={analysis} />
+          <RetryButton analysis={analysis} item={itemWithClip} />
         ) : (
           <RemedyButton remedy={remedy} item={itemWithClip} />
         )

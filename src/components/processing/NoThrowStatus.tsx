@@ -15,9 +15,11 @@ import { StoppedStatus } from './StoppedStatus';
 interface NoThrowStatusProps {
   analysis: AnalysisDetail;
   noThrow: NoThrowDetails;
+  /** The throw may be in a part that was trimmed off, or the clip may need rotating. */
+  hasOriginalFile: boolean;
 }
 
-export function NoThrowStatus({ analysis, noThrow }: NoThrowStatusProps) {
+export function NoThrowStatus({ analysis, noThrow, hasOriginalFile }: NoThrowStatusProps) {
   const { id, event, handedness } = analysis;
   const navigation = useNavigation();
   const { quota } = useProfile();
@@ -28,7 +30,8 @@ export function NoThrowStatus({ analysis, noThrow }: NoThrowStatusProps) {
     label: event === 'shot' ? 'Change event, hand or style' : 'Change event or hand',
     onPress: () => navigation.navigate('Setup', { analysisId: id }),
   };
-  const [primaryAction, secondaryAction] = isSetupMismatch(noThrow.reason)
+  const isClipUsable = isSetupMismatch(noThrow.reason);
+  const [primaryAction, secondaryAction] = isClipUsable
     ? [setupAction, filmAction]
     : [filmAction, setupAction];
 
@@ -47,7 +50,13 @@ export function NoThrowStatus({ analysis, noThrow }: NoThrowStatusProps) {
         </>
       }
     >
-      <Banner tone="action" icon="bulb" message={getNoThrowTip(noThrow)} />
+      <Banner
+        tone="action"
+        icon="bulb"
+        message={getNoThrowTip(noThrow)}
+        actionLabel={hasOriginalFile && !isClipUsable ? 'Edit clip' : undefined}
+        onAction={setupAction.onPress}
+      />
       <Card>
         <FilmingTips
           event={noThrow.detectedEvent ?? event}

@@ -11,7 +11,8 @@ import type { QueueItem } from '@/lib/uploadQueue/types';
 
 import { NextThrowButton } from './NextThrowButton';
 import { ProgressStatus } from './ProgressStatus';
-import { RemedyButton, ResendButton } from './RemedyButton';
+import { RemedyButton } from './RemedyButton';
+import { ResendButton } from './ResendButton';
 import { SavedClipCard } from './SavedClipCard';
 import { StoppedStatus } from './StoppedStatus';
 

@@ -28,13 +28,27 @@ interface ClipEditorProps {
   onContinue: (editedClip: EditedClip) => void;
 }
 
-export function ClipEditor({ initialValue, onContinue }: ClipEditorProps) {
+/**
+ * Waits for the clip's URI. A change of source releases the player, and Android's VideoView fails
+ * if that happens before it has mounted.
+ */
+export function ClipEditor(props: ClipEditorProps) {
+  const clipUri = useClipUri(props.initialValue.clip);
+  if (clipUri === undefined) return <Screen header={<StackHeader />} />;
+  if (clipUri === null) return <UnusableClip {...getQueueErrorWording('file_missing')} />;
+  return <LoadedClipEditor {...props} clipUri={clipUri} />;
+}
+
+function LoadedClipEditor({
+  initialValue,
+  onContinue,
+  clipUri,
+}: ClipEditorProps & { clipUri: string }) {
   const { clip } = initialValue;
   const { haptics } = useServices();
   const [trimRange, setTrimRange] = useState(initialValue.trimRange);
   const [rotationDeg, setRotationDeg] = useState(initialValue.rotationDeg);
-  const clipUri = useClipUri(clip);
-  const { player, playheadSec, showFrame } = useTrimPlayer(clipUri ?? null, trimRange);
+  const { player, playheadSec, showFrame } = useTrimPlayer(clipUri, trimRange);
   const validity = validateTrimRange(trimRange);
   const isValid = validity === 'valid';
   const editedClip = { clip, trimRange, rotationDeg };
@@ -45,8 +59,6 @@ export function ClipEditor({ initialValue, onContinue }: ClipEditorProps) {
     setTrimRange(nextRange);
     showFrame(part === 'end' ? nextRange.endSec : nextRange.startSec);
   }
-
-  if (clipUri === null) return <UnusableClip {...getQueueErrorWording('file_missing')} />;
 
   return (
     <Screen

@@ -65,7 +65,7 @@ export class PracticeSession {
   startSet(): void {
     if (isPhaseActive(this.state.phase)) return;
     if (!this.hasQuota) return this.stopAtQuota();
-    this.rest(LEAD_IN_SEC);
+    this.countDownRest(LEAD_IN_SEC);
     void this.dependencies.speech.speakText(describeLeadIn(LEAD_IN_SEC));
   }
 
@@ -111,10 +111,10 @@ export class PracticeSession {
     this.updateState({ phase });
   }
 
-  private rest(remainingSec: number): void {
+  private countDownRest(remainingSec: number): void {
     if (remainingSec === 0) return void this.captureThrow();
     this.enterPhase({ name: 'resting', remainingSec });
-    this.timeoutId = setTimeout(() => this.rest(remainingSec - 1), 1000);
+    this.timeoutId = setTimeout(() => this.countDownRest(remainingSec - 1), 1000);
   }
 
   /** Only updates the display; the recorder itself ends the recording. */
@@ -162,7 +162,7 @@ export class PracticeSession {
       this.enterPhase({ name: 'setComplete' });
       void this.dependencies.speech.speakText(ANNOUNCEMENTS.setComplete);
     } else {
-      this.rest(this.settings.restSec);
+      this.countDownRest(this.settings.restSec);
     }
   }
 

@@ -14,6 +14,7 @@ export interface ProgressWording {
 }
 
 const LEAVE_MESSAGE = 'You can leave this screen.\nThe result will be in History.';
+const KEEP_OPEN_MESSAGE = 'You can leave this screen.\nKeep Sectorline open until it has sent.';
 
 export function getItemProgress(item: QueueItem, isOnline: boolean): ProgressWording {
   const { state, editedClip, failureCount } = item;
@@ -30,7 +31,7 @@ export function getItemProgress(item: QueueItem, isOnline: boolean): ProgressWor
     const { sizeBytes } = editedClip.clip;
     return {
       title: 'Uploading your throw',
-      message: LEAVE_MESSAGE,
+      message: KEEP_OPEN_MESSAGE,
       step,
       stepDetail: `${formatMegabytes(sizeBytes * state.fraction)} of ${formatMegabytes(sizeBytes)} MB`,
       indicator: state.fraction,
@@ -47,7 +48,7 @@ export function getItemProgress(item: QueueItem, isOnline: boolean): ProgressWor
     };
   }
   const title = state.status === 'uploaded' ? 'In the queue' : 'Waiting to upload';
-  return { title, message: LEAVE_MESSAGE, step, indicator: 'waiting' };
+  return { title, message: KEEP_OPEN_MESSAGE, step, indicator: 'waiting' };
 }
 
 export function getAnalysisProgress(status: AnalysisStatus, isOnline: boolean): ProgressWording {

@@ -8,6 +8,7 @@ import type { ClipInspection, ClipSource, EditedClip } from '@/lib/clips/types';
 import type { ClipFiles, VideoFile } from '@/services/types';
 
 import { QueueStore } from './QueueStore';
+import { selectUnsentItem } from './selectors';
 import { StepRunner } from './StepRunner';
 import {
   checkAnalysis,
@@ -58,10 +59,12 @@ export class UploadQueue {
     return this.store.dispatch({ type: 'delaysCleared' });
   }
 
-  /** Moves video to the documents directory as a draft, unless it is outside the limits. */
+  /** Moves video to the documents directory as a draft, or deletes it if it is outside the limits. */
   async importVideo(video: VideoFile, source: ClipSource): Promise<ClipInspection> {
-    const inspection = await inspectVideo(video, source, this.dependencies.services.videoMetadata);
+    const { clipFiles, videoMetadata } = this.dependencies.services;
+    const inspection = await inspectVideo(video, source, videoMetadata);
     if ('clip' in inspection) await this.store.addDraft(inspection.clip, video.uri);
+    else await clipFiles.deleteTemporaryFile(video.uri);
     return inspection;
   }
 
@@ -72,7 +75,7 @@ export class UploadQueue {
   /** Resolves to the id of the new analysis, once the item is persisted. */
   async submitThrow(submission: Submission): Promise<string> {
     const { details, editedClip, uploadedVideoId, replacedId } = submission;
-    const unsentItem = this.findUnsentItem(replacedId);
+    const unsentItem = selectUnsentItem(this.findItem(replacedId));
     const item: QueueItem = {
       id: randomUUID(),
       videoId: uploadedVideoId ?? randomUUID(),
@@ -99,7 +102,7 @@ export class UploadQueue {
 
   /** Deletes a throw from the phone and the server. An unsent one needs no connection. */
   async discardThrow(id: string): Promise<void> {
-    const unsentItem = this.findUnsentItem(id);
+    const unsentItem = selectUnsentItem(this.findItem(id));
     if (!unsentItem) await deleteAnalysis(id).catch(ignoreNotFound);
     await this.store.dispatch({ type: 'itemRemoved', id });
     if (unsentItem) deleteUpload(unsentItem);
@@ -121,11 +124,6 @@ export class UploadQueue {
 
   findItem(id: string | undefined): QueueItem | undefined {
     return this.store.getState().items.find((item) => item.id === id);
-  }
-
-  private findUnsentItem(id: string | undefined): QueueItem | undefined {
-    const item = this.findItem(id);
-    return item?.state.status === 'submitted' ? undefined : item;
   }
 }
 

@@ -23,9 +23,11 @@ export function classifyError(error: unknown, item: QueueItem): ItemEvent {
   if (error.isTransient || errorCode === 'unauthorised') {
     return { type: 'attemptFailed', nowMs, minimumDelayMs: (retryAfterSec ?? 0) * 1000 };
   }
-  // The server deletes an upload that no analysis claims within a day.
-  if ((errorCode === 'upload_missing' || errorCode === 'not_found') && item.editedClip) {
-    return { type: 'uploadRejected', nowMs };
+  // The server deletes an upload that is not cut within a day, and a video with its last analysis.
+  if (errorCode === 'upload_missing') {
+    return item.editedClip
+      ? { type: 'uploadRejected', nowMs }
+      : { type: 'requestRejected', errorCode: 'not_found' };
   }
   return { type: 'requestRejected', errorCode };
 }

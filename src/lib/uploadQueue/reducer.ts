@@ -1,3 +1,5 @@
+import type { StoredClip } from '@/lib/clips/types';
+
 import { isItemCancellable } from './selectors';
 import type { ItemEvent, ItemState, QueueAction, QueueItem, QueueState } from './types';
 
@@ -42,7 +44,11 @@ function reduceItem(item: QueueItem, event: ItemEvent): QueueItem {
     case 'quotaExceeded':
       return {
         ...item,
-        state: { status: 'held', resetsAt: event.resetsAt },
+        state: {
+          status: 'held',
+          resetsAt: event.resetsAt,
+          isUploaded: item.state.status === 'uploaded',
+        },
         failureCount: 0,
         // The lower bound stops a phone whose clock is fast from retrying in a loop.
         nextAttemptAtMs: Math.max(Date.parse(event.resetsAt), event.nowMs + MAX_BACKOFF_MS),
@@ -54,6 +60,21 @@ function reduceItem(item: QueueItem, event: ItemEvent): QueueItem {
     case 'uploadCancelled':
       return isItemCancellable(item) ? stopItem(item, { status: 'cancelled' }) : item;
   }
+}
+
+/** A file belongs to one draft or item, so a clip that is submitted twice is queued once. */
+function addItem(
+  { drafts, items }: QueueState,
+  item: QueueItem,
+  replacedItemId: string | null,
+): QueueState {
+  const isSameFile = (clip: StoredClip) => clip.fileName === item.editedClip?.clip.fileName;
+  const isReplaced = ({ id, editedClip }: QueueItem) =>
+    id === replacedItemId || (editedClip !== null && isSameFile(editedClip.clip));
+  return {
+    drafts: drafts.filter((draft) => !isSameFile(draft)),
+    items: [...items.filter((queuedItem) => !isReplaced(queuedItem)), item],
+  };
 }
 
 export function reduceQueue(state: QueueState, action: QueueAction): QueueState {
@@ -72,10 +93,7 @@ export function reduceQueue(state: QueueState, action: QueueAction): QueueState 
     case 'draftRemoved':
       return { drafts: drafts.filter(({ fileName }) => fileName !== action.fileName), items };
     case 'itemAdded':
-      return {
-        drafts: drafts.filter(({ fileName }) => fileName !== action.item.editedClip?.clip.fileName),
-        items: [...items.filter(({ id }) => id !== action.replacedItemId), action.item],
-      };
+      return addItem(state, action.item, action.replacedItemId);
     case 'itemRemoved':
       return { drafts, items: items.filter(({ id }) => id !== action.id) };
     case 'submissionsDeferred':

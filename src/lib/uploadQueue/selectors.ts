@@ -13,9 +13,14 @@ export function isItemCancellable({ state }: QueueItem): boolean {
   return state.status === 'waiting' || state.status === 'uploading';
 }
 
+/** Returns item, unless the server has accepted its analysis. */
+export function selectUnsentItem(item: QueueItem | undefined): QueueItem | undefined {
+  return item?.state.status === 'submitted' ? undefined : item;
+}
+
 /** Counts the throws that exist only on this phone. */
 export function countUnsentClips({ drafts, items }: QueueState): number {
-  return drafts.length + items.filter(({ state }) => state.status !== 'submitted').length;
+  return drafts.length + items.filter(selectUnsentItem).length;
 }
 
 export function listFileNames({ drafts, items }: QueueState): string[] {

@@ -13,7 +13,7 @@ const MAX_PENDING_ANALYSIS_COUNT = 2;
 export const PENDING_COUNT_POLL_INTERVAL_MS = 3_000;
 
 export interface QueueDependencies {
-  services: Pick<Services, 'clipFiles' | 'uploader' | 'videoMetadata'>;
+  services: Pick<Services, 'clipFiles' | 'keepAwake' | 'uploader' | 'videoMetadata'>;
   isOnline(): boolean;
   onAnalysisReceived(analysis: AnalysisDetail): void;
   onAnalysisDeleted(analysisId: string): void;
@@ -35,10 +35,10 @@ export function ignoreNotFound(error: unknown): null {
 }
 
 export const uploadVideo: Step = async (
-  { id, videoId, editedClip },
+  { id, videoId, editedClip, state },
   { services, signal, onProgress },
 ) => {
-  if (!editedClip) {
+  if (!editedClip || (state.status === 'held' && state.isUploaded)) {
     return { type: 'uploadFinished', id };
   }
   const { clip, trimRange, rotationDeg } = editedClip;
@@ -58,12 +58,14 @@ export const uploadVideo: Step = async (
     if (!uri) {
       return { type: 'requestRejected', id, errorCode: 'file_missing' };
     }
+    // A locked screen suspends the app, and a suspended upload starts again from the first byte.
+    const releaseLock = services.keepAwake.acquireLock();
     await uploadWithStallTimeout(services.uploader, {
       file: { uri, contentType: clip.contentType },
       target: uploadTarget,
       signal,
       onProgress,
-    });
+    }).finally(releaseLock);
   }
   return { type: 'uploadFinished', id };
 };

@@ -23,8 +23,8 @@ export type ItemState =
   | { status: 'uploading'; fraction: number }
   /** The object store has the video, and POST /analyses is next. */
   | { status: 'uploaded' }
-  /** The daily quota is used up until resetsAt. */
-  | { status: 'held'; resetsAt: string }
+  /** The daily quota is used up until resetsAt. In a backlog it can run out after the upload. */
+  | { status: 'held'; resetsAt: string; isUploaded: boolean }
   /** The server has the analysis. The item only keeps the file until the analysis completes. */
   | { status: 'submitted' }
   | { status: 'failed'; errorCode: QueueErrorCode }

@@ -52,6 +52,18 @@ describe('throws', () => {
     });
   });
 
+  it('hides a failed analysis while its replacement uploads', async () => {
+    server.addAnalysis({ id: 'failed-1', status: 'failed', errorCode: 'timeout' });
+    const services = await seedUploadQueue({
+      items: [createItemWithClip({ replacedAnalysisId: 'failed-1' })],
+    });
+    stallUploads(services);
+
+    await renderAnalyse({ services });
+
+    expect(screen.queryByText('Last throw')).not.toBeOnTheScreen();
+  });
+
   it('shows an upload in progress', async () => {
     const services = await seedUploadQueue({ items: [createItemWithClip()] });
     stallUploads(services, 0.68);

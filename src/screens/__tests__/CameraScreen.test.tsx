@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 
 import { renderScreen } from '@/testing';
-import { advanceTime, pressButton, sendAppToBackground } from '@/testing/appEvents';
+import { advanceTime, pressButton, sendAppToBackground, setAppState } from '@/testing/appEvents';
 import { readUploadQueue } from '@/testing/queueFixtures';
 
 import { CameraScreen } from '../CameraScreen';
@@ -37,6 +37,15 @@ describe('a recording', () => {
     await advanceSeconds(3);
 
     expect(screen.getByText('0:03 / 1:00')).toBeOnTheScreen();
+  });
+
+  it('continues under a system alert', async () => {
+    const { recorder } = await renderCamera();
+    await pressButton('Start recording');
+
+    await setAppState('inactive');
+
+    expect(recorder.stopRecording).not.toHaveBeenCalled();
   });
 
   it.each([
@@ -123,11 +132,20 @@ describe('the self-timer', () => {
 });
 
 describe('the preview', () => {
+  it('releases the camera before it restarts', async () => {
+    await renderCamera();
+
+    rotatePhone();
+
+    expect(screen.queryByTestId('camera-preview')).not.toBeOnTheScreen();
+  });
+
   it('restarts after a rotation', async () => {
     await renderCamera();
     const firstPreview = screen.getByTestId('camera-preview');
 
     rotatePhone();
+    await advanceTime();
 
     expect(screen.getByTestId('camera-preview') === firstPreview).toBe(false);
   });

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { VideoView } from 'expo-video';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { renderScreen } from '@/testing';
@@ -16,6 +17,7 @@ async function renderTrim(clipOverrides = {}) {
   const clip = createStoredClip(clipOverrides);
   const services = await seedUploadQueue({ drafts: [clip] });
   const view = renderScreen(TrimScreen, { params: { clip }, services });
+  await advanceTime();
   fireEvent(screen.getByTestId('trim-track'), 'layout', {
     nativeEvent: { layout: { width: clip.durationSec * PIXELS_PER_SEC } },
   });
@@ -87,6 +89,13 @@ describe('the range', () => {
 });
 
 describe('the preview', () => {
+  it('is never given a player that is then released', async () => {
+    await renderTrim();
+
+    const players = jest.mocked(VideoView).mock.calls.map(([{ player }]) => player);
+    expect(new Set(players).size).toBe(1);
+  });
+
   it('shows the frame under the dragged handle', async () => {
     await renderTrim({ durationSec: 6 });
 

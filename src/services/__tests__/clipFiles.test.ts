@@ -29,6 +29,14 @@ it('ignores the deletion of a missing file', async () => {
   await expect(clipFiles.deleteFile('missing.mp4')).resolves.toBeUndefined();
 });
 
+it('deletes one temporary file by its URI', async () => {
+  const file = createCacheFile('rejected.mp4');
+
+  await clipFiles.deleteTemporaryFile(file.uri);
+
+  expect(file.exists).toBe(false);
+});
+
 it.each(['Camera/1.mov', 'ImagePicker/1.mp4', 'VideoThumbnails/1.jpg', 'shared/1.csv'])(
   'deletes the temporary file %s',
   async (path) => {

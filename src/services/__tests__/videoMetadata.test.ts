@@ -6,37 +6,52 @@ import { videoMetadata } from '../videoMetadata';
 jest.mock('expo-video', () => ({ createVideoPlayer: jest.fn() }));
 jest.useFakeTimers();
 
-function mockPlayer(statusEvent: object) {
-  const player = {
-    duration: 6.2,
-    release: jest.fn(),
-    addListener: jest.fn(),
-    replaceAsync: async () => player.addListener.mock.calls[0][1](statusEvent),
-  };
-  jest.mocked(createVideoPlayer).mockReturnValue(player);
-  return player;
-}
+afterEach(() => jest.clearAllTimers());
 
-it('reads the duration once the player is ready, and releases the player', async () => {
-  const player = mockPlayer({ status: 'readyToPlay' });
+describe('readDurationSec', () => {
+  let player;
+  let durationPromise: Promise<number>;
 
-  expect(await videoMetadata.readDurationSec('file:///1.mp4')).toBe(6.2);
-  expect(player.release).toHaveBeenCalled();
-});
+  beforeEach(() => {
+    player = { duration: 0, release: jest.fn(), addListener: jest.fn() };
+    jest.mocked(createVideoPlayer).mockReturnValue(player);
+    durationPromise = videoMetadata.readDurationSec('file:///1.mp4');
+  });
 
-it('rejects when the player reports an error', async () => {
-  mockPlayer({ status: 'error', error: { message: 'no moov atom' } });
+  function emitStatus(statusEvent: object, durationSec = 0) {
+    player.duration = durationSec;
+    player.addListener.mock.calls[0][1](statusEvent);
+  }
 
-  await expect(videoMetadata.readDurationSec('file:///1.mp4')).rejects.toThrow('no moov atom');
-});
+  it('creates the player with its source', () => {
+    expect(createVideoPlayer).toHaveBeenCalledWith('file:///1.mp4');
+  });
 
-it('rejects when the player never loads', async () => {
-  mockPlayer({ status: 'loading' });
-  const duration = videoMetadata.readDurationSec('file:///1.mp4');
+  it('resolves once the player is ready and has a duration', async () => {
+    emitStatus({ status: 'readyToPlay' }, 0);
+    emitStatus({ status: 'readyToPlay' }, 6.2);
 
-  jest.advanceTimersByTime(15_000);
+    expect(await durationPromise).toBe(6.2);
+  });
 
-  await expect(duration).rejects.toThrow('did not load');
+  it('releases the player', async () => {
+    emitStatus({ status: 'readyToPlay' }, 6.2);
+    await durationPromise;
+
+    expect(player.release).toHaveBeenCalled();
+  });
+
+  it('rejects when the player reports an error', async () => {
+    emitStatus({ status: 'error', error: { message: 'no moov atom' } });
+
+    await expect(durationPromise).rejects.toThrow('no moov atom');
+  });
+
+  it('rejects when the player never loads', async () => {
+    jest.advanceTimersByTime(15_000);
+
+    await expect(durationPromise).rejects.toThrow('did not load');
+  });
 });
 
 it('reads the size from the file', async () => {
