@@ -14,14 +14,23 @@ ELBOWS = [Landmark.LEFT_ELBOW, Landmark.RIGHT_ELBOW]
 ANKLES = [Landmark.LEFT_ANKLE, Landmark.RIGHT_ANKLE]
 HIPS = [Landmark.LEFT_HIP, Landmark.RIGHT_HIP]
 THROW_SAMPLE_COUNT = 12
+RELEASE_SAMPLE_COUNT = 3
 SPEED_MEDIAN_SAMPLE_COUNT = 3
+# In region sides above the hips.
+SHOULDER_HEIGHT = 0.2
+MIN_HAND_HEIGHT_FACTOR = 0.3
 
 
-def measure_limb_excursion(track: Track) -> float:
-    """Return how far the limbs get from their usual position, whatever the playback rate."""
+def measure_throw_likeness(track: Track) -> float:
+    """Return how far the limbs get from their usual position, whatever the playback rate.
+
+    The value is reduced for someone who never raises a hand, such as a walker or a jogger.
+    """
     body_xy = _normalise_landmarks(track)
     distances = _compute_limb_distance(body_xy[:, None], body_xy[None, :])
-    return average_highest_values(np.median(distances, axis=1) * track.limb_confidences)
+    excursion = average_highest_values(np.median(distances, axis=1) * track.limb_confidences)
+    hand_height = average_highest_values(measure_hand_heights(track), RELEASE_SAMPLE_COUNT)
+    return excursion * float(np.clip(hand_height / SHOULDER_HEIGHT, MIN_HAND_HEIGHT_FACTOR, 1))
 
 
 def measure_limb_speeds(track: Track) -> FloatArray:
@@ -42,9 +51,9 @@ def measure_pixel_motion(track: Track, search_frames: Sequence[SearchFrame]) -> 
     return np.array([search_frame.measure_motion(pose.region) for search_frame, pose in pairs])
 
 
-def average_highest_values(values: FloatArray) -> float:
-    """Average over about the length of a throw. A shorter track is padded with zeros."""
-    return float(np.sort(values)[-THROW_SAMPLE_COUNT:].sum() / THROW_SAMPLE_COUNT)
+def average_highest_values(values: FloatArray, count: int = THROW_SAMPLE_COUNT) -> float:
+    """Fewer than count values are padded with zeros, so that a brief track scores low."""
+    return float(np.sort(values)[-count:].sum() / count)
 
 
 def _compute_limb_distance(first_xy: FloatArray, second_xy: FloatArray) -> FloatArray:

@@ -62,4 +62,4 @@ def _compute_background_flow_px(
         previous.image, current.image, features, np.empty_like(features), winSize=FLOW_WINDOW_PX
     )
     is_reliable = (is_found.ravel() == 1) & (errors.ravel() < MAX_FLOW_ERROR)
-    return np.subtract(matches, features, dtype=float).reshape(-1, 2)[is_reliable]
+    return np.asarray((matches - features).reshape(-1, 2)[is_reliable], dtype=float)

@@ -18,6 +18,8 @@ from sectorline.engine.pose.track import Track
 
 # Decoding outruns inference, and a queued frame holds several megabytes.
 MAX_QUEUED_FRAME_COUNT = 8
+# The region is also interpolated across frames in which the thrower is hidden or out of view.
+MIN_VISIBLE_CONFIDENCE = 0.22
 
 
 def list_covered_frames(dense_indices: Sequence[int]) -> list[int]:
@@ -49,7 +51,11 @@ class DensePass:
         thumbnails = [thumbnail for thumbnail, _ in results]
         frame_indices = [thumbnail.index for thumbnail in thumbnails]
         poses = fuse_pose_pairs(frame_indices, [pair for _, pair in results])
-        return list(map(Sample, thumbnails, poses))
+        return [
+            Sample(thumbnail, pose)
+            for thumbnail, pose in zip(thumbnails, poses, strict=True)
+            if pose.limb_confidence >= MIN_VISIBLE_CONFIDENCE
+        ]
 
     def _read_distinct_frames(self, clip_path: Path, indices: Sequence[int]) -> Iterable[Frame]:
         frames = read_frames(clip_path, list_covered_frames(indices))

@@ -27,6 +27,8 @@ class PoseExtractor:
 
     def __init__(self, model_directory: Path, thread_count: int | None = None) -> None:
         """thread_count defaults to the cores that affinity and container limits allow."""
+        # OpenCV's own pool busy-waits between calls, on the cores that inference needs.
+        cv2.setNumThreads(1)
         self._models = load_pose_models(model_directory)
         self._executor = ThreadPoolExecutor(
             thread_count or min(cv2.getNumberOfCPUs(), MAX_DEFAULT_THREAD_COUNT)

@@ -43,7 +43,7 @@ def _reconcile_sides(
     agreed_vectors = vectors[is_agreed].mean(axis=1)
 
     reconciled_pairs = list(pairs)
-    for index in np.flatnonzero(~is_agreed):
+    for index in np.flatnonzero(~is_agreed).tolist():
         weights = 1 / np.abs(agreed_indices - frame_indices[index]) ** 3
         first_support, second_support = vectors[index] @ (weights @ agreed_vectors)
         kept, swapped = pairs[index] if first_support >= second_support else pairs[index][::-1]

@@ -37,7 +37,9 @@ class TfliteModel:
 
     def _get_interpreter(self) -> Any:
         if not hasattr(self._thread_state, "interpreter"):
-            interpreter = Interpreter(model_content=self._model_content, num_threads=1)
+            interpreter: Any = Interpreter(  # type: ignore[no-untyped-call]
+                model_content=self._model_content, num_threads=1
+            )
             interpreter.allocate_tensors()
             self._thread_state.interpreter = interpreter
         return self._thread_state.interpreter
@@ -46,7 +48,7 @@ class TfliteModel:
 @cache
 def _load_pruned_model(model_path: Path, output_names: tuple[str, ...]) -> bytes:
     """Drop the operators that output_names do not need; the interpreter would run them all."""
-    model = flatbuffer_utils.read_model_from_bytearray(bytearray(model_path.read_bytes()))
+    model: Any = flatbuffer_utils.read_model_from_bytearray(bytearray(model_path.read_bytes()))
     graph = model.subgraphs[0]
     output_indices = {graph.tensors[index].name.decode(): index for index in graph.outputs}
     graph.outputs = [output_indices[name] for name in output_names]

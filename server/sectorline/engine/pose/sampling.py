@@ -12,9 +12,9 @@ from sectorline.engine.pose.repeats import measure_repeat_length
 from sectorline.engine.pose.sequence import FloatArray
 from sectorline.engine.pose.track import Track
 
-DENSE_FRAME_FRACTION = 0.5
-MIN_DENSE_FRAME_COUNT = 120
-MAX_DENSE_FRAME_COUNT = 300
+# Frames for each second of the track. A short clip gets the budget of a longer one.
+BUDGET_BY_FRAME_RATE = {30.0: 15.0, 60.0: 19.0}
+BUDGET_DURATION_RANGE_SEC = (8, 20)
 MAX_DENSE_FRAME_STEP = 4
 MIN_FRAME_PRIORITY = 0.25
 
@@ -23,9 +23,9 @@ HAND_HEIGHT_SIGMA_SEC = 0.1
 # In region sides above the hips: from the waist to above the head.
 HAND_HEIGHT_RANGE = (0.05, 0.35)
 # The relevance of a frame by its time from a release. Most checks precede the release.
-RELEVANCE_BY_OFFSET_SEC = {-8.0: 0.0, -4.0: 0.4, -1.5: 0.8, 0.0: 1.0, 0.4: 1.0, 1.0: 0.55, 2.5: 0.0}
+RELEVANCE_BY_OFFSET_SEC = {-8.0: 0.0, -4.0: 0.4, -1.5: 0.9, 0.0: 1.0, 0.3: 1.0, 0.9: 0.55, 2.0: 0.0}
 # The benefit of raising the sampling rate to each value.
-BENEFIT_BY_RATE_HZ = {15.0: 1.0, 30.0: 0.62, 60.0: 0.33}
+BENEFIT_BY_RATE_HZ = {15.0: 1.0, 30.0: 0.68, 60.0: 0.33}
 
 
 def plan_dense_frames(
@@ -70,12 +70,15 @@ def select_dense_frames(
     rates_hz = frame_rate / np.gcd(frame_span, MAX_DENSE_FRAME_STEP)
     priorities = relevance * _interpolate(rates_hz, BENEFIT_BY_RATE_HZ)
 
-    frame_budget = repeat_length * np.clip(
-        round(DENSE_FRAME_FRACTION * len(frame_span)), MIN_DENSE_FRAME_COUNT, MAX_DENSE_FRAME_COUNT
-    )
+    frame_budget = repeat_length * compute_frame_budget(len(frame_span) / frame_rate, frame_rate)
     ranking = np.argsort(-priorities, kind="stable")[:frame_budget]
     return sorted(frame_span[ranking[priorities[ranking] >= MIN_FRAME_PRIORITY]].tolist())
 
 
-def _interpolate(values: FloatArray, curve: dict[float, float]) -> FloatArray:
-    return np.interp(values, list(curve), list(curve.values()))
+def compute_frame_budget(duration_sec: float, frame_rate: float) -> int:
+    frames_per_sec = _interpolate(frame_rate, BUDGET_BY_FRAME_RATE)
+    return round(float(frames_per_sec * np.clip(duration_sec, *BUDGET_DURATION_RANGE_SEC)))
+
+
+def _interpolate(values: FloatArray | float, curve: dict[float, float]) -> FloatArray:
+    return np.asarray(np.interp(values, list(curve), list(curve.values())))

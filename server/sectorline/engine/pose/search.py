@@ -8,7 +8,7 @@ from itertools import chain
 
 import numpy as np
 
-from sectorline.engine.pose.activity import measure_limb_excursion
+from sectorline.engine.pose.activity import measure_throw_likeness
 from sectorline.engine.pose.models import PoseModels
 from sectorline.engine.pose.netting_selection import select_netting_filter
 from sectorline.engine.pose.pose import Pose
@@ -27,8 +27,10 @@ MIN_SEED_CONFIDENCE = 0.35
 MIN_PERSON_CONFIDENCE = 0.38
 MIN_PERSON_SAMPLE_COUNT = 4
 # The more a tracked person moves like a thrower, the higher the priority that a rival seed needs.
-RIVAL_EXCURSION_RANGE = (0.04, 0.08)
+THROW_LIKENESS_RANGE = (0.04, 0.08)
 RIVAL_PRIORITY_RATIOS = (0.1, 0.45)
+# Someone who crosses just in front of the lens has many times the priority of the thrower.
+UNTRACKED_FRAME_PRIORITY_RATIO = 0.03
 
 
 @dataclass(frozen=True)
@@ -59,12 +61,8 @@ class ThrowerSearch:
 
     def _track_moving_people(self, tracker: Tracker, seeds: Sequence[Seed]) -> list[Track]:
         tracks: list[Track] = []
-        min_priority = 0.0
-        for seed in seeds:
-            if len(tracks) == MAX_TRACK_COUNT or seed.priority < min_priority:
-                break
-            if _is_tracked(tracks, seed.frame.index, seed.region):
-                continue
+        while seeds and len(tracks) < MAX_TRACK_COUNT:
+            seed, *seeds = seeds
             pose = tracker.estimate_first_pose(seed.frame, seed.region)
             is_confident = pose.limb_confidence >= MIN_SEED_CONFIDENCE
             if not is_confident or _is_tracked(tracks, seed.frame.index, pose.region):
@@ -75,11 +73,21 @@ class ThrowerSearch:
                 [self.search_frames[index::-1], self.search_frames[index:]],
             )
             tracks.append(Track(earlier_poses | later_poses))
-            priority_ratio = np.interp(
-                measure_limb_excursion(tracks[-1]), RIVAL_EXCURSION_RANGE, RIVAL_PRIORITY_RATIOS
-            )
-            min_priority = max(min_priority, float(priority_ratio) * seed.priority)
+            seeds = _list_rival_seeds(seeds, tracks[-1], seed.priority)
         return tracks
+
+
+def _list_rival_seeds(seeds: Sequence[Seed], track: Track, track_priority: float) -> list[Seed]:
+    """Return the seeds of other people who could still prove to be the thrower."""
+    ratio = np.interp(measure_throw_likeness(track), THROW_LIKENESS_RANGE, RIVAL_PRIORITY_RATIOS)
+
+    def is_rival(seed: Seed) -> bool:
+        if seed.frame.index not in track.frame_span:
+            return seed.priority >= UNTRACKED_FRAME_PRIORITY_RATIO * track_priority
+        is_same_person = track.matches_region(seed.frame.index, seed.region)
+        return not is_same_person and seed.priority >= float(ratio) * track_priority
+
+    return [seed for seed in seeds if is_rival(seed)]
 
 
 def _follow_until_tracked(

@@ -60,7 +60,7 @@ def build_tiles(frame: Frame) -> list[Region]:
 def _build_zoom_tile(search_frames: Sequence[SearchFrame]) -> Region:
     """Return a small square on the densest motion, where a distant athlete would be."""
     thumbnail = search_frames[0].thumbnail
-    motion = np.sum([search_frame.motion_mask for search_frame in search_frames], 0, np.float32)
+    motion = np.mean([search_frame.motion_mask for search_frame in search_frames], axis=0)
     side_px = ZOOM_TILE_SIDE_FRACTION * thumbnail.height_px
     window_px = max(1, round(side_px * thumbnail.scale / 3))
     density = cv2.blur(motion, (window_px, window_px), borderType=cv2.BORDER_CONSTANT)

@@ -6,8 +6,8 @@ import numpy as np
 
 from sectorline.engine.pose.activity import (
     average_highest_values,
-    measure_limb_excursion,
     measure_pixel_motion,
+    measure_throw_likeness,
 )
 from sectorline.engine.pose.search_frames import SearchFrame
 from sectorline.engine.pose.track import Track
@@ -18,15 +18,20 @@ SIZE_SCORE_EXPONENT = 0.25
 MIN_DUPLICATE_FRACTION = 0.75
 MAX_GAP_MISMATCH = 3.0
 MIN_REPLACEMENT_SCORE_RATIO = 2.0
+MIN_SECOND_THROW_SCORE_RATIO = 0.6
 
 
 def select_thrower(tracks: Sequence[Track], search_frames: Sequence[SearchFrame]) -> Track:
-    """tracks must not be empty."""
+    """Return the best of tracks, with its fragments and any throw at another time."""
     thrower, *others = sorted(
         _merge_duplicates(tracks), key=lambda track: -_score_track(track, search_frames)
     )
+    min_throw_score = MIN_SECOND_THROW_SCORE_RATIO * _score_track(thrower, search_frames)
     for other in others:
-        thrower = _join_fragment(thrower, other, search_frames)
+        if _is_connected(thrower, other):
+            thrower = _join_fragment(thrower, other, search_frames)
+        elif _is_disjoint(thrower, other) and _score_track(other, search_frames) > min_throw_score:
+            thrower = Track({**thrower.poses_by_frame_index, **other.poses_by_frame_index})
     return thrower
 
 
@@ -49,7 +54,7 @@ def _score_track(track: Track, search_frames: Sequence[SearchFrame]) -> float:
     x_px = np.array([pose.region.centre_px[0] for pose in track.poses])
     edge_proximity = np.median(np.abs(2 * x_px / search_frames[0].frame.width_px - 1))
     return float(
-        measure_limb_excursion(track)
+        measure_throw_likeness(track)
         * np.sqrt(average_highest_values(measure_pixel_motion(track, search_frames)))
         * (1 - EDGE_SCORE_PENALTY * edge_proximity)
         * np.median(track.region_sides_px) ** SIZE_SCORE_EXPONENT
@@ -57,9 +62,7 @@ def _score_track(track: Track, search_frames: Sequence[SearchFrame]) -> float:
 
 
 def _join_fragment(thrower: Track, other: Track, search_frames: Sequence[SearchFrame]) -> Track:
-    """Take other's poses if it is the same person and thrower was lost or astray meanwhile."""
-    if not _is_connected(thrower, other):
-        return thrower
+    """Take other's poses if thrower was lost meanwhile, or had drifted to a bystander."""
     first_index, last_index = other.frame_indices[[0, -1]]
     rival_poses = {
         index: pose
@@ -77,10 +80,14 @@ def _join_fragment(thrower: Track, other: Track, search_frames: Sequence[SearchF
     return Track({**other.poses_by_frame_index, **kept_poses})
 
 
+def _is_disjoint(first: Track, second: Track) -> bool:
+    return np.intersect1d(first.frame_span, second.frame_span).size == 0
+
+
 def _is_connected(first: Track, second: Track) -> bool:
     """Return whether the tracks meet, or one starts where the other ended."""
-    earlier, later = sorted([first, second], key=lambda track: int(track.frame_indices[0]))
-    if earlier.frame_indices[-1] < later.frame_indices[0]:
+    if _is_disjoint(first, second):
+        earlier, later = sorted([first, second], key=lambda track: int(track.frame_indices[0]))
         return earlier.poses[-1].region.compute_mismatch(later.poses[0].region) <= MAX_GAP_MISMATCH
     return any(
         first.matches_region(index, pose.region)

@@ -21,7 +21,8 @@ MIN_TRACKING_CONFIDENCE = 0.25
 MIN_CLEAR_CONFIDENCE = 0.45
 MIN_CLEAR_CONFIDENCE_RATIO = 0.8
 MAX_STEP_MISMATCH = 3.0
-CONFIDENCE_PER_MISMATCH = 0.05
+MAX_CLEAR_MISMATCH_BY_ATTEMPT = (1.0, 1.5, 2.0)
+MISMATCH_PENALTY = 0.05
 MAX_MISSED_FRAME_COUNT = 8
 CONFIDENCE_SMOOTHING = 0.15
 VELOCITY_SMOOTHING = 0.5
@@ -61,11 +62,10 @@ class Tracker:
             yield current.frame.index, pose
 
             missed_frame_count = 0
+            # A doubtful pose moves the region less, so that one error does not end the track.
             gain = min(1.0, pose.limb_confidence / clear_confidence) ** 2
             step_px += gain * VELOCITY_SMOOTHING * (pose.region.centre_px - region.centre_px)
-            side_px = region.side_px + gain * SIDE_SMOOTHING * (
-                pose.region.side_px - region.side_px
-            )
+            side_px = region.move_towards(pose.region, gain * SIDE_SMOOTHING).side_px
             region = replace(region.move_towards(pose.region, gain), side_px=side_px)
             usual_confidence += CONFIDENCE_SMOOTHING * (pose.limb_confidence - usual_confidence)
 
@@ -82,28 +82,19 @@ class Tracker:
     def _find_pose_near(
         self, frame: Frame, expected: Region, clear_confidence: float
     ) -> Pose | None:
+        """Stop at the first clear estimate. A jump is more credible on a later attempt."""
         if not frame.contains_point(expected.centre_px):
             return None
         plausible_poses = []
-        for attempt_index, pose in enumerate(self._generate_estimates(frame, expected)):
-            mismatch = pose.region.compute_mismatch(expected)
-            if pose.limb_confidence < MIN_TRACKING_CONFIDENCE or mismatch > MAX_STEP_MISMATCH:
-                continue
-            # After a person leaves, the model sees a thin figure along the edge of the frame.
-            margin_px = MIN_EDGE_MARGIN_PER_REGION_SIDE * pose.region.side_px
-            if not frame.contains_point(pose.region.centre_px, margin_px):
+        estimates = self._generate_estimates(frame, expected)
+        for max_mismatch, pose in zip(MAX_CLEAR_MISMATCH_BY_ATTEMPT, estimates, strict=False):
+            if not _is_plausible(pose, frame, expected):
                 continue
             plausible_poses.append(pose)
-            if pose.limb_confidence >= clear_confidence and mismatch <= 1 + attempt_index / 2:
+            is_continuous = pose.region.compute_mismatch(expected) <= max_mismatch
+            if is_continuous and pose.limb_confidence >= clear_confidence:
                 break
-        return max(
-            plausible_poses,
-            key=lambda pose: (
-                pose.limb_confidence
-                - CONFIDENCE_PER_MISMATCH * pose.region.compute_mismatch(expected) ** 2
-            ),
-            default=None,
-        )
+        return max(plausible_poses, key=lambda pose: _score_pose(pose, expected), default=None)
 
     def _generate_estimates(self, frame: Frame, expected: Region) -> Iterator[Pose]:
         """Yield the cheapest estimate first."""
@@ -113,3 +104,17 @@ class Tracker:
         if detections := self.models.detector.detect_people(frame, [tile]):
             regions = [detection.region for detection in detections]
             yield self.estimate_full_pose(frame, min(regions, key=expected.compute_mismatch))
+
+
+def _is_plausible(pose: Pose, frame: Frame, expected: Region) -> bool:
+    # After a person leaves, the model sees a thin figure along the edge of the frame.
+    margin_px = MIN_EDGE_MARGIN_PER_REGION_SIDE * pose.region.side_px
+    return (
+        pose.limb_confidence >= MIN_TRACKING_CONFIDENCE
+        and pose.region.compute_mismatch(expected) <= MAX_STEP_MISMATCH
+        and frame.contains_point(pose.region.centre_px, margin_px)
+    )
+
+
+def _score_pose(pose: Pose, expected: Region) -> float:
+    return pose.limb_confidence - MISMATCH_PENALTY * pose.region.compute_mismatch(expected) ** 2

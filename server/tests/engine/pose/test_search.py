@@ -55,6 +55,15 @@ def test_person_elsewhere_is_not_joined_to_the_thrower():
     assert set(list_hip_positions(track)) == {320}
 
 
+def test_second_throw_elsewhere_in_the_frame_is_kept():
+    first_throw = create_track(range(20), range(5, 20), hip_x_px=450)
+    second_throw = create_track(range(35, FRAME_COUNT), THROW_INDICES, hip_x_px=200)
+
+    track = find_thrower(first_throw, second_throw)
+
+    assert list_hip_positions(track) == [450] * 20 + [200] * 25
+
+
 def test_faint_figure_in_the_scenery_is_not_a_person():
     assert find_thrower(create_track(range(FRAME_COUNT), confidence=0.36)) is None
 
