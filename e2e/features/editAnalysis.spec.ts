@@ -4,18 +4,15 @@ import { expect, test } from '../support/fixtures';
 import { openResult } from '../support/results';
 
 test('every edited detail reaches the server', async ({ page, account }) => {
-  const { id } = await account.analyseClip(getSamplePath('shot-glide'), {
-    event: 'shot',
-    shotStyle: 'glide',
-  });
+  const { id } = await account.analyseClip(getSamplePath('discus'));
   await openApp(page, account);
-  await openResult(page, /^Shot put/);
+  await openResult(page, /^Discus/);
   await pressButton(page, 'Add distance or edit');
   await page.getByRole('radio', { name: 'Add athlete' }).click();
 
   const textsByField = {
-    Distance: '14,2 m',
-    Implement: '16 lb',
+    Distance: '44,8 m',
+    Implement: '1750 g',
     Title: 'County final',
     Note: '=Felt <b>quick</b>',
     "Athlete's name": ' Sam ',
@@ -29,10 +26,10 @@ test('every edited detail reaches the server', async ({ page, account }) => {
   await page.getByLabel('Choose a time').fill('16:42');
   await pressButton(page, 'Save');
 
-  await expect(page.getByRole('heading', { name: 'County final · Sam · 14.20 m' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'County final · Sam · 44.80 m' })).toBeVisible();
   expect(await account.callApi('GET', `/analyses/${id}`)).toMatchObject({
-    distance: 14.2,
-    implementWeightKg: 7.26,
+    distance: 44.8,
+    implementWeightKg: 1.75,
     note: '=Felt <b>quick</b>',
     thrownAt: expect.stringMatching(/^2025-05-10T16:42/),
   });

@@ -47,13 +47,16 @@ function computeMean(points) {
 }
 
 /** The first two lines of the skeleton join the shoulders and the hips. */
-async function findDrawnTrunkCentre(page: Page) {
+async function findDrawnChestCentre(page: Page) {
   const path = await page.getByTestId('pose-bones').getAttribute('d');
   const points = [...path.matchAll(/([\d.-]+) ([\d.-]+)/g)].map(([, x, y]) => [
     Number(x),
     Number(y),
   ]);
-  return computeMean(points.slice(0, 4));
+  const shoulders = computeMean(points.slice(0, 2));
+  const hips = computeMean(points.slice(2, 4));
+  // The shirt has sleeves and ends at the waist, so its centre is a third of the way to the hips.
+  return computeMean([shoulders, shoulders, hips]);
 }
 
 /** The shirt is the only violet object in the sample clips. */
@@ -79,7 +82,7 @@ async function findShirtCentre(page: Page) {
 async function measureOverlayOffsetPx(page: Page, phaseName: string) {
   await pressButton(page, `Go to ${phaseName}`);
   await waitForVideos(page);
-  const [drawnX, drawnY] = await findDrawnTrunkCentre(page);
+  const [drawnX, drawnY] = await findDrawnChestCentre(page);
   const [shirtX, shirtY] = await findShirtCentre(page);
   return Math.hypot(drawnX - shirtX, drawnY - shirtY);
 }

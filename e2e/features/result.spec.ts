@@ -72,7 +72,7 @@ test('dragging the scrubber to its start shows the first frame', async ({ page }
   await getButton(page, 'Go to flight').hover();
 
   await page.mouse.down();
-  await page.mouse.move(10, y + 20, { steps: 10 });
+  await page.mouse.move(0, y + 20, { steps: 30 });
   await page.mouse.up();
 
   await expect.poll(() => getVideoPositionsSec(page)).toEqual([matchFrameAt(0)]);

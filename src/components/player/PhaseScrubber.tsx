@@ -45,22 +45,20 @@ export function PhaseScrubber({ controller, disabled }: PhaseScrubberProps) {
   );
   // A drag that starts on a phase must not also count as a press of that phase.
   const [hasDragged, setHasDragged] = useState(false);
-  const dragGesture = useMemo(() => {
-    const scrubToTouch = ({ x }: Point) => {
-      setHasDragged(true);
-      controller.scrubToFrame(getFrameAtX(segments, x));
-    };
-    return Gesture.Pan()
-      .withTestId('scrub')
-      .enabled(!disabled)
-      .runOnJS(true)
-      .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
-      .onUpdate(scrubToTouch)
-      .onEnd((touch) => {
-        scrubToTouch(touch);
-        controller.pause();
-      });
-  }, [controller, segments, disabled]);
+  const dragGesture = useMemo(
+    () =>
+      Gesture.Pan()
+        .withTestId('scrub')
+        .enabled(!disabled)
+        .runOnJS(true)
+        .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
+        .onUpdate(({ x }) => {
+          setHasDragged(true);
+          controller.scrubToFrame(getFrameAtX(segments, x));
+        })
+        .onEnd(controller.pause),
+    [controller, segments, disabled],
+  );
 
   return (
     <GestureDetector gesture={dragGesture}>

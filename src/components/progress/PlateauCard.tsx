@@ -36,7 +36,11 @@ function FindingRow({ finding }: { finding: PlateauFinding }) {
         <AppText variant="bodyStrong" color="statusSuccess">
           {formatMeasurement(longestMean, unit)}
         </AppText>{' '}
-        on your longest, {formatMeasurement(shortestMean, unit)} on your shortest
+        on your longest
+      </AppText>
+      <AppText>
+        <AppText variant="bodyStrong">{formatMeasurement(shortestMean, unit)}</AppText> on your
+        shortest
       </AppText>
       <AppText variant="detail" color="onSurfaceVariant">
         {describeUnit(unit, unitDescription)}

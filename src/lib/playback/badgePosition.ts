@@ -4,7 +4,7 @@ import { spacing } from '@/utils/theme';
 import type { Highlight } from './skeleton';
 
 /** The space for a measured value and its label. */
-export const BADGE_SIZE = { width: 80, height: 62 };
+export const BADGE_SIZE = { width: 80, height: 68 };
 export const BADGE_VALUE_HEIGHT = 30;
 
 export interface BadgePosition extends Point {
@@ -29,7 +29,7 @@ export function computeBadgePosition(
   );
   const body = getBoundingRect([...highlight.points, ...levelPoints]);
 
-  const maxX = viewport.width - BADGE_SIZE.width;
+  const maxX = viewport.width - BADGE_SIZE.width - spacing.xs;
   const leftX = body.x - spacing.md - BADGE_SIZE.width;
   const rightX = body.x + body.width + spacing.md;
   const isRightNearer = anchor.x >= getCentre(body).x;

@@ -32,7 +32,7 @@ interface AthleteSample {
 
 /** Joints exclude the top of the head, the hands and the implement, so they need a margin. */
 const PREFERRED_FILL_FRACTION = 0.78;
-const MAX_FILL_FRACTION = 0.9;
+const MAX_FILL_FRACTION = 0.85;
 
 /** Beyond this magnification the picture is too blurred to read. */
 const MAX_POINTS_PER_PIXEL = 2.5;

@@ -210,7 +210,8 @@ describe('distance', () => {
   it('lists what goes with the longest throws', async () => {
     await renderProgress({ ...distances, plateau: createPlateau() });
 
-    expect(screen.getByText('162° on your longest, 138° on your shortest')).toBeOnTheScreen();
+    expect(screen.getByText('162° on your longest')).toBeOnTheScreen();
+    expect(screen.getByText('138° on your shortest')).toBeOnTheScreen();
   });
 });
 
