@@ -10,8 +10,10 @@ from sectorline.engine.recognition.recognised_throw import RecognisedThrow
 
 FULL_TURN_DEG = 360.0
 QUARTER_TURN_DEG = 90.0
-YAW_TOLERANCE_DEG = 45.0
-"""A quarter-turn mark that is closer than this to the release is timed by the release itself."""
+MAX_OVERSHOOT_DEG = 100.0
+"""How far past the release point the last extreme of the orbit may lie."""
+FOLLOW_THROUGH_SEC = 0.05
+"""Confirms an extreme that comes just before the release."""
 
 
 def trace_remaining_sweep_deg(
@@ -23,17 +25,18 @@ def trace_remaining_sweep_deg(
     crosses the middle of each swing a quarter of a turn after an extreme.
     """
     release_index = throw.release_index
-    mark_indices = _find_quarter_turn_indices(offsets[: release_index + 1], min_swing)
+    follow_through_index = release_index + throw.motion.count_samples(FOLLOW_THROUGH_SEC)
+    mark_indices = _find_quarter_turn_indices(offsets[: follow_through_index + 1], min_swing)
     if len(mark_indices) < 2:
         return np.full_like(offsets, np.nan)
 
     # The implement leaves on a tangent, so the hands are a quarter turn short of the sector.
     release_yaw_deg = throw.throw_yaw_deg - QUARTER_TURN_DEG
-    last_yaw_deg = np.copysign(QUARTER_TURN_DEG, offsets[mark_indices[-1]] - offsets[release_index])
-    final_sweep_deg = (release_yaw_deg - last_yaw_deg + YAW_TOLERANCE_DEG) % FULL_TURN_DEG
+    last_yaw_deg = np.copysign(QUARTER_TURN_DEG, np.diff(offsets[mark_indices])[-1])
+    final_sweep_deg = (release_yaw_deg - last_yaw_deg + MAX_OVERSHOOT_DEG) % FULL_TURN_DEG
     quarter_turn_counts = np.arange(len(mark_indices))[::-1]
-    sweeps_deg = final_sweep_deg - YAW_TOLERANCE_DEG + QUARTER_TURN_DEG * quarter_turn_counts
-    is_before_release = sweeps_deg >= YAW_TOLERANCE_DEG
+    sweeps_deg = final_sweep_deg - MAX_OVERSHOOT_DEG + QUARTER_TURN_DEG * quarter_turn_counts
+    is_before_release = (sweeps_deg > 0) & (np.array(mark_indices) < release_index)
     sweep_deg: FloatArray = np.interp(
         np.arange(len(offsets)),
         np.append(np.compress(is_before_release, mark_indices), release_index),

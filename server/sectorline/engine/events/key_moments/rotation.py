@@ -38,9 +38,8 @@ MAX_WIND_UP_SEC = 1.2
 MIN_WIND_UP_SEC = 0.1
 PLANTED_FRACTION = 0.75
 """Of the time from the step to the release. Later, the pivot of the right foot moves its ankle."""
-OPEN_STRIDE_FRACTION = 0.9
-SETTLED_RADIUS_LEGS = 0.15
-DESCENT_SEC = 0.035
+SETTLED_RADIUS_LEGS = 0.17
+DESCENT_SEC = 0.055
 MIN_FULL_TURN_DEG = 490.0
 """The chest turns 540 degrees from the back of the circle, plus its backswing."""
 RIGHT_TOUCHDOWN_STRIDE_FRACTION = 0.15
@@ -94,12 +93,11 @@ def _find_left_touchdown_index(body: Body, stride_legs: FloatArray, step_index: 
         # The model's depth lags the foot, so watch the toe settle in the image instead.
         offsets_legs = body.compute_offset_legs(RIGHT_TOE, LEFT_TOE).T
         path_legs = np.column_stack([smooth_series(body.motion, axis) for axis in offsets_legs])
-        is_moving = compute_length(path_legs - path_legs[planted_index]) > SETTLED_RADIUS_LEGS
-        open_index = find_last_index(is_moving, step_index, planted_index)
+        remaining_legs = compute_length(path_legs - path_legs[planted_index])
     else:
-        open_index = find_stride_fraction_index(
-            stride_legs, step_index, planted_index, OPEN_STRIDE_FRACTION
-        )
+        planted_index = find_max_index(stride_legs, step_index, planted_index)
+        remaining_legs = stride_legs[planted_index] - stride_legs
+    open_index = find_last_index(remaining_legs > SETTLED_RADIUS_LEGS, step_index, planted_index)
     return estimate_left_touchdown_index(body, open_index, DESCENT_SEC)
 
 
