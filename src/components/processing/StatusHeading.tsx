@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { spacing } from '@/utils/theme';
 
 interface StatusHeadingProps {
@@ -12,10 +13,11 @@ interface StatusHeadingProps {
 }
 
 export function StatusHeading({ title, message, children }: StatusHeadingProps) {
+  useAnnouncement(title);
   return (
     <View style={styles.heading}>
       {children}
-      <View aria-live="polite" style={styles.text}>
+      <View style={styles.text}>
         <AppText role="heading" variant="title" align="center">
           {title}
         </AppText>

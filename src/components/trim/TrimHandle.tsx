@@ -28,7 +28,8 @@ export function TrimHandle({ bound, timeSec, maxSec, color, gesture, onAdjust }:
     <GestureDetector gesture={gesture}>
       <View
         accessible
-        role="slider"
+        // role="slider" gives no adjustable trait on iOS.
+        accessibilityRole="adjustable"
         aria-label={`Trim ${bound}`}
         // The native accessibility value holds integers only.
         aria-valuemin={0}

@@ -1,6 +1,7 @@
-import { focusManager, hashKey, onlineManager, type QueryClient } from '@tanstack/react-query';
+import { hashKey, onlineManager, type QueryClient } from '@tanstack/react-query';
 
 import { removeAnalysis, storeAnalysis } from '@/lib/query/analysisCache';
+import { subscribeToRetryEvents } from '@/lib/query/deviceListeners';
 import { queryKeys } from '@/lib/query/queryKeys';
 import type { Services } from '@/services/types';
 
@@ -22,12 +23,8 @@ export function createUploadQueue(
 
 /** Starts queue and passes it the app's events. The returned function stops it. */
 export function connectUploadQueue(queue: UploadQueue, queryClient: QueryClient): () => void {
-  const retryIfAvailable = (isAvailable: boolean): void => {
-    if (isAvailable) void queue.retryNow();
-  };
   const unsubscribeCallbacks = [
-    onlineManager.subscribe(retryIfAvailable),
-    focusManager.subscribe(retryIfAvailable),
+    subscribeToRetryEvents(() => void queue.retryNow()),
     queryClient.getQueryCache().subscribe((event) => {
       if (event.type !== 'updated' || event.action.type !== 'success') return;
       const isQueuedAnalysis = queue.store

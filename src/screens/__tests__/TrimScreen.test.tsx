@@ -80,7 +80,7 @@ describe('the range', () => {
 
   it('can be adjusted by a screen reader', async () => {
     await renderTrim({ durationSec: 6 });
-    const handle = screen.getByRole('slider', { name: 'Trim end' });
+    const handle = screen.getByRole('adjustable', { name: 'Trim end' });
 
     fireEvent(handle, 'accessibilityAction', { nativeEvent: { actionName: 'decrement' } });
 
