@@ -13,7 +13,8 @@ from sectorline.engine.events.timeline import Timeline
 from sectorline.engine.recognition.recognised_throw import RecognisedThrow
 from sectorline.engine.scoring import ScoredCheck
 
-MIN_CONFIDENCE = 0.35
+MIN_CONFIDENCE = 0.5
+"""Hidden joints read below it, and joints behind cage netting above it."""
 METRIC_PREFIX = "measure_"
 METRICS: dict[str, Callable[[Body, Timeline], Observation]] = {
     name.removeprefix(METRIC_PREFIX): function

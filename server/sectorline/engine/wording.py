@@ -3,7 +3,7 @@
 from collections.abc import Collection, Sequence
 
 from sectorline.engine.catalogue.definitions import Check, render_text
-from sectorline.engine.enums import CameraView, Handedness
+from sectorline.engine.enums import CameraView, Handedness, ThrowEvent
 from sectorline.engine.events.observation import UnmeasuredReason
 from sectorline.engine.measuring import SkippedCheck
 from sectorline.engine.ranking import is_in_focus
@@ -11,14 +11,19 @@ from sectorline.engine.report import CheckStatus, MeasurementUnit
 from sectorline.engine.scoring import ScoredCheck
 
 UNIT_SYMBOLS = {MeasurementUnit.DEGREES: "°", MeasurementUnit.PERCENT: "%"}
-BORDERLINE_REMARK = "just outside the target"
 CAMERA_POSITIONS = {CameraView.SIDE: "side-on", CameraView.REAR: "from behind"}
+COMPLETE_THROWS = {
+    ThrowEvent.DISCUS: "a throw with a full turn",
+    ThrowEvent.SHOT: "a put from the back of the circle",
+    ThrowEvent.HAMMER: "a throw with winds and at least two turns",
+    ThrowEvent.JAVELIN: "a run-up that starts with the javelin beside your head",
+}
 UNMEASURED_TEXTS = {
     UnmeasuredReason.UNSUPPORTED_VIEW: (
         "This camera angle does not show it. Film {camera_position} to have it checked."
     ),
     UnmeasuredReason.NOT_PERFORMED: (
-        "It was not part of this throw. Film a full throw to have it checked."
+        "It was not part of this throw. Film {complete_throw} to have it checked."
     ),
     UnmeasuredReason.BEFORE_CLIP: (
         "The clip picks you up after this point. Be in the picture a second before you start."
@@ -63,7 +68,7 @@ def explain_fix(scored: ScoredCheck, handedness: Handedness) -> str:
     verdict = (
         "you are already on target"
         if scored.status is CheckStatus.PASSED
-        else "you are too close to the target for one camera to call it a fault"
+        else "you are just outside the target, too close to call a fault"
     )
     return f"At {value} {verdict}. {render_text(scored.check.refinement_advice, handedness)}"
 
@@ -78,7 +83,7 @@ def describe_strength(scored: ScoredCheck, handedness: Handedness) -> str:
 def describe_measurement(scored: ScoredCheck, handedness: Handedness) -> str:
     remark = {
         CheckStatus.PASSED: scored.check.pass_remark,
-        CheckStatus.BORDERLINE: BORDERLINE_REMARK,
+        CheckStatus.BORDERLINE: f"just outside the target of {describe_target(scored.check)}",
         CheckStatus.FAILED: scored.fault.remark,
     }[scored.status]
     value = scored.observation.value
@@ -100,18 +105,20 @@ def describe_phase(
     )
     sentences = []
     for scored in weakest_first:
-        if is_in_focus(scored, focus_areas):
-            target = describe_target(scored.check)
-            sentences.append(f"{describe_measurement(scored, handedness)} The target is {target}.")
-        elif scored is weakest_first[0]:
+        is_focused = is_in_focus(scored, focus_areas)
+        if is_focused or scored is weakest_first[0]:
             sentences.append(describe_measurement(scored, handedness))
+        if is_focused and scored.status is not CheckStatus.BORDERLINE:
+            sentences.append(f"The target is {describe_target(scored.check)}.")
     return " ".join(sentences)
 
 
 def explain_skipped_check(skipped: SkippedCheck) -> str:
     """Say why a check was not measured, and how to film it. Its first view is the best one."""
     camera_position = CAMERA_POSITIONS[skipped.check.views[0]]
-    return UNMEASURED_TEXTS[skipped.reason].format(camera_position=camera_position)
+    return UNMEASURED_TEXTS[skipped.reason].format(
+        camera_position=camera_position, complete_throw=COMPLETE_THROWS[skipped.check.event]
+    )
 
 
 def describe_unmeasured_phase(skipped_checks: Sequence[SkippedCheck]) -> str:

@@ -92,7 +92,7 @@ class Body:
     def trace_joint_angle(self, limb: Limb) -> Signal:
         """Trace the angle of a knee or an elbow, except where a segment points at the camera."""
         points_px = self.motion.xy_px[:, limb]
-        is_leg = limb in (LEFT_LEG, RIGHT_LEG)
+        is_leg = limb in LEGS
         half_length_px = (self.scale.leg_length_px if is_leg else self.scale.arm_length_px) / 2
         shorter_segment_px = compute_length(np.diff(points_px, axis=1)).min(axis=1)
         is_in_plane = shorter_segment_px >= MIN_PROJECTED_SHARE * half_length_px

@@ -9,17 +9,19 @@ from tests.engine.coaching.factories import create_scored_check, score_value
 
 
 @pytest.mark.parametrize(
-    ("value", "expected_text"),
+    ("value", "expected_remark"),
     [
-        (172, "Your left knee was at 172° as the discus left, a firm post to throw against."),
-        (157, "Your left knee was at 157° as the discus left, just outside the target."),
-        (141, "Your left knee was at 141° as the discus left, so the block gave way."),
+        (172, "a firm post to throw against"),
+        (157, "just outside the target of 160° or more"),
+        (141, "so the block gave way"),
     ],
 )
-def test_measurement_is_stated_with_its_value_and_verdict(value, expected_text):
+def test_measurement_is_stated_with_its_value_and_verdict(value, expected_remark):
     scored = create_scored_check(value=value)
 
-    assert wording.describe_measurement(scored, Handedness.RIGHT) == expected_text
+    text = wording.describe_measurement(scored, Handedness.RIGHT)
+
+    assert text == f"Your left knee was at {value}° as the discus left, {expected_remark}."
 
 
 def test_measurement_is_worded_for_a_left_hander():
@@ -54,7 +56,7 @@ def test_focus_adds_its_measurements_and_targets_to_the_phase_comment():
 
 @pytest.mark.parametrize(
     ("value", "expected_start"),
-    [(165, "At 165° you are already on target."), (157, "At 157° you are too close to the target")],
+    [(165, "At 165° you are already on target."), (157, "At 157° you are just outside the target")],
 )
 def test_refinement_claims_no_fault(value, expected_start):
     scored = create_scored_check(value=value)

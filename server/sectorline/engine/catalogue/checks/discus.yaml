@@ -13,7 +13,7 @@
   cue: Finish the wind
   observation: You wound the discus $value round from the front
   pass_remark: well behind your body
-  strength: A long, unhurried wind-up
+  strength: A long, full wind-up
   refinement_title: Finish every wind-up
   refinement_advice: Let your shoulders carry the discus all the way back before your feet start.
   too_low:
@@ -272,7 +272,7 @@
   noise: 9
   plausible_range: [-70, 120]
   cue: Chest over $throw knee
-  observation: Your shoulders landed $value of your stance $direction your back foot
+  observation: Your shoulders were $direction your back foot by $value of your stance
   direction_words: [behind, ahead of]
   pass_remark: so your weight stayed back
   strength: Your weight stays back in the power position

@@ -159,7 +159,7 @@
   cue: Long, loose arms
   observation: Your elbows were at $value in the turns
   pass_remark: giving the ball a wide circle
-  strength: Long, relaxed arms in the turns
+  strength: Long arms in the turns
   refinement_title: Keep your arms long
   refinement_advice: Let the ball draw your shoulders forwards, as if your arms were part of the wire.
   too_low:
@@ -245,8 +245,8 @@
   plausible_range: [0, 85]
   cue: Skim the ground
   observation: Your $throw foot rose $value of a leg length in the turns
-  pass_remark: low and quick to land
-  strength: Low, quick footwork
+  pass_remark: a short way back to the ground
+  strength: Your $throw foot stays low in the turns
   refinement_title: Keep your $throw foot low
   refinement_advice: Step over your $block ankle and no higher.
   too_high:

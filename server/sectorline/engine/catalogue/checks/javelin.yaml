@@ -13,7 +13,7 @@
   cue: Quiet hand
   observation: Your hand moved $value of a trunk length up and down as you ran
   pass_remark: a quiet carry
-  strength: A relaxed, steady carry
+  strength: A steady carry in the run-up
   refinement_title: Keep your carry quiet
   refinement_advice: Loosen your grip and let your elbow soak up each stride.
   too_high:
@@ -43,7 +43,7 @@
   observation: You ran in leaning $value $direction
   direction_words: [back, forwards]
   pass_remark: tall, with your hips under you
-  strength: A tall, relaxed run-up
+  strength: A tall run-up
   refinement_title: Keep running tall
   refinement_advice: Lift your knees in front and keep your eyes on the horizon.
   too_high:

@@ -309,7 +309,7 @@
   noise: 9
   plausible_range: [-70, 120]
   cue: Chest over $throw knee
-  observation: Your shoulders landed $value of your stance $direction your back foot
+  observation: Your shoulders were $direction your back foot by $value of your stance
   direction_words: [behind, ahead of]
   pass_remark: so the shot stayed back
   strength: Your weight stays back in the power position
