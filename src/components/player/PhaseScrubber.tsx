@@ -16,7 +16,6 @@ import {
   positionSegments,
   type PositionedSegment,
 } from '@/lib/playback/timeline';
-import type { Point } from '@/utils/geometry';
 import { radii, spacing, type Theme } from '@/utils/theme';
 
 const THUMB_SIZE = 20;
