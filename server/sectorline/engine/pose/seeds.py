@@ -15,6 +15,7 @@ from sectorline.engine.pose.search_frames import SearchFrame
 SEED_INTERVAL_SEC = 2.5
 MIN_SEED_FRAME_COUNT = 4
 MAX_TILE_STRIDE = 0.5
+MIN_TILE_WIDTH_FRACTION = 0.4
 ZOOM_TILE_SIDE_FRACTION = 0.5
 MOTION_NEIGHBOUR_COUNT = 1
 
@@ -39,20 +40,20 @@ def find_seeds(
 ) -> list[Seed]:
     frame = search_frames[search_index].frame
     neighbours = search_frames[search_index : search_index + MOTION_NEIGHBOUR_COUNT + 1]
-    tiles = [_build_zoom_tile(neighbours), *build_tiles(frame)]
+    tiles = [_build_zoom_tile(neighbours), *_build_tiles(frame)]
     return [
         Seed(search_index, frame, detection.region, _compute_priority(detection, neighbours))
         for detection in detector.detect_people(frame, tiles)
     ]
 
 
-def build_tiles(frame: Frame) -> list[Region]:
-    """Cover the frame with overlapping squares of its full height."""
-    side_px = frame.height_px
+def _build_tiles(frame: Frame) -> list[Region]:
+    """Cover the frame with overlapping squares of at least its full height."""
+    side_px = max(frame.height_px, MIN_TILE_WIDTH_FRACTION * frame.width_px)
     span_px = max(0.0, frame.width_px - side_px)
     tile_count = 1 + math.ceil(span_px / (MAX_TILE_STRIDE * side_px))
     return [
-        Region(np.array([frame.width_px / 2 + offset_px, side_px / 2]), side_px)
+        Region(np.array([frame.width_px / 2 + offset_px, frame.height_px / 2]), side_px)
         for offset_px in np.linspace(-span_px / 2, span_px / 2, tile_count)
     ]
 

@@ -18,7 +18,7 @@ SIZE_SCORE_EXPONENT = 0.25
 MIN_DUPLICATE_FRACTION = 0.75
 MAX_GAP_MISMATCH = 3.0
 MIN_REPLACEMENT_SCORE_RATIO = 2.0
-MIN_SECOND_THROW_SCORE_RATIO = 0.6
+MIN_SECOND_THROW_SCORE_RATIO = 0.45
 
 
 def select_thrower(tracks: Sequence[Track], search_frames: Sequence[SearchFrame]) -> Track:

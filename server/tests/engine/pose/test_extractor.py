@@ -138,6 +138,11 @@ def test_empty_field_gives_no_samples(extractor):
     assert poses.camera_offset_px.shape == (0, 2)
 
 
+@pytest.mark.parametrize("filter_graph", ["scale=1280:2", "scale=2:1280", "scale=2:2", "fps=0.5"])
+def test_degenerate_clip_gives_no_samples(extractor, filter_discus_clip, filter_graph):
+    assert extractor.extract_poses(filter_discus_clip(filter_graph)).times_sec.size == 0
+
+
 def test_importing_and_running_the_models_opens_no_socket_and_forks_no_process(filter_discus_clip):
     """A fresh interpreter, because this one has imported the runtime already."""
     clip_path = filter_discus_clip("trim=2.5:3,setpts=PTS-STARTPTS")
