@@ -52,8 +52,8 @@ def repair_swaps(
             weights=np.sqrt(poses.confidence[:, left] * poses.confidence[:, right]),
             relabel_costs=RELABEL_COST - EVIDENCE_WEIGHT * evidence,
         )
-        target = np.ix_(is_swapped, landmarks)
-        source = np.ix_(is_swapped, OPPOSITE_INDICES[landmarks])
+        samples = np.flatnonzero(is_swapped)[:, None]
+        target, source = (samples, landmarks), (samples, OPPOSITE_INDICES[landmarks])
         xy_px[target] = poses.xy_px[source]
         confidence[target] = poses.confidence[source]
         # A body with its sides exchanged has the same outline only if its depth is reversed too.

@@ -24,6 +24,7 @@ AVERAGING_EVIDENCE = 3.0
 """An alignment with this much less evidence than the best has 1/e of its weight in the averages."""
 AVERAGING_CELL_COUNT = 9
 AVERAGING_ANGLE_RAD = np.radians(70.0)
+"""Beyond these distances an alignment is another reading of the clip, and is not averaged in."""
 
 
 @dataclass(frozen=True)

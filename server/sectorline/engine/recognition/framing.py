@@ -5,7 +5,8 @@ import numpy as np
 from sectorline.engine.enums import NoThrowReason
 from sectorline.engine.motion.body_scale import estimate_body_scale
 from sectorline.engine.motion.cleaning import is_inside_frame
-from sectorline.engine.pose.sequence import Landmark, PoseSequence
+from sectorline.engine.motion.landmark_groups import ANKLES, SHOULDERS
+from sectorline.engine.pose.sequence import PoseSequence
 
 MIN_SAMPLE_COUNT = 4
 MIN_TRACK_DURATION_SEC = 0.3
@@ -13,11 +14,7 @@ MIN_STATURE_PX = 50.0
 """At this height about a quarter of the joints are misplaced by more than 5% of it."""
 STATURE_PER_LEG_AND_TORSO = 1.33
 MIN_INSIDE_SHARE = 0.5
-
-_ESSENTIAL_PAIRS = (
-    [Landmark.LEFT_SHOULDER, Landmark.RIGHT_SHOULDER],
-    [Landmark.LEFT_ANKLE, Landmark.RIGHT_ANKLE],
-)
+"""Of the samples: they must show a shoulder and an ankle."""
 
 
 def has_person(poses: PoseSequence) -> bool:
@@ -39,6 +36,8 @@ def find_framing_fault(
         return NoThrowReason.TOO_SMALL
 
     is_inside = is_inside_frame(poses)[samples]
-    if any(is_inside[:, pair].any(axis=1).mean() < MIN_INSIDE_SHARE for pair in _ESSENTIAL_PAIRS):
+    if any(
+        is_inside[:, pair].any(axis=1).mean() < MIN_INSIDE_SHARE for pair in (SHOULDERS, ANKLES)
+    ):
         return NoThrowReason.BODY_CUT_OFF
     return None

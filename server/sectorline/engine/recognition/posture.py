@@ -26,6 +26,7 @@ TRUNK_LENGTH_TORSOS = 1.04
 UNRELIABLE_CONFIDENCE = 0.1
 RELIABLE_CONFIDENCE = 0.7
 MAX_RELIABILITY = 0.93
+"""Reliability rises linearly between the two confidences. Even a confident joint can be wrong."""
 
 
 class BodyPart(StrEnum):

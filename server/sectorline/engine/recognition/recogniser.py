@@ -12,9 +12,11 @@ from sectorline.engine.recognition.match import Match
 from sectorline.engine.recognition.motion_prior import build_motion_prior
 from sectorline.engine.recognition.posture import measure_posture
 from sectorline.engine.recognition.recognised_throw import RecognisedThrow
+from sectorline.engine.recognition.release import refine_release
 from sectorline.engine.recognition.selection import select_throw
 from sectorline.engine.recognition.shot_style import detect_shot_style
 from sectorline.engine.recognition.templates import load_templates
+from sectorline.engine.recognition.travel import measure_travel_legs
 from sectorline.engine.recognition.verification import DELIVERY_SEC, is_convincing
 from sectorline.engine.report import NoThrowDetails
 
@@ -46,21 +48,23 @@ def recognise_throw(
             reason=NoThrowReason.WRONG_HANDEDNESS, detected_handedness=match.posture.handedness
         )
 
+    travel_legs = measure_travel_legs(match, poses)
     if event is ThrowEvent.SHOT:
-        detected_style = detect_shot_style(match, poses)
+        detected_style = detect_shot_style(match, travel_legs)
         shot_style = shot_style or detected_style or ShotStyle.GLIDE
         if detected_style not in (None, shot_style):
             return NoThrowDetails(
                 reason=NoThrowReason.WRONG_SHOT_STYLE, detected_shot_style=detected_style
             )
 
-    camera_view = classify_camera_view(match.throw_yaw_deg)
+    camera_view = classify_camera_view(event, match.throw_yaw_deg, travel_legs)
     if camera_view is None:
         return NoThrowDetails(reason=NoThrowReason.CAMERA_ANGLE)
     motion = clean_poses(poses, handedness, build_motion_prior(match))
-    return RecognisedThrow(
+    throw = RecognisedThrow(
         motion, event, shot_style, handedness, match.release_sec, camera_view, match.throw_yaw_deg
     )
+    return refine_release(throw)
 
 
 def _find_throw(poses: PoseSequence, event: ThrowEvent, handedness: Handedness) -> Match | None:

@@ -11,6 +11,7 @@ from sectorline.engine.recognition.posture import BodyPart
 DELIVERY_SEC = (-0.45, 0.25)
 RELEASE_SEC = (-0.06, 0.11)
 """Ranges of template time."""
+TWO_TURNS_DEG = 720.0
 
 # Each sign of a throw is graded from 0 at the first value to 1 at the second.
 EVIDENCE_RANGE = (15.0, 35.0)
@@ -24,23 +25,26 @@ MIN_GRADE = 0.3
 
 
 def is_convincing(match: Match) -> bool:
-    return math.prod(grade_signs(match).values()) >= MIN_GRADE
+    return grade_match(match) >= MIN_GRADE
 
 
-def grade_signs(match: Match) -> dict[str, float]:
-    signs = {
-        "evidence": (match.evidence, EVIDENCE_RANGE),
-        "order": (_measure_order_evidence(match), ORDER_EVIDENCE_RANGE),
-        "release": (_measure_release_evidence(match), RELEASE_EVIDENCE_RANGE),
-        "chest_turn": (match.measure_chest_turn_share(*DELIVERY_SEC), CHEST_TURN_RANGE),
-    }
-    if match.template.event is ThrowEvent.HAMMER:
-        signs["orbit_tilt"] = (_measure_orbit_tilt_share(match), ORBIT_TILT_RANGE)
+def grade_match(match: Match) -> float:
+    """Return the product of the grades of every sign of a throw, from 0 to 1."""
+    signs = [
+        (match.evidence, EVIDENCE_RANGE),
+        (_measure_release_evidence(match), RELEASE_EVIDENCE_RANGE),
+    ]
+    if -match.template.yaw_deg[0] >= TWO_TURNS_DEG:
+        # Several turns identify a hammer throw even where netting hides the arms in the delivery.
+        signs.append((match.measure_chest_turn_share(-np.inf, 0), CHEST_TURN_RANGE))
     else:
-        signs["base_width"] = (_measure_base_width_m(match), BASE_WIDTH_RANGE_M)
-    return {
-        name: float(np.interp(value, limits, (0, 1))) for name, (value, limits) in signs.items()
-    }
+        signs.append((match.measure_chest_turn_share(*DELIVERY_SEC), CHEST_TURN_RANGE))
+        signs.append((_measure_order_evidence(match), ORDER_EVIDENCE_RANGE))
+    if match.template.event is ThrowEvent.HAMMER:
+        signs.append((_measure_orbit_tilt_share(match), ORBIT_TILT_RANGE))
+    else:
+        signs.append((_measure_base_width_m(match), BASE_WIDTH_RANGE_M))
+    return math.prod(float(np.interp(value, limits, (0, 1))) for value, limits in signs)
 
 
 def _measure_order_evidence(match: Match) -> float:

@@ -3,7 +3,10 @@ from dataclasses import replace
 import numpy as np
 import pytest
 
+from evaluation.synthetic.camera import CameraSetup
 from evaluation.synthetic.motion import Technique
+from evaluation.synthetic.projection import project_poses
+from evaluation.synthetic.throws import create_throw
 from sectorline.engine.enums import CameraView, Handedness, ThrowEvent
 from sectorline.engine.pose.sequence import LANDMARK_COUNT, Landmark
 from sectorline.engine.recognition.recogniser import recognise_throw
@@ -166,3 +169,12 @@ def test_block_leg_is_in_front_although_the_model_swapped_the_legs_in_the_whole_
 
     x_px = throw.motion.xy_px[throw.release_index, :, 0]
     assert x_px[Landmark.LEFT_ANKLE] > x_px[Landmark.RIGHT_ANKLE]
+
+
+def test_javelin_is_not_released_behind_the_shoulder_when_the_trunk_folds_early():
+    motion = create_throw(Technique.JAVELIN, {"javelin.forward_fold": 1.0})
+
+    throw = recognise_technique(project_poses(motion, CameraSetup()), Technique.JAVELIN)
+
+    x_px = throw.motion.xy_px[throw.release_index, :, 0]
+    assert x_px[Landmark.RIGHT_WRIST] > x_px[Landmark.RIGHT_SHOULDER]

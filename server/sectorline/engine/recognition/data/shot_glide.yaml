@@ -1,4 +1,4 @@
-# A glide, or a shuffle or step back across the circle.
+# A glide, or a step back across the circle.
 event: shot
 shot_style: glide
 required_from_sec: -0.48
