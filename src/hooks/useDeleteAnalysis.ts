@@ -2,7 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { useToast } from '@/contexts/ToastContext';
 import { deleteAnalysis } from '@/lib/api/analyses';
-import { ignoreNotFound } from '@/lib/uploadQueue/steps';
+import { ignoreNotFound } from '@/lib/api/ApiError';
 import { removeAnalysis } from '@/lib/query/analysisCache';
 
 export function useDeleteAnalysis(analysisId: string, onDeleted: () => void) {

@@ -33,3 +33,9 @@ export class ApiError extends Error {
 export function hasErrorCode(error: unknown, ...errorCodes: ApiErrorCode[]): boolean {
   return error instanceof ApiError && errorCodes.includes(error.errorCode);
 }
+
+/** A rejection handler that returns null for errorCode=not_found, and rethrows any other error. */
+export function ignoreNotFound(error: unknown): null {
+  if (hasErrorCode(error, 'not_found')) return null;
+  throw error;
+}

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 
 import { deleteAnalysis } from '@/lib/api/analyses';
+import { ignoreNotFound } from '@/lib/api/ApiError';
 import type { AnalysisSummary } from '@/lib/api/types';
 import { deleteVideo } from '@/lib/api/videos';
 import { inspectVideo } from '@/lib/clips/inspectVideo';
@@ -10,13 +11,7 @@ import type { ClipFiles, VideoFile } from '@/services/types';
 import { QueueStore } from './QueueStore';
 import { selectUnsentItem } from './selectors';
 import { StepRunner } from './StepRunner';
-import {
-  checkAnalysis,
-  ignoreNotFound,
-  submitAnalysis,
-  uploadVideo,
-  type QueueDependencies,
-} from './steps';
+import { checkAnalysis, submitAnalysis, uploadVideo, type QueueDependencies } from './steps';
 import type { QueueItem, ThrowDetails } from './types';
 
 export interface Submission {

@@ -1,5 +1,5 @@
 import { createAnalysis, deleteAnalysis, getAnalysis } from '@/lib/api/analyses';
-import { hasErrorCode } from '@/lib/api/ApiError';
+import { ignoreNotFound } from '@/lib/api/ApiError';
 import { getProfile } from '@/lib/api/profile';
 import type { AnalysisDetail } from '@/lib/api/types';
 import { createVideo } from '@/lib/api/videos';
@@ -26,13 +26,6 @@ export interface StepContext extends QueueDependencies {
 
 /** Every step can be repeated, because the phone generates the ids that it sends. */
 export type Step = (item: QueueItem, context: StepContext) => Promise<QueueAction>;
-
-export function ignoreNotFound(error: unknown): null {
-  if (hasErrorCode(error, 'not_found')) {
-    return null;
-  }
-  throw error;
-}
 
 export const uploadVideo: Step = async (
   { id, videoId, editedClip, state },
