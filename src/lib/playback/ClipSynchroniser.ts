@@ -1,4 +1,5 @@
 import type { TimeUpdateEventPayload, VideoPlayer } from 'expo-video';
+import { Platform } from 'react-native';
 
 import type { AnalysisResult } from '@/lib/api/types';
 import { findMeasurement } from '@/utils/measurements';
@@ -12,6 +13,11 @@ const MAX_DRIFT_SEC = 0.05;
 
 /** A seek would stall a drifting player, so its rate changes by this fraction instead. */
 const DRIFT_CORRECTION_FRACTION = 0.25;
+
+/** iOS counts the interval in clip time, which would delay the skeleton in slow motion. */
+function getTimeUpdateIntervalSec(rate: number): number {
+  return Platform.OS === 'ios' ? TIME_UPDATE_INTERVAL_SEC * rate : TIME_UPDATE_INTERVAL_SEC;
+}
 
 /**
  * Makes one video player follow a controller, and publishes the frame that the player shows.
@@ -93,7 +99,7 @@ export class ClipSynchroniser {
     } else {
       this.player.pause();
     }
-    this.player.timeUpdateEventInterval = rate > 0 ? TIME_UPDATE_INTERVAL_SEC : 0;
+    this.player.timeUpdateEventInterval = rate > 0 ? getTimeUpdateIntervalSec(rate) : 0;
   }
 
   private handleTimeUpdate = ({ currentTime }: TimeUpdateEventPayload): void => {

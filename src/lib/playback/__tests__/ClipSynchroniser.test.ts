@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import { FakeVideoPlayer } from '@/testing/expoVideoMock';
 import { createAnalysisResult, createMeasurement } from '@/testing/resultFixtures';
 
@@ -48,6 +50,15 @@ describe('the primary clip', () => {
     primaryPlayer.emitTimeUpdate(1);
 
     expect(controller.getState().frameIndex).toBe(135);
+  });
+
+  it('requests 60 time updates per real second in slow motion', () => {
+    const { controller, primaryPlayer } = connectPlayers();
+
+    controller.togglePlayback();
+
+    const expectedIntervalSec = Platform.select({ ios: 0.25 / 60, android: 1 / 60 });
+    expect(primaryPlayer.timeUpdateEventInterval).toBeCloseTo(expectedIntervalSec, 5);
   });
 
   it('requests no time updates while paused', () => {
