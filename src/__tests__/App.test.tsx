@@ -10,17 +10,11 @@ import {
   createFakeServices,
   createProfile,
   getRequestBodies,
+  pressButton,
   setOnline,
 } from '@/testing';
 import { createQueueItem } from '@/testing/queueFixtures';
-import {
-  enterCode,
-  openTab,
-  pressButton,
-  renderApp,
-  renderSignedInApp,
-  submitEmail,
-} from '@/testing/renderApp';
+import { enterCode, openTab, renderApp, renderSignedInApp, submitEmail } from '@/testing/renderApp';
 
 jest.useFakeTimers();
 

@@ -7,7 +7,6 @@ import { HistoryEmptyState } from '@/components/history/HistoryEmptyState';
 import { HistoryList } from '@/components/history/HistoryList';
 import { OfflineBanner, OutdatedBanner, Screen, TabHeader } from '@/components/ui';
 import { useHistory } from '@/hooks/useHistory';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
 import type { HistoryFilter } from '@/lib/history';
 import { queryKeys } from '@/lib/query/queryKeys';
@@ -16,16 +15,11 @@ import { spacing } from '@/utils/theme';
 export function HistoryScreen() {
   const [filter, setFilter] = useState<HistoryFilter>({});
   const history = useHistory(filter);
-  const isOnline = useIsOnline();
   useRefetchOnFocus(queryKeys.analysisLists);
 
   const { query, days, isAccountEmpty } = history;
   const isOutdated =
-    isOnline &&
-    days.length > 0 &&
-    query.isError &&
-    !query.isFetchNextPageError &&
-    !query.isFetching;
+    days.length > 0 && query.isError && !query.isFetchNextPageError && !query.isFetching;
 
   const header = (
     <TabHeader title="History">

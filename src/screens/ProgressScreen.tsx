@@ -5,12 +5,14 @@ import { EventFilter } from '@/components/history/EventFilter';
 import { ProgressContent } from '@/components/progress/ProgressContent';
 import {
   OfflineBanner,
+  OutdatedBanner,
   QueryFallback,
   Screen,
   Skeleton,
   SkeletonGroup,
   TabHeader,
 } from '@/components/ui';
+import { useDefaultAthleteLabel } from '@/hooks/useDefaultAthleteLabel';
 import { useProfile } from '@/hooks/useProfile';
 import { useProgress } from '@/hooks/useProgress';
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
@@ -21,16 +23,18 @@ import { radii } from '@/utils/theme';
 
 export function ProgressScreen() {
   const { defaultEvent } = useProfile();
+  const defaultAthleteLabel = useDefaultAthleteLabel();
   const [selectedEvent, setSelectedEvent] = useState<ThrowEvent>();
-  const [athleteLabel, setAthleteLabel] = useState('');
+  const [selectedLabel, setSelectedLabel] = useState<string>();
   const [range, setRange] = useState<DateRange>('30d');
   const event = selectedEvent ?? defaultEvent;
+  const athleteLabel = selectedLabel ?? defaultAthleteLabel;
   const query = useProgress(event, athleteLabel);
   useRefetchOnFocus(queryKeys.allProgress);
 
   const header = (
     <TabHeader title="Progress">
-      <AthleteFilter value={athleteLabel} onChange={(label) => setAthleteLabel(label ?? '')} />
+      <AthleteFilter value={athleteLabel} onChange={setSelectedLabel} />
     </TabHeader>
   );
 
@@ -40,6 +44,7 @@ export function ProgressScreen() {
       {query.data ? (
         <>
           <OfflineBanner />
+          {query.isError && !query.isFetching && <OutdatedBanner onRetry={query.refetch} />}
           <ProgressContent
             progress={query.data}
             event={event}

@@ -3,3 +3,4 @@ export * from './fakeServices';
 export * from './fixtures';
 export * from './render';
 export * from './resultFixtures';
+export * from './userEvents';

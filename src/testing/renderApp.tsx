@@ -7,6 +7,7 @@ import { App } from '../../App';
 import { apiMock } from './apiMock';
 import { createFakeServices } from './fakeServices';
 import { createAnalysisDetail, createAnalysisPage, createAthlete, createProfile } from './fixtures';
+import { pressButton } from './userEvents';
 
 /** Answers the requests that the app makes for any signed-in account. */
 export function mockAccountRoutes(initialProfile: Profile, analyses: AnalysisSummary[] = []): void {
@@ -42,10 +43,6 @@ export async function renderSignedInApp({
 /** Finds the tab by its text, because its role differs between iOS and Android. */
 export async function openTab(name: 'History' | 'Profile'): Promise<void> {
   fireEvent.press(await screen.findByText(name));
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 export async function submitEmail(email: string): Promise<void> {

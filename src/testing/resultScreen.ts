@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import type { AnalysisDetail, AnalysisResult, PoseTrack } from '@/lib/api/types';
 import { ResultScreen } from '@/screens/ResultScreen';
@@ -23,10 +23,6 @@ function createPoseTrack(): PoseTrack {
 export function mockAnalysis(analysis: AnalysisDetail): void {
   apiMock.onGet(`/analyses/${analysis.id}`).reply(200, analysis);
   apiMock.onGet(`/analyses/${analysis.id}/poses`).reply(200, createPoseTrack());
-}
-
-export function pressButton(name: string | RegExp): void {
-  fireEvent.press(screen.getByRole('button', { name }));
 }
 
 /** Render Result and wait for its analysis. The video is left loading. */

@@ -29,7 +29,7 @@ export function FullScreenPlayer({ analysis, controller, onClose }: FullScreenPl
   // On Android, a modal has the orientation of the screen under it.
   useEffect(() => {
     navigation.setOptions({ orientation: 'all' });
-    return () => navigation.setOptions({ orientation: 'portrait' });
+    return () => navigation.setOptions({ orientation: 'portrait_up' });
   }, [navigation]);
 
   return (

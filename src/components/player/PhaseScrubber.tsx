@@ -111,7 +111,8 @@ function ScrubberThumb({ controller, segments }: ScrubberThumbProps) {
   return (
     <View
       accessible
-      role="slider"
+      // role="slider" gives no adjustable trait on iOS.
+      accessibilityRole="adjustable"
       aria-label="Frame"
       aria-valuemin={0}
       aria-valuemax={getFrameCount(controller.clip) - 1}

@@ -46,7 +46,8 @@ export function PointTargets({
       <GestureDetector gesture={tapGesture} touchAction="pan-y">
         <View
           accessible
-          role="slider"
+          // role="slider" gives no adjustable trait on iOS.
+          accessibilityRole="adjustable"
           aria-label={`${valueName} chart`}
           aria-valuetext={describePoint(selectedIndex)}
           accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}

@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { IconText } from '@/components/result/IconText';
-import { TitledSection } from '@/components/result/TitledSection';
-import { Card, EmptyState } from '@/components/ui';
+import { Card, EmptyState, IconText, TitledSection } from '@/components/ui';
 import type { ThrowEvent } from '@/lib/api/types';
 import { EVENT_LABELS } from '@/utils/labels';
 

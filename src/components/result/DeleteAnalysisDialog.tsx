@@ -24,7 +24,7 @@ export function DeleteAnalysisDialog({
     <Dialog
       isVisible={isVisible}
       title="Delete this analysis?"
-      message="Its clip, score, fixes and drills go for good, and it leaves your progress chart."
+      message="Its score, fixes and drills go for good. So does its clip, unless another analysis uses it."
       confirmLabel="Delete"
       isDestructive
       isConfirming={deletion.isPending}

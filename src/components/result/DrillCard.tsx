@@ -1,12 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui';
+import { AppText, IconText } from '@/components/ui';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 import type { Drill } from '@/lib/api/types';
 import { radii, spacing, type Theme } from '@/utils/theme';
 
 import { Disclosure } from './Disclosure';
-import { IconText } from './IconText';
 
 export function DrillCard({ drill }: { drill: Drill }) {
   const styles = useThemedStyles(createStyles);

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Button, Card, Icon, IconBadge, Section } from '@/components/ui';
+import { AppText, Button, Card, Icon, IconBadge, IconText, Section } from '@/components/ui';
 import { useUpdateFixTracking } from '@/hooks/useUpdateFixTracking';
 import type { ResultFix } from '@/lib/api/types';
 import type { CompletedAnalysis } from '@/lib/result/completedAnalysis';
@@ -10,7 +10,6 @@ import { spacing, tones } from '@/utils/theme';
 import { Disclosure } from './Disclosure';
 import { DrillCard } from './DrillCard';
 import { EvidenceFrame } from './EvidenceFrame';
-import { IconText } from './IconText';
 import { MeasurementGauge } from './MeasurementGauge';
 
 interface FixCardProps {

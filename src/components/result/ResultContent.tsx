@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { ThrowPlayer } from '@/components/player/ThrowPlayer';
-import { Button, Card, ListGroup, Screen } from '@/components/ui';
+import { Button, Card, IconText, ListGroup, Screen, TitledSection } from '@/components/ui';
 import { useKeyFramePrefetch } from '@/hooks/useKeyFramePrefetch';
 import { usePlaybackController } from '@/hooks/usePlaybackController';
 import { usePlaybackValue } from '@/hooks/usePlaybackValue';
@@ -12,19 +12,17 @@ import { describeCoverage, describeRefinements } from '@/lib/result/resultWordin
 import { spacing } from '@/utils/theme';
 
 import { FixCard } from './FixCard';
-import { IconText } from './IconText';
 import { PhaseRow } from './PhaseRow';
 import { ResultHeader } from './ResultHeader';
 import { ScoreCard } from './ScoreCard';
 import { ThrowDetails } from './ThrowDetails';
-import { TitledSection } from './TitledSection';
 
 export function ResultContent({ analysis }: { analysis: CompletedAnalysis }) {
   const { result } = analysis;
   const [scrollRef, scrollToPlayer] = useScrollToStart();
   const controller = usePlaybackController(result, result.fixes[0]?.fixKey ?? null);
   const isVideoReady = usePlaybackValue(controller, 'isReady');
-  useKeyFramePrefetch(result, isVideoReady);
+  useKeyFramePrefetch(analysis.id, isVideoReady);
   const { openEdit, openComparePicker, openReanalysis } = useResultNavigation(analysis);
   const hasFault = result.fixes.some((fix) => fix.kind === 'fault');
   const refinementNote = describeRefinements(result.fixes);

@@ -69,6 +69,8 @@ export function OfflineBanner({
 
 /** For cached data whose refetch failed although the phone has a connection. */
 export function OutdatedBanner({ onRetry }: { onRetry: () => void }) {
+  const isOnline = useIsOnline();
+  if (!isOnline) return null;
   return (
     <Banner
       icon="cloud-offline"

@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
-import { apiMock, createErrorResponse, createProfile, getRequestBodies } from '@/testing';
 import {
-  enterCode,
-  mockAccountRoutes,
+  apiMock,
+  createErrorResponse,
+  createProfile,
+  getRequestBodies,
   pressButton,
-  renderApp,
-  submitEmail,
-} from '@/testing/renderApp';
+} from '@/testing';
+import { enterCode, mockAccountRoutes, renderApp, submitEmail } from '@/testing/renderApp';
 
 jest.useFakeTimers();
 

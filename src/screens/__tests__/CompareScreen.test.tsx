@@ -5,10 +5,11 @@ import {
   createAnalysisDetail,
   createAnalysisResult,
   createMeasurement,
+  pressButton,
   renderScreen,
   setOnline,
 } from '@/testing';
-import { loadVideos, mockAnalysis, pressButton } from '@/testing/resultScreen';
+import { loadVideos, mockAnalysis } from '@/testing/resultScreen';
 
 import { CompareScreen } from '../CompareScreen';
 
@@ -76,7 +77,7 @@ it("highlights each throw's value of a fix that is measured at the release", asy
 it('moves both throws with one scrubber', async () => {
   const players = await renderComparison();
 
-  pressButton('Go to power position');
+  await pressButton('Go to power position');
 
   expect(getPositionsSec(players)).toEqual([1, 3.5]);
 });
@@ -84,7 +85,7 @@ it('moves both throws with one scrubber', async () => {
 it('plays both throws with one button', async () => {
   const players = await renderComparison();
 
-  pressButton('Play');
+  await pressButton('Play');
 
   expect(players).toMatchObject([{ playing: true }, { playing: true }]);
 });
@@ -99,7 +100,7 @@ it('lists each metric with its values and direction', async () => {
 it("shows each throw's own frame of a selected metric", async () => {
   const players = await renderComparison();
 
-  pressButton(/^Arm lag/);
+  await pressButton(/^Arm lag/);
 
   expect(getPositionsSec(players)).toEqual([1.7, 3.5]);
 });

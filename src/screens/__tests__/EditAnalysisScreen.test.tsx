@@ -6,9 +6,10 @@ import {
   createAnalysisDetail,
   createProfile,
   getRequestBodies,
+  pressButton,
   renderScreen,
 } from '@/testing';
-import { mockAnalysis, pressButton } from '@/testing/resultScreen';
+import { mockAnalysis } from '@/testing/resultScreen';
 
 import { EditAnalysisScreen } from '../EditAnalysisScreen';
 
@@ -30,13 +31,13 @@ function typeText(fieldLabel, text) {
   fireEvent.changeText(screen.getByLabelText(fieldLabel), text);
 }
 
-function pickTime(date) {
-  pressButton(/^Time/);
+async function pickTime(date) {
+  await pressButton(/^Time/);
   fireEvent(screen.getByTestId('date-time-picker'), 'change', date);
 }
 
 async function saveAndGetUpdate() {
-  pressButton('Save');
+  await pressButton('Save');
   await screen.findByText('Details saved');
   return getRequestBodies('patch', ANALYSIS_PATH)[0];
 }
@@ -65,7 +66,7 @@ it('moves a throw to the account holder', async () => {
 it('saves a picked date and time', async () => {
   await renderForm();
 
-  pickTime(new Date('2024-05-01T09:30:00Z'));
+  await pickTime(new Date('2024-05-01T09:30:00Z'));
 
   expect(await saveAndGetUpdate()).toEqual({ thrownAt: '2024-05-01T09:30:00.000Z' });
 });
@@ -97,9 +98,9 @@ it('closes after saving', async () => {
 
 it('refuses a time in the future', async () => {
   await renderForm();
-  pickTime(addHours(new Date(), 1));
+  await pickTime(addHours(new Date(), 1));
 
-  pressButton('Save');
+  await pressButton('Save');
 
   expect(await screen.findByText("A throw can't be dated in the future.")).toBeOnTheScreen();
 });
@@ -108,7 +109,7 @@ it('names the range for an implausible distance', async () => {
   await renderForm();
   typeText('Distance', '448');
 
-  pressButton('Save');
+  await pressButton('Save');
 
   expect(await screen.findByText('Discus distances run from 2 to 82 m.')).toBeOnTheScreen();
 });
@@ -118,7 +119,7 @@ it('keeps the typed text when the save fails', async () => {
   apiMock.onPatch(ANALYSIS_PATH).networkError();
   typeText('Note', 'Windy');
 
-  pressButton('Save');
+  await pressButton('Save');
 
   await screen.findByText('Not saved');
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Windy');
@@ -128,7 +129,7 @@ it('asks before discarding typed text', async () => {
   await renderForm();
   typeText('Note', 'Windy');
 
-  pressButton('Back');
+  await pressButton('Back');
 
   expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
 });

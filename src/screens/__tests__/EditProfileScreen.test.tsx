@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { apiMock } from '@/testing';
-import { openTab, pressButton, renderSignedInApp } from '@/testing/renderApp';
+import { apiMock, pressButton } from '@/testing';
+import { openTab, renderSignedInApp } from '@/testing/renderApp';
 
 jest.useFakeTimers();
 

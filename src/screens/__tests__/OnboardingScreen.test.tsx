@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { apiMock, createProfile, getRequestBodies } from '@/testing';
-import { pressButton, renderApp, renderSignedInApp } from '@/testing/renderApp';
+import { apiMock, createProfile, getRequestBodies, pressButton } from '@/testing';
+import { renderApp, renderSignedInApp } from '@/testing/renderApp';
 
 jest.useFakeTimers();
 

@@ -1,9 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { saveQueueState } from '@/lib/uploadQueue/persistence';
-import { apiMock, createProfile, getRequestBodies } from '@/testing';
+import { apiMock, createProfile, getRequestBodies, pressButton } from '@/testing';
 import { createQueueItem } from '@/testing/queueFixtures';
-import { openTab, pressButton, renderApp, renderSignedInApp } from '@/testing/renderApp';
+import { openTab, renderApp, renderSignedInApp } from '@/testing/renderApp';
 import { darkColors } from '@/utils/theme';
 
 jest.useFakeTimers();

@@ -1,7 +1,16 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { apiMock, createAthlete, getRequestBodies, renderScreen, setOnline } from '@/testing';
+import {
+  apiMock,
+  createAnalysisPage,
+  createAnalysisSummary,
+  createAthlete,
+  getRequestBodies,
+  pressButton,
+  renderScreen,
+  setOnline,
+} from '@/testing';
 import {
   createDistancePoint,
   createPlateau,
@@ -10,7 +19,6 @@ import {
   createTrendPoint,
   getDateDaysAgo,
 } from '@/testing/progressFixtures';
-import { pressButton } from '@/testing/resultScreen';
 
 import { ProgressScreen } from '../ProgressScreen';
 
@@ -43,7 +51,7 @@ describe('states', () => {
       scorePoints: createScorePoints(pointCount),
     });
 
-    pressButton('Analyse a throw');
+    await pressButton('Analyse a throw');
 
     expect(getCurrentRoute().params).toEqual({ screen: 'Analyse' });
   });
@@ -54,6 +62,15 @@ describe('states', () => {
     renderScreen(ProgressScreen);
 
     expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  });
+
+  it('says that the chart is saved data after a failed refetch', async () => {
+    const { queryClient } = await renderProgress();
+    apiMock.onGet('/progress').reply(500);
+
+    await act(() => queryClient.invalidateQueries());
+
+    expect(await screen.findByText("Couldn't update. Showing saved results.")).toBeOnTheScreen();
   });
 
   it('keeps the chart offline and says that it is saved data', async () => {
@@ -73,6 +90,19 @@ describe('filters', () => {
     fireEvent.press(screen.getByRole('radio', { name: 'Javelin' }));
 
     await waitFor(() => expect(getLastProgressQuery()).toEqual({ event: 'javelin', label: '' }));
+  });
+
+  it.each([
+    [['Sam', 'Jo'], 'Sam'],
+    [['Sam', null], 'Me'],
+  ])('with throws by %j, selects %s by default', async (athleteLabels, expectedLabel) => {
+    const analyses = athleteLabels.map((athleteLabel) => createAnalysisSummary({ athleteLabel }));
+    apiMock.onGet('/analyses').reply(200, createAnalysisPage(analyses));
+    apiMock.onGet('/athlete-labels').reply(200, { athletes: [createAthlete({ label: 'Sam' })] });
+
+    await renderProgress();
+
+    expect(await screen.findByLabelText(`Athlete, ${expectedLabel}`)).toBeOnTheScreen();
   });
 
   it('loads the selected athlete', async () => {
@@ -101,9 +131,9 @@ describe('score chart', () => {
 
   it('opens the throw of a selected point', async () => {
     const { getCurrentRoute } = await renderProgress();
-    pressButton(/^Score 6\.2/);
+    await pressButton(/^Score 6\.2/);
 
-    pressButton(/^Open throw/);
+    await pressButton(/^Open throw/);
 
     expect(getCurrentRoute()).toMatchObject({
       name: 'Result',
@@ -114,7 +144,7 @@ describe('score chart', () => {
   it('steps to the earlier throw', async () => {
     await renderProgress();
 
-    pressButton('Earlier throw');
+    await pressButton('Earlier throw');
 
     expect(screen.getByLabelText(/^Open throw, 6\.2/)).toBeOnTheScreen();
   });
@@ -167,7 +197,7 @@ describe('score chart', () => {
 
     act(() => fireGestureHandler(getByGestureTestId('tap-Score'), [{ x: 0, y: 0 }]));
 
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: /throw 1 of 1000$/ });
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: /throw 1 of 1000$/ });
   });
 });
 
@@ -257,9 +287,9 @@ describe('fix tracker', () => {
   ])('saves "%s" by hand', async (actionName, status, expectedStatus) => {
     apiMock.onPut('/fix-tracking').reply(200, {});
     await renderProgress({ trackedFixes: [createTrackedFix({ status, metric: null })] });
-    pressButton(/^Options for/);
+    await pressButton(/^Options for/);
 
-    pressButton(actionName);
+    await pressButton(actionName);
 
     await waitFor(() =>
       expect(getRequestBodies('put', '/fix-tracking')).toMatchObject([

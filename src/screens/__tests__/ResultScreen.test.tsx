@@ -1,16 +1,18 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
 import {
   apiMock,
   createAnalysisDetail,
   createAnalysisResult,
+  createErrorResponse,
   createResultFix,
   getRequestBodies,
+  pressButton,
   renderScreen,
   setOnline,
 } from '@/testing';
-import { loadVideos, mockAnalysis, pressButton, renderResultScreen } from '@/testing/resultScreen';
+import { loadVideos, mockAnalysis, renderResultScreen } from '@/testing/resultScreen';
 
 import { ResultScreen } from '../ResultScreen';
 
@@ -31,7 +33,7 @@ describe('before the analysis has loaded', () => {
     await screen.findByText('Retry');
     mockAnalysis(createAnalysisDetail());
 
-    pressButton('Retry');
+    await pressButton('Retry');
 
     expect(await screen.findByText('Top three fixes')).toBeOnTheScreen();
   });
@@ -43,6 +45,15 @@ describe('before the analysis has loaded', () => {
 
     expect(await screen.findByText("You're offline")).toBeOnTheScreen();
   });
+});
+
+it('replaces a cached result that the server no longer has', async () => {
+  const { queryClient } = await renderResultScreen();
+  apiMock.onGet('/analyses/analysis-1').reply(404, createErrorResponse('not_found'));
+
+  await act(() => queryClient.invalidateQueries());
+
+  expect(await screen.findByText('Throw not found')).toBeOnTheScreen();
 });
 
 describe('summary', () => {
@@ -96,7 +107,7 @@ describe('fixes', () => {
   it('expands to the value against its target', async () => {
     await renderResultScreen();
 
-    pressButton(/^Fix 1/);
+    await pressButton(/^Fix 1/);
 
     expect(screen.getByText('Block knee 141°')).toBeOnTheScreen();
     expect(screen.getByText('Aim for 160–180°')).toBeOnTheScreen();
@@ -105,7 +116,7 @@ describe('fixes', () => {
   it('expands to drills with their prescription and cues', async () => {
     await renderResultScreen();
 
-    pressButton(/^Fix 1/);
+    await pressButton(/^Fix 1/);
 
     expect(
       screen.getByLabelText('Drill: Stand throw, no reverse, 3 × 6. Heel down early'),
@@ -114,9 +125,9 @@ describe('fixes', () => {
 
   it('expands a drill to its how-to, equipment and safety line', async () => {
     await renderResultScreen();
-    pressButton(/^Fix 1/);
+    await pressButton(/^Fix 1/);
 
-    pressButton(/^Drill/);
+    await pressButton(/^Drill/);
 
     expect(screen.getByText(/^Throw from the power position/)).toBeOnTheScreen();
     expect(screen.getByText('Equipment: Discus')).toBeOnTheScreen();
@@ -126,9 +137,9 @@ describe('fixes', () => {
   it('seeks to the evidence on "Show me"', async () => {
     await renderResultScreen();
     const [player] = await loadVideos();
-    pressButton(/^Fix 2/);
+    await pressButton(/^Fix 2/);
 
-    pressButton('Show me');
+    await pressButton('Show me');
 
     expect(player.currentTime).toBeCloseTo(3.5);
   });
@@ -138,8 +149,10 @@ describe('fixes', () => {
 
     await loadVideos();
 
-    expect(Image.loadAsync).toHaveBeenCalledWith(
-      expect.objectContaining({ cacheKey: 'http://media.test/frame.jpg' }),
+    await waitFor(() =>
+      expect(Image.loadAsync).toHaveBeenCalledWith(
+        expect.objectContaining({ cacheKey: 'http://media.test/frame.jpg' }),
+      ),
     );
   });
 });
@@ -149,8 +162,8 @@ describe('tracking a fix', () => {
     await renderResultScreen({}, { athleteLabel: 'Sam' });
     const fixes = [createResultFix({ trackingStatus: 'active' })];
     mockAnalysis(createAnalysisDetail({ result: createAnalysisResult({ fixes }) }));
-    pressButton(/^Fix 1/);
-    pressButton('Mark fix as working on');
+    await pressButton(/^Fix 1/);
+    await pressButton('Mark fix as working on');
   }
 
   it("starts tracking for the throw's athlete", async () => {
@@ -200,7 +213,7 @@ describe('phases', () => {
   it('opens to its own measured checks only', async () => {
     await renderResultScreen();
 
-    pressButton(/^Entry phase/);
+    await pressButton(/^Entry phase/);
 
     expect(screen.getByText('Sweep width')).toBeOnTheScreen();
     expect(screen.queryByText('Arm lag')).toBeNull();
@@ -209,7 +222,7 @@ describe('phases', () => {
   it('says how to film a check that was not measured', async () => {
     await renderResultScreen({ unmeasuredChecks });
 
-    pressButton(/^Release phase/);
+    await pressButton(/^Release phase/);
 
     expect(screen.getByText('Not measured. Film from behind.')).toBeOnTheScreen();
   });
@@ -223,9 +236,9 @@ describe('phases', () => {
   it('seeks to the key frame on "Show me"', async () => {
     await renderResultScreen();
     const [player] = await loadVideos();
-    pressButton(/^Flight phase/);
+    await pressButton(/^Flight phase/);
 
-    pressButton('Show me');
+    await pressButton('Show me');
 
     expect(player.currentTime).toBeCloseTo(2.5);
   });

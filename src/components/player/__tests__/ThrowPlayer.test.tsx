@@ -2,9 +2,15 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { apiMock, createAnalysisDetail, createAnalysisResult, setOnline } from '@/testing';
+import {
+  apiMock,
+  createAnalysisDetail,
+  createAnalysisResult,
+  pressButton,
+  setOnline,
+} from '@/testing';
 import { getVideoPlayers } from '@/testing/expoVideoMock';
-import { loadVideos, mockAnalysis, pressButton, renderResultScreen } from '@/testing/resultScreen';
+import { loadVideos, mockAnalysis, renderResultScreen } from '@/testing/resultScreen';
 
 const RESIGNED_URL = 'http://media.test/clip.mp4?signature=2';
 
@@ -46,7 +52,7 @@ describe('controls', () => {
   it('removes the value on a frame in which it was not measured', async () => {
     await renderLoadedPlayer();
 
-    pressButton('Next frame');
+    await pressButton('Next frame');
 
     expect(screen.queryByLabelText('Block knee 141°')).toBeNull();
   });
@@ -58,7 +64,7 @@ describe('controls', () => {
   ])('seeks on "%s"', async (buttonName, expectedSec) => {
     const { player } = await renderLoadedPlayer();
 
-    pressButton(buttonName);
+    await pressButton(buttonName);
 
     expect(player.currentTime).toBeCloseTo(expectedSec, 3);
   });
@@ -74,46 +80,47 @@ describe('controls', () => {
   it('steps a frame when a screen reader adjusts the scrubber', async () => {
     await renderLoadedPlayer();
 
-    fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
       nativeEvent: { actionName: 'decrement' },
     });
 
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ now: 134 });
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ now: 134 });
   });
 
   it('cycles through the three speeds', async () => {
     const { player } = await renderLoadedPlayer();
-    pressButton('Play');
+    await pressButton('Play');
 
-    const rates = Array.from({ length: 3 }, () => {
-      pressButton(/^Speed/);
-      return player.playbackRate;
-    });
+    const rates = [];
+    for (let pressCount = 0; pressCount < 3; pressCount++) {
+      await pressButton(/^Speed/);
+      rates.push(player.playbackRate);
+    }
 
     expect(rates).toEqual([0.5, 1, 0.25]);
   });
 
   it('keeps the position in full screen', async () => {
     await renderLoadedPlayer();
-    pressButton('Go to flight');
+    await pressButton('Go to flight');
 
-    pressButton('Full screen');
+    await pressButton('Full screen');
 
     expect(await loadVideos()).toMatchObject([{ currentTime: expect.closeTo(2.5) }]);
   });
 
   it('pauses when another screen opens', async () => {
     const { player } = await renderLoadedPlayer();
-    pressButton('Play');
+    await pressButton('Play');
 
-    pressButton('Compare');
+    await pressButton('Compare');
 
     expect(player.playing).toBe(false);
   });
 
   it('pauses when the app leaves the foreground', async () => {
     const { player } = await renderLoadedPlayer();
-    pressButton('Play');
+    await pressButton('Play');
 
     await act(async () =>
       AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('background')),
@@ -126,7 +133,7 @@ describe('controls', () => {
 describe('skeleton', () => {
   it('moves with playback', async () => {
     const { player } = await renderLoadedPlayer();
-    pressButton('Play');
+    await pressButton('Play');
     const initialPath = getBonesPath();
 
     player.emitTimeUpdate(4.9);
@@ -156,7 +163,7 @@ describe('skeleton', () => {
 describe('source', () => {
   it('keeps playing when the URL is signed anew', async () => {
     const { player, queryClient } = await renderLoadedPlayer();
-    pressButton('Play');
+    await pressButton('Play');
     player.emitTimeUpdate(4.8);
 
     await resignClipUrl(queryClient);
@@ -178,7 +185,7 @@ describe('source', () => {
     await renderResultScreen();
     getVideoPlayers()[0].emitStatus('error');
 
-    pressButton("Video didn't load. Retry");
+    await pressButton("Video didn't load. Retry");
     await loadVideos();
 
     expect(screen.getByRole('button', { name: 'Play' })).toBeEnabled();

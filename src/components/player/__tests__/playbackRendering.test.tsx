@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { pressButton } from '@/testing';
 import { VideoView } from '@/testing/expoVideoMock';
-import { loadVideos, pressButton, renderResultScreen } from '@/testing/resultScreen';
+import { loadVideos, renderResultScreen } from '@/testing/resultScreen';
 
 /**
  * Return the components that render on their own during `action`: those whose props keep their
@@ -22,8 +23,8 @@ function findRenderRoots(action) {
 async function startPlayback() {
   await renderResultScreen();
   const [player] = await loadVideos();
-  pressButton('Go to entry');
-  pressButton('Play');
+  await pressButton('Go to entry');
+  await pressButton('Play');
   return player;
 }
 

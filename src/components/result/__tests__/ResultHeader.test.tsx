@@ -1,14 +1,20 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { apiMock, createAnalysisDetail, createAnalysisResult, setOnline } from '@/testing';
-import { mockAnalysis, pressButton, renderResultScreen } from '@/testing/resultScreen';
+import {
+  apiMock,
+  createAnalysisDetail,
+  createAnalysisResult,
+  pressButton,
+  setOnline,
+} from '@/testing';
+import { mockAnalysis, renderResultScreen } from '@/testing/resultScreen';
 
 describe('sharing', () => {
   it('passes the score and fixes to the share sheet', async () => {
     const { services } = await renderResultScreen();
-    pressButton('Share');
+    await pressButton('Share');
 
-    pressButton('Share score and fixes');
+    await pressButton('Share score and fixes');
 
     await waitFor(() =>
       expect(services.sharing.shareText).toHaveBeenCalledWith(
@@ -24,9 +30,9 @@ describe('sharing', () => {
         result: createAnalysisResult({ clip: { url: 'http://media.test/new' } }),
       }),
     );
-    pressButton('Share');
+    await pressButton('Share');
 
-    pressButton('Share clip');
+    await pressButton('Share clip');
 
     await waitFor(() =>
       expect(services.sharing.shareRemoteClip).toHaveBeenCalledWith(
@@ -38,9 +44,9 @@ describe('sharing', () => {
   it('reports a clip that could not be downloaded', async () => {
     const { services } = await renderResultScreen();
     services.sharing.shareRemoteClip.mockRejectedValue(new Error('Download failed'));
-    pressButton('Share');
+    await pressButton('Share');
 
-    pressButton('Share clip');
+    await pressButton('Share clip');
 
     expect(await screen.findByText(/^We couldn't share that/)).toBeOnTheScreen();
   });
@@ -49,7 +55,7 @@ describe('sharing', () => {
     await renderResultScreen();
     setOnline(false);
 
-    pressButton('Share');
+    await pressButton('Share');
 
     expect(screen.getByRole('button', { name: 'Share clip' })).toBeDisabled();
   });
@@ -58,15 +64,15 @@ describe('sharing', () => {
 describe('deleting', () => {
   async function openDeleteDialog() {
     const view = await renderResultScreen();
-    pressButton('More actions');
-    pressButton('Delete analysis');
+    await pressButton('More actions');
+    await pressButton('Delete analysis');
     return view;
   }
 
   it('sends no request if cancelled', async () => {
     await openDeleteDialog();
 
-    pressButton('Cancel');
+    await pressButton('Cancel');
 
     expect(apiMock.history.delete).toHaveLength(0);
   });
@@ -75,7 +81,7 @@ describe('deleting', () => {
     apiMock.onDelete('/analyses/analysis-1').reply(204);
     const { getCurrentRoute } = await openDeleteDialog();
 
-    pressButton('Delete');
+    await pressButton('Delete');
 
     await waitFor(() => expect(getCurrentRoute().name).toBe('Tabs'));
   });
@@ -84,7 +90,7 @@ describe('deleting', () => {
     apiMock.onDelete('/analyses/analysis-1').networkError();
     await openDeleteDialog();
 
-    pressButton('Delete');
+    await pressButton('Delete');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/signal/);
   });
@@ -92,9 +98,9 @@ describe('deleting', () => {
 
 it('opens the edit form from the menu', async () => {
   const { getCurrentRoute } = await renderResultScreen();
-  pressButton('More actions');
+  await pressButton('More actions');
 
-  pressButton('Edit details');
+  await pressButton('Edit details');
 
   expect(getCurrentRoute()).toMatchObject({
     name: 'EditAnalysis',
@@ -105,7 +111,7 @@ it('opens the edit form from the menu', async () => {
 it('opens a re-analysis of the same throw', async () => {
   const { getCurrentRoute } = await renderResultScreen();
 
-  pressButton('Re-analyse');
+  await pressButton('Re-analyse');
 
   expect(getCurrentRoute()).toMatchObject({ name: 'Setup', params: { analysisId: 'analysis-1' } });
 });

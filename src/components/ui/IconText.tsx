@@ -1,7 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
-import { AppText, Icon, type AppTextProps, type IconName } from '@/components/ui';
 import { spacing, type ColorToken } from '@/utils/theme';
+
+import { AppText, type AppTextProps } from './AppText';
+import { Icon, type IconName } from './Icon';
 
 interface IconTextProps extends AppTextProps {
   icon: IconName;

@@ -1,8 +1,9 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/ui';
 import { spacing } from '@/utils/theme';
+
+import { AppText } from './AppText';
 
 export function TitledSection({ title, children }: PropsWithChildren<{ title: string }>) {
   return (
