@@ -66,6 +66,10 @@ class Region:
         )
 
 
+def compute_size_similarity(first_side_px: float, second_side_px: float) -> float:
+    return min(first_side_px, second_side_px) / max(first_side_px, second_side_px)
+
+
 def crop_region(frame: Frame, region: Region, crop_side_px: int) -> MatLike:
     """Return region as an upright RGB square, black where it leaves the frame."""
     corners_px = region.map_to_frame(UNIT_SQUARE) * frame.scale

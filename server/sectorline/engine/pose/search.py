@@ -12,7 +12,7 @@ from sectorline.engine.pose.activity import measure_throw_likeness
 from sectorline.engine.pose.models import PoseModels
 from sectorline.engine.pose.netting_selection import select_netting_filter
 from sectorline.engine.pose.pose import Pose
-from sectorline.engine.pose.region import Region
+from sectorline.engine.pose.region import Region, compute_size_similarity
 from sectorline.engine.pose.search_frames import SearchFrame
 from sectorline.engine.pose.seeds import Seed, find_seeds, select_seed_indices
 from sectorline.engine.pose.thrower_selection import select_thrower
@@ -30,7 +30,9 @@ MIN_PERSON_SAMPLE_COUNT = 4
 THROW_LIKENESS_RANGE = (0.04, 0.08)
 RIVAL_PRIORITY_RATIOS = (0.1, 0.45)
 # Someone who crosses just in front of the lens has many times the priority of the thrower.
-UNTRACKED_FRAME_PRIORITY_RATIO = 0.03
+UNTRACKED_PRIORITY_RATIO = 0.03
+MIN_SAME_SIZE_SIMILARITY = 0.8
+MIN_OTHER_PERSON_DISTANCE = 0.25
 
 
 @dataclass(frozen=True)
@@ -73,21 +75,35 @@ class ThrowerSearch:
                 [self.search_frames[index::-1], self.search_frames[index:]],
             )
             tracks.append(Track(earlier_poses | later_poses))
-            seeds = _list_rival_seeds(seeds, tracks[-1], seed.priority)
+            seeds = _list_rival_seeds(seeds, tracks[-1], seed)
         return tracks
 
 
-def _list_rival_seeds(seeds: Sequence[Seed], track: Track, track_priority: float) -> list[Seed]:
+def _list_rival_seeds(seeds: Sequence[Seed], track: Track, track_seed: Seed) -> list[Seed]:
     """Return the seeds of other people who could still prove to be the thrower."""
     ratio = np.interp(measure_throw_likeness(track), THROW_LIKENESS_RANGE, RIVAL_PRIORITY_RATIOS)
+    original_side_px = track.interpolate_region(track_seed.frame.index).side_px
 
     def is_rival(seed: Seed) -> bool:
         if seed.frame.index not in track.frame_span:
-            return seed.priority >= UNTRACKED_FRAME_PRIORITY_RATIO * track_priority
-        is_same_person = track.matches_region(seed.frame.index, seed.region)
-        return not is_same_person and seed.priority >= float(ratio) * track_priority
+            return seed.priority >= UNTRACKED_PRIORITY_RATIO * track_seed.priority
+        if track.matches_region(seed.frame.index, seed.region):
+            return False
+        tracked_region = track.interpolate_region(seed.frame.index)
+        has_drifted = _suggests_drift(seed.region, tracked_region, original_side_px)
+        min_ratio = UNTRACKED_PRIORITY_RATIO if has_drifted else float(ratio)
+        return seed.priority >= min_ratio * track_seed.priority
 
     return [seed for seed in seeds if is_rival(seed)]
+
+
+def _suggests_drift(detected: Region, tracked: Region, original_side_px: float) -> bool:
+    """Return whether the tracked person has lost their original size, and someone else has it."""
+    return (
+        detected.compute_distance(tracked) >= MIN_OTHER_PERSON_DISTANCE
+        and compute_size_similarity(tracked.side_px, original_side_px) < MIN_SAME_SIZE_SIMILARITY
+        and compute_size_similarity(detected.side_px, original_side_px) >= MIN_SAME_SIZE_SIMILARITY
+    )
 
 
 def _follow_until_tracked(

@@ -9,6 +9,7 @@ from sectorline.engine.pose.activity import (
     measure_pixel_motion,
     measure_throw_likeness,
 )
+from sectorline.engine.pose.region import compute_size_similarity
 from sectorline.engine.pose.search_frames import SearchFrame
 from sectorline.engine.pose.track import Track
 
@@ -17,6 +18,7 @@ EDGE_SCORE_PENALTY = 0.4
 SIZE_SCORE_EXPONENT = 0.25
 MIN_DUPLICATE_FRACTION = 0.75
 MAX_GAP_MISMATCH = 3.0
+SIZE_SIMILARITY_EXPONENT = 3
 MIN_REPLACEMENT_SCORE_RATIO = 2.0
 MIN_SECOND_THROW_SCORE_RATIO = 0.45
 
@@ -57,27 +59,28 @@ def _score_track(track: Track, search_frames: Sequence[SearchFrame]) -> float:
         measure_throw_likeness(track)
         * np.sqrt(average_highest_values(measure_pixel_motion(track, search_frames)))
         * (1 - EDGE_SCORE_PENALTY * edge_proximity)
-        * np.median(track.region_sides_px) ** SIZE_SCORE_EXPONENT
+        * track.usual_side_px**SIZE_SCORE_EXPONENT
     )
 
 
 def _join_fragment(thrower: Track, other: Track, search_frames: Sequence[SearchFrame]) -> Track:
     """Take other's poses if thrower was lost meanwhile, or had drifted to a bystander."""
-    first_index, last_index = other.frame_indices[[0, -1]]
-    rival_poses = {
-        index: pose
-        for index, pose in thrower.poses_by_frame_index.items()
-        if first_index < index < last_index
-    }
-    rival_score = _score_track(Track(rival_poses), search_frames) if rival_poses else 0
-    if _score_track(other, search_frames) < MIN_REPLACEMENT_SCORE_RATIO * rival_score:
+    poses, contested_indices = thrower.poses_by_frame_index, other.frame_span[1:-1]
+    rival_poses = {index: poses[index] for index in poses if index in contested_indices}
+    kept_poses = {index: poses[index] for index in poses if index not in contested_indices}
+    if not kept_poses:
         return thrower
-    kept_poses = {
-        index: pose
-        for index, pose in thrower.poses_by_frame_index.items()
-        if index not in rival_poses
-    }
-    return Track({**other.poses_by_frame_index, **kept_poses})
+
+    def score_fragment(fragment: Track) -> float:
+        similarity = compute_size_similarity(
+            fragment.usual_side_px, Track(kept_poses).usual_side_px
+        )
+        return _score_track(fragment, search_frames) * similarity**SIZE_SIMILARITY_EXPONENT
+
+    rival_score = score_fragment(Track(rival_poses)) if rival_poses else 0
+    if score_fragment(other) < MIN_REPLACEMENT_SCORE_RATIO * rival_score:
+        return thrower
+    return Track({**kept_poses, **other.poses_by_frame_index})
 
 
 def _is_disjoint(first: Track, second: Track) -> bool:

@@ -48,6 +48,10 @@ class Track:
         sides_px = median_filter(sides_px, SIDE_MEDIAN_SAMPLE_COUNT, mode="mirror")
         return _smooth(sides_px, SIDE_SIGMA_SAMPLES)
 
+    @property
+    def usual_side_px(self) -> float:
+        return float(np.median(self.region_sides_px))
+
     def pair_with_frames(
         self, search_frames: Sequence[SearchFrame]
     ) -> list[tuple[SearchFrame, Pose]]:

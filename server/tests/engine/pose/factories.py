@@ -12,7 +12,6 @@ from sectorline.engine.pose.sequence import LANDMARK_COUNT, Landmark
 from sectorline.engine.pose.track import Track
 
 FRAME_RATE = 30
-REGION_SIDE_PX = 200
 LEFT_JOINT_OFFSETS_PX = {
     Landmark.LEFT_SHOULDER: (15, -40),
     Landmark.LEFT_ELBOW: (18, -18),
@@ -23,7 +22,7 @@ LEFT_JOINT_OFFSETS_PX = {
 }
 
 
-def create_pose(hip_x_px=320, confidence=0.7, hand_lift_px=0, angle_deg=0):
+def create_pose(hip_x_px=320, confidence=0.7, hand_lift_px=0, angle_deg=0, side_px=200):
     hip_px = np.array([hip_x_px, 180.0])
     xy_px = np.tile(hip_px, (LANDMARK_COUNT, 1))
     for left_joint, (offset_x, offset_y) in LEFT_JOINT_OFFSETS_PX.items():
@@ -34,7 +33,7 @@ def create_pose(hip_x_px=320, confidence=0.7, hand_lift_px=0, angle_deg=0):
         xy_px=xy_px,
         world_xyz_m=np.pad((xy_px - hip_px) / 80, ((0, 0), (0, 1))),
         confidence=np.full(LANDMARK_COUNT, confidence),
-        region=Region(hip_px, REGION_SIDE_PX, np.radians(angle_deg)),
+        region=Region(hip_px, side_px, np.radians(angle_deg)),
     )
 
 

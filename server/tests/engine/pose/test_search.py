@@ -2,6 +2,7 @@ from concurrent.futures import ThreadPoolExecutor
 
 from sectorline.engine.pose.search import ThrowerSearch
 from sectorline.engine.pose.thrower_selection import select_thrower
+from sectorline.engine.pose.track import Track
 from tests.engine.pose.factories import create_search_frames, create_track
 from tests.engine.pose.fakes import create_fake_models
 
@@ -75,3 +76,14 @@ def test_two_tracks_of_one_person_are_merged_in_favour_of_the_more_confident():
     track = select_thrower([complete, confident], create_search_frames(FRAME_COUNT))
 
     assert track.limb_confidences.round(1).tolist() == [0.6] * 30 + [0.4] * 30
+
+
+def test_stretch_that_drifted_to_a_smaller_bystander_is_replaced():
+    bystander = create_track(range(30), range(30), hip_x_px=420, side_px=120)
+    delivery = create_track(range(30, FRAME_COUNT), THROW_INDICES)
+    drifted = Track(bystander.poses_by_frame_index | delivery.poses_by_frame_index)
+    wind_up = create_track(range(31), range(30))
+
+    track = select_thrower([drifted, wind_up], create_search_frames(FRAME_COUNT))
+
+    assert list_hip_positions(track) == [320] * FRAME_COUNT
