@@ -6,4 +6,5 @@ export function Image(imageProps: ViewProps) {
 
 Image.clearDiskCache = jest.fn(async () => true);
 Image.clearMemoryCache = jest.fn(async () => true);
+Image.getCachePathAsync = jest.fn(async () => null);
 Image.loadAsync = jest.fn(async () => ({ release: jest.fn() }));

@@ -30,6 +30,16 @@ it('caches the thumbnail and key frames of a result that was never opened', asyn
   );
 });
 
+it('does not load an image that is already in the disk cache', async () => {
+  Image.getCachePathAsync.mockResolvedValueOnce('/cache/thumbnail.jpg');
+
+  renderHookWithProviders(useRecentResultsPrefetch);
+
+  await waitFor(() =>
+    expect(getLoadedSources()).toMatchObject([{ cacheKey: 'http://media.test/frame.jpg' }]),
+  );
+});
+
 it('requests new signed URLs when the cached ones have expired', async () => {
   Image.loadAsync.mockRejectedValueOnce(new Error('Request failed with status=403'));
   const { queryClient } = renderHookWithProviders(useRecentResultsPrefetch);

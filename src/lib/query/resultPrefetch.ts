@@ -48,12 +48,19 @@ export async function prefetchResultImages(
   });
 }
 
-/** Image.prefetch takes no cache key, so each image is loaded and then released from memory. */
 async function cacheImages({ thumbnailUrl, result }: AnalysisDetail): Promise<void> {
   const keyFrameUrls = result
     ? [...result.fixes, ...result.phases].map(({ keyFrame }) => keyFrame?.imageUrl)
     : [];
   for (const signedUrl of new Set([thumbnailUrl, ...keyFrameUrls])) {
-    if (signedUrl) (await Image.loadAsync(createImageSource(signedUrl))).release();
+    if (signedUrl) await cacheImage(signedUrl);
   }
+}
+
+/** Image.prefetch takes no cache key, so the image is loaded and then released from memory. */
+async function cacheImage(signedUrl: string): Promise<void> {
+  const source = createImageSource(signedUrl);
+  if (await Image.getCachePathAsync(source.cacheKey)) return;
+  const image = await Image.loadAsync(source);
+  image.release();
 }
