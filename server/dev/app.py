@@ -1,6 +1,6 @@
 """The dev application: the product with stand-ins handed in, CORS and the /dev routes."""
 
-from apiflask import APIBlueprint, APIFlask, EmptySchema
+from apiflask import APIBlueprint, APIFlask
 from flask_cors import CORS
 
 from dev.directory_store import DirectoryObjectStore
@@ -50,8 +50,9 @@ def _create_engine_blueprint(engine: FakeAnalysisEngine) -> APIBlueprint:
 
     @blueprint.put("/dev/engine-responses")
     @blueprint.input(EngineScript, arg_name="body")
-    @blueprint.output(EmptySchema, status_code=204)
-    def put_engine_responses(body: EngineScript) -> None:
+    @blueprint.output({}, status_code=204)
+    def put_engine_responses(body: EngineScript) -> str:
         engine.set_responses(str(get_current_user().id), body.responses)
+        return ""
 
     return blueprint

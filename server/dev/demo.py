@@ -7,7 +7,7 @@ from tempfile import TemporaryDirectory
 from uuid import uuid4
 
 import click
-from sqlalchemy import exists, select
+from sqlalchemy import delete, exists, select
 
 from dev.app import load_dev_app
 from dev.demo_history import DEMO_THROWS, TRACKING_START_DAYS_AGO, DemoThrow, SampleClip
@@ -16,6 +16,7 @@ from sectorline.analyses.models import Analysis
 from sectorline.analyses.pipeline import store_report_images
 from sectorline.analyses.schemas import TrackingStatus
 from sectorline.analyses.state import mark_complete
+from sectorline.auth.hashing import hash_email
 from sectorline.clock import get_utc_now
 from sectorline.database import db
 from sectorline.engine.enums import OVERALL_FOCUS_AREA, Handedness
@@ -25,7 +26,8 @@ from sectorline.extensions import get_analysis_engine, get_object_store
 from sectorline.media.cut import ClipProperties, cut_clip
 from sectorline.progress.scope import AthleteScope
 from sectorline.progress.tracker import set_tracking_status, update_fix_tracking
-from sectorline.users.models import User
+from sectorline.users.deletion import purge_marked_users
+from sectorline.users.models import DeletedAccount, User
 from sectorline.videos.keys import VideoKeys
 from sectorline.videos.models import Video
 
@@ -42,6 +44,7 @@ class AnalysedSample:
 
 def seed_demo_account(email: str) -> None:
     """Create the account and its history, unless it already has analyses."""
+    _clear_account_deletion(email)
     user = db.session.scalar(select(User).filter_by(email=email)) or _create_user(email)
     if db.session.scalar(select(exists().where(Analysis.user_id == user.id))):
         return
@@ -55,6 +58,13 @@ def seed_demo_account(email: str) -> None:
             thrown_at = practice_start - timedelta(days=throw.days_ago) + THROW_INTERVAL * index
             analyses.append(_add_analysis(user, throw, samples[throw.clip], thrown_at))
     _track_fixes(analyses[0])
+    db.session.commit()
+
+
+def _clear_account_deletion(email: str) -> None:
+    """Trying "Delete my data" on the demo account would otherwise block its sign-in for weeks."""
+    purge_marked_users()
+    db.session.execute(delete(DeletedAccount).filter_by(email_hash=hash_email(email)))
     db.session.commit()
 
 
@@ -118,7 +128,7 @@ def _track_fixes(first_analysis: Analysis) -> None:
     for fix in first_analysis.fixes:
         tracking = set_tracking_status(scope, fix.fix_key, TrackingStatus.ACTIVE)
         tracking.started_at = get_utc_now() - timedelta(days=TRACKING_START_DAYS_AGO)
-    update_fix_tracking(first_analysis)
+    update_fix_tracking(scope)
 
 
 @click.command()

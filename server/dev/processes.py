@@ -47,7 +47,8 @@ def run_process(
     try:
         yield process
     finally:
-        with suppress(ProcessLookupError):
+        # macOS raises PermissionError for a group whose processes have all exited.
+        with suppress(ProcessLookupError, PermissionError):
             os.killpg(process.pid, signal.SIGKILL)
         process.wait()
 

@@ -22,9 +22,15 @@ def create_database(database_url: str) -> None:
 
 
 def drop_database(database_url: str) -> None:
+    """End only this role's sessions. WITH (FORCE) needs a superuser while autovacuum runs."""
     with _connect_to_cluster(database_url) as connection:
+        statement = text(
+            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
+            " WHERE datname = :name AND usename = current_user"
+        )
+        connection.execute(statement, {"name": make_url(database_url).database})
         name = _quote_database_name(connection, database_url)
-        connection.execute(text(f"DROP DATABASE IF EXISTS {name} WITH (FORCE)"))
+        connection.execute(text(f"DROP DATABASE IF EXISTS {name}"))
 
 
 @contextmanager

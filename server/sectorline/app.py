@@ -4,6 +4,7 @@ from pathlib import Path
 from typing import Any
 
 from apiflask import APIFlask
+from flask import request
 from jwt import Key
 from werkzeug.middleware.proxy_fix import ProxyFix
 
@@ -11,9 +12,14 @@ from sectorline import health
 from sectorline.analyses import routes as analysis_routes
 from sectorline.analyses.state import fail_timed_out_analyses
 from sectorline.auth import routes as auth_routes
-from sectorline.auth.tokens import authenticate_request
-from sectorline.config import CONNECT_TIMEOUT_SEC, REDIS_SOCKET_OPTIONS, Settings
-from sectorline.database import db
+from sectorline.auth.tokens import authenticate_request, is_token_required
+from sectorline.config import (
+    CONNECT_TIMEOUT_SEC,
+    DATABASE_POOL_SIZE,
+    REDIS_SOCKET_OPTIONS,
+    Settings,
+)
+from sectorline.database import begin_snapshot, db
 from sectorline.engine.interface import AnalysisEngine
 from sectorline.error_handlers import register_error_handlers
 from sectorline.export import routes as export_routes
@@ -77,8 +83,12 @@ def create_app(config: Settings, engine: AnalysisEngine, object_store: ObjectSto
 
 
 def _prepare_request() -> None:
-    if user := authenticate_request():
-        fail_timed_out_analyses(user.id)
+    if not is_token_required():
+        return
+    if request.method == "GET":
+        begin_snapshot()
+    user = authenticate_request()
+    fail_timed_out_analyses(user.id)
 
 
 def _build_flask_config(settings: Settings) -> dict[str, Any]:
@@ -87,6 +97,9 @@ def _build_flask_config(settings: Settings) -> dict[str, Any]:
         "MAX_CONTENT_LENGTH": MAX_REQUEST_SIZE_BYTES,
         "SQLALCHEMY_DATABASE_URI": settings.database_url,
         "SQLALCHEMY_ENGINE_OPTIONS": {
+            "pool_size": DATABASE_POOL_SIZE,
+            # An overflow connection is closed after use, so a busy API would keep reconnecting.
+            "max_overflow": 0,
             "pool_pre_ping": True,
             "hide_parameters": True,
             "connect_args": {"connect_timeout": CONNECT_TIMEOUT_SEC, "options": "-c timezone=UTC"},

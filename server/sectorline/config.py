@@ -9,6 +9,7 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 MIN_SECRET_KEY_LENGTH = 32
 MAX_ANALYSIS_TIMEOUT_SEC = 120
 CONNECT_TIMEOUT_SEC = 3
+DATABASE_POOL_SIZE = 15
 REDIS_SOCKET_OPTIONS = {"socket_connect_timeout": CONNECT_TIMEOUT_SEC, "socket_timeout": 5}
 
 

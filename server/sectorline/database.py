@@ -1,4 +1,4 @@
-"""The declarative base, the SQLAlchemy extension and PostgreSQL's advisory locks."""
+"""The declarative base, the SQLAlchemy extension, snapshots and advisory locks."""
 
 from collections.abc import Iterator
 from contextlib import contextmanager
@@ -35,6 +35,11 @@ class Base(DeclarativeBase):
 
 
 db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": False})
+
+
+def begin_snapshot() -> None:
+    """Begin a transaction whose queries all see the same rows, whatever is deleted meanwhile."""
+    db.session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
 
 
 @contextmanager

@@ -19,9 +19,11 @@ from sectorline.schema import CamelCaseModel
 logger = structlog.get_logger(__name__)
 blueprint = APIBlueprint("health", __name__)
 
-UNHEALTHY_RESPONSE: dict[str, Any] = {
-    "description": "A dependency is unavailable",
-    "content": {"application/json": {"schema": {"$ref": "#/components/schemas/Health"}}},
+UNHEALTHY_RESPONSES: dict[int | str, Any] = {
+    503: {
+        "description": "A dependency is unavailable",
+        "content": {"application/json": {"schema": {"$ref": "#/components/schemas/Health"}}},
+    }
 }
 
 
@@ -40,7 +42,7 @@ class Health(CamelCaseModel):
 @blueprint.get("/health")
 @allow_anonymous
 @blueprint.output(Health)
-@blueprint.doc(responses={503: UNHEALTHY_RESPONSE})
+@blueprint.doc(responses=UNHEALTHY_RESPONSES)
 def get_health() -> tuple[Health, int]:
     health = Health(
         database=_check_dependency(lambda: db.session.execute(select(1))),

@@ -1,5 +1,6 @@
 """The Celery application, its schedule and the one way to enqueue a job."""
 
+import ssl
 from datetime import timedelta
 from enum import StrEnum, auto
 from typing import Any
@@ -51,9 +52,12 @@ def init_celery(app: Flask, settings: Settings) -> None:
             with app.app_context():
                 return self.run(*args, **kwargs)
 
+    uses_tls = settings.redis_url.startswith("rediss:")
     celery = Celery(app.name, task_cls=FlaskTask, include=["sectorline.tasks"])
     celery.conf.update(
         broker_url=settings.redis_url,
+        # For a rediss URL with no options, Celery would accept any certificate.
+        broker_use_ssl={"ssl_cert_reqs": ssl.CERT_REQUIRED} if uses_tls else None,
         broker_transport_options={
             "global_keyprefix": f"{settings.redis_key_prefix}:jobs:",
             "max_retries": 0,

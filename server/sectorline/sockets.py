@@ -17,7 +17,7 @@ ANALYSIS_STATUS_EVENT = "analysis_status"
 
 
 def init_sockets(app: Flask, settings: Settings) -> None:
-    socketio = SocketIO(
+    socketio = SocketIO(  # type: ignore[call-arg]  # The stubs lack transports.
         app,
         async_mode="threading",
         transports=["websocket"],

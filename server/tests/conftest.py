@@ -79,14 +79,14 @@ def create_test_app(settings, engine):
     """Return a function that creates an application, with the given settings changed."""
     with ExitStack() as exit_stack:
 
-        def create(**changed_settings):
+        def create_app(**changed_settings):
             app = create_dev_app(DevSettings(**dict(settings) | changed_settings), engine)
             exit_stack.callback(app.extensions["celery"].close)
             with app.app_context():
                 exit_stack.callback(db.engine.dispose)
             return app
 
-        yield create
+        yield create_app
 
 
 @pytest.fixture

@@ -19,16 +19,19 @@ def list_athletes(user: User) -> list[Athlete]:
     labels_by_key: dict[str, str | None] = {build_athlete_key(None): None}
     for analysis in _list_latest_analyses(user):
         labels_by_key.setdefault(analysis.athlete_key, analysis.athlete_label)
-    completed = _list_latest_analyses(user, _IS_COMPLETE)
-    weighed = _list_latest_analyses(user, _HAS_WEIGHT)
-    return [_build_athlete(user, label, completed, weighed) for label in labels_by_key.values()]
+    completed_analyses = _list_latest_analyses(user, _IS_COMPLETE)
+    analyses_with_weight = _list_latest_analyses(user, _HAS_WEIGHT)
+    return [
+        _build_athlete(user, label, completed_analyses, analyses_with_weight)
+        for label in labels_by_key.values()
+    ]
 
 
 def get_athlete(user: User, label: str | None) -> Athlete:
     is_athlete = Analysis.athlete_key == build_athlete_key(label)
-    completed = _list_latest_analyses(user, is_athlete, _IS_COMPLETE)
-    weighed = _list_latest_analyses(user, is_athlete, _HAS_WEIGHT)
-    return _build_athlete(user, label, completed, weighed)
+    completed_analyses = _list_latest_analyses(user, is_athlete, _IS_COMPLETE)
+    analyses_with_weight = _list_latest_analyses(user, is_athlete, _HAS_WEIGHT)
+    return _build_athlete(user, label, completed_analyses, analyses_with_weight)
 
 
 def _list_latest_analyses(user: User, *conditions: ColumnElement[bool]) -> list[Analysis]:
@@ -43,17 +46,20 @@ def _list_latest_analyses(user: User, *conditions: ColumnElement[bool]) -> list[
 
 
 def _build_athlete(
-    user: User, label: str | None, completed: list[Analysis], weighed: list[Analysis]
+    user: User,
+    label: str | None,
+    completed_analyses: list[Analysis],
+    analyses_with_weight: list[Analysis],
 ) -> Athlete:
     athlete_key = build_athlete_key(label)
-    own_completed = [item for item in completed if item.athlete_key == athlete_key]
+    athlete_analyses = [item for item in completed_analyses if item.athlete_key == athlete_key]
     return Athlete(
         label=label,
-        handedness=_choose_handedness(user, own_completed[0] if own_completed else None),
-        shot_style=next((item.shot_style for item in own_completed if item.shot_style), None),
+        handedness=_choose_handedness(user, athlete_analyses[0] if athlete_analyses else None),
+        shot_style=next((item.shot_style for item in athlete_analyses if item.shot_style), None),
         implement_weights=[
             ImplementWeight(event=item.event, weight_kg=item.implement_weight_kg)
-            for item in weighed
+            for item in analyses_with_weight
             if item.athlete_key == athlete_key
         ],
     )

@@ -14,7 +14,7 @@ from sectorline.analyses.schemas import (
 from sectorline.analyses.summary import build_analysis_summary
 from sectorline.engine.report import ReportFix, ReportPhase
 from sectorline.extensions import get_object_store
-from sectorline.progress.service import get_result_context
+from sectorline.progress.context import get_result_context
 from sectorline.videos.models import Video
 
 

@@ -21,7 +21,7 @@ from sectorline.engine.report import NoThrowReport, ThrowReport, parse_report
 from sectorline.error_codes import ErrorCode
 from sectorline.extensions import get_analysis_engine, get_object_store
 from sectorline.media.stills import encode_frame_jpegs, encode_thumbnail_jpeg
-from sectorline.progress.service import get_athlete_history
+from sectorline.progress.context import get_athlete_history
 from sectorline.timing import StageTimer
 from sectorline.videos.clips import fetch_clip, try_download_object
 

@@ -65,7 +65,7 @@ class FixRecord(Base):
     phase_name: Mapped[str]
 
     drills: Mapped[list[DrillRecord]] = relationship(
-        order_by=DrillRecord.order, passive_deletes="all"
+        order_by=DrillRecord.order, passive_deletes="all", lazy="selectin"
     )
 
 

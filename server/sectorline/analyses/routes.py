@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from apiflask import APIBlueprint, EmptySchema
+from apiflask import APIBlueprint
 
 from sectorline.analyses import athletes, editing, queries, submission
 from sectorline.analyses.detail import build_analysis_detail
@@ -51,9 +51,10 @@ def update_analysis(analysis_id: UUID, body: AnalysisUpdate) -> AnalysisDetail:
 
 
 @blueprint.delete("/analyses/<uuid:analysis_id>")
-@blueprint.output(EmptySchema, status_code=204)
-def delete_analysis(analysis_id: UUID) -> None:
+@blueprint.output({}, status_code=204)
+def delete_analysis(analysis_id: UUID) -> str:
     editing.delete_analysis(get_current_user(), analysis_id)
+    return ""
 
 
 @blueprint.post("/analyses/<uuid:analysis_id>/retry")

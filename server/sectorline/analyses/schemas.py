@@ -1,7 +1,7 @@
 from datetime import UTC, datetime
 from enum import StrEnum, auto
 from typing import Annotated, Self
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from pydantic import AfterValidator, AwareDatetime, Field, model_validator
 
@@ -63,7 +63,8 @@ class AnalysisUpdate(CamelCaseModel):
 class AnalysisCreation(AnalysisUpdate):
     """A second analysis of a video_id is a re-analysis, and keeps the first one's thrown_at."""
 
-    id: UUID
+    id: UUID = Field(default_factory=uuid4)
+    """A request that gives an id can be repeated at no charge."""
     video_id: UUID
     event: ThrowEvent
     focus_areas: list[str] = Field(min_length=1)

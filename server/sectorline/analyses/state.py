@@ -18,7 +18,8 @@ from sectorline.database import db
 from sectorline.engine.report import NoThrowDetails, ThrowReport
 from sectorline.error_codes import ErrorCode
 from sectorline.extensions import get_settings
-from sectorline.progress.service import update_fix_tracking
+from sectorline.progress.scope import AthleteScope
+from sectorline.progress.tracker import update_fix_tracking
 from sectorline.quota.service import refund_quota
 from sectorline.sockets import publish_analysis_status
 from sectorline.users.locking import try_lock_user
@@ -71,7 +72,7 @@ def mark_complete(analysis: Analysis, report: ThrowReport) -> None:
     analysis.status = AnalysisStatus.COMPLETE
     analysis.completed_at = get_utc_now()
     db.session.flush()
-    update_fix_tracking(analysis)
+    update_fix_tracking(AthleteScope.from_analysis(analysis))
 
 
 def fail_timed_out_analyses(user_id: UUID | None = None) -> None:
@@ -81,9 +82,10 @@ def fail_timed_out_analyses(user_id: UUID | None = None) -> None:
     )
     if user_id:
         statement = statement.where(Analysis.user_id == user_id)
-    analyses = db.session.scalars(statement.with_for_update(skip_locked=True)).all()
-    if not analyses:
+    if not db.session.scalar(select(statement.exists())):
         return
+    db.session.commit()  # A request's snapshot cannot lock a row that has changed since it began.
+    analyses = db.session.scalars(statement.with_for_update(skip_locked=True)).all()
     for analysis in analyses:
         _mark_failed(analysis, Failure(ErrorCode.TIMEOUT))
     db.session.commit()

@@ -69,7 +69,7 @@ def _enqueue_analysis(user: User, analysis: Analysis) -> None:
 
 def _collect_columns(creation: AnalysisCreation) -> dict[str, Any]:
     """A re-analysis keeps the date of the throw, and inherits the details that it omits."""
-    columns = creation.model_dump(by_alias=False, exclude_unset=True)
+    columns = creation.model_dump(by_alias=False, exclude_unset=True) | {"id": creation.id}
     earlier_analyses = list_video_analyses(creation.video_id)
     if not earlier_analyses:
         # A phone whose clock is ahead must not lose its throw, so the date is clamped.

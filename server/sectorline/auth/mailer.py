@@ -14,6 +14,9 @@ from sectorline.limits import INPUT_LIMITS
 
 logger = structlog.get_logger(__name__)
 
+# RFC 3463: unknown mailbox, unknown domain and bad syntax.
+BAD_ADDRESS_STATUS_CODES = (b"5.1.1", b"5.1.2", b"5.1.3")
+
 
 class SmtpConnection(Connection):
     """Flask-Mail's connection, with the timeout and certificate check that it leaves out."""
@@ -47,8 +50,15 @@ def send_code_mail(email: str, code: str) -> None:
     try:
         with SmtpConnection(current_app.extensions["mail"]) as connection:
             connection.send(message)
-    except smtplib.SMTPRecipientsRefused as error:
-        raise ApiError(ErrorCode.INVALID_REQUEST, f"the mail server refused {email=}") from error
     except OSError as error:
-        logger.warning("mail_failed", error=repr(error))
+        if _is_bad_address_error(error):
+            raise ApiError(ErrorCode.INVALID_REQUEST, f"{email=} does not exist") from error
+        logger.warning("mail_failed", error=repr(error).replace(email, "<address>"))
         raise ApiError(ErrorCode.SERVICE_UNAVAILABLE, "the mail server is unavailable") from error
+
+
+def _is_bad_address_error(error: OSError) -> bool:
+    """A mail server also refuses a recipient when it is busy or will not relay for this sender."""
+    return isinstance(error, smtplib.SMTPRecipientsRefused) and any(
+        reply.startswith(BAD_ADDRESS_STATUS_CODES) for _, reply in error.recipients.values()
+    )

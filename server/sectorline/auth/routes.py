@@ -1,4 +1,4 @@
-from apiflask import APIBlueprint, EmptySchema
+from apiflask import APIBlueprint
 from flask import request
 from pydantic import ValidationError
 from werkzeug.exceptions import HTTPException
@@ -37,9 +37,10 @@ def _hash_requested_email() -> str:
     exempt_when=lambda: not _hash_requested_email(),
 )
 @blueprint.input(CodeRequest, arg_name="body")
-@blueprint.output(EmptySchema, status_code=204)
-def request_code(body: CodeRequest) -> None:
+@blueprint.output({}, status_code=204)
+def request_code(body: CodeRequest) -> str:
     send_sign_in_code(body.email)
+    return ""
 
 
 @blueprint.post("/verify")
@@ -53,7 +54,8 @@ def verify_code(body: CodeVerification) -> Session:
 
 
 @blueprint.post("/sign-out")
-@blueprint.output(EmptySchema, status_code=204)
-def end_session() -> None:
+@blueprint.output({}, status_code=204)
+def end_session() -> str:
     revoke_current_token()
     close_user_room(get_current_user().id)
+    return ""

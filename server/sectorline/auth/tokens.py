@@ -38,11 +38,13 @@ def create_session_token(user: User) -> str:
     return token
 
 
-def authenticate_request() -> User | None:
-    """Return the user of the request's bearer token, or None if the request needs no token."""
+def is_token_required() -> bool:
     view = current_app.view_functions.get(request.endpoint or "")
-    if view is None or is_anonymous_allowed(view) or request.method == "OPTIONS":
-        return None
+    return view is not None and not is_anonymous_allowed(view) and request.method != "OPTIONS"
+
+
+def authenticate_request() -> User:
+    """Return the user of the request's bearer token, and make it the current user."""
     try:
         verify_jwt_in_request()
     except TOKEN_ERRORS as error:

@@ -18,8 +18,6 @@ from sectorline.media.validation import (
     resolve_trim_range,
 )
 
-__all__ = ["ClipProperties", "TrimRange", "cut_clip"]
-
 CUT_TIMEOUT_SEC = 100
 MAX_CLIP_SIDE_PX = 1280
 MAX_CLIP_FRAME_RATE = 60
@@ -31,7 +29,7 @@ MISSING_DURATION_TOLERANCE_SEC = 0.25
 ROTATION_FILTERS = {0: [], 90: ["transpose=clock"], 180: ["hflip,vflip"], 270: ["transpose=cclock"]}
 BT709_OUTPUT_OPTIONS = "out_color_matrix=bt709:out_range=tv"
 OUTPUT_ARGUMENTS = (
-    *("-map", "0:V:0", "-map_metadata", "-1", "-map_chapters", "-1"),
+    *("-map_metadata", "-1", "-map_chapters", "-1"),
     *("-codec:v", "libx264", "-preset", "superfast", "-crf", "21"),
     # The output of x264 depends on its thread count, and a score must not depend on the machine.
     *("-threads", "4"),
@@ -120,13 +118,22 @@ def _get_input_matrix(source: VideoProperties) -> str:
 def _encode_clip(
     source_path: Path, output_path: Path, cut_range: TrimRange, filters: list[str]
 ) -> None:
-    arguments = [
+    range_arguments = [
         *("-ss", f"{cut_range.start_sec:.3f}"),
         *build_input_arguments(source_path),
-        *("-t", f"{cut_range.duration_sec:.3f}", "-filter:v", ",".join(filters)),
-        *OUTPUT_ARGUMENTS,
-        f"file:{output_path}",
+        *("-t", f"{cut_range.duration_sec:.3f}", "-map", "0:V:0"),
     ]
+    output_arguments = ["-filter:v", ",".join(filters), *OUTPUT_ARGUMENTS, f"file:{output_path}"]
+    try:
+        run_program("ffmpeg", [*range_arguments, *output_arguments], CUT_TIMEOUT_SEC)
+    except subprocess.CalledProcessError:
+        _check_frames_decode(range_arguments)
+        raise
+
+
+def _check_frames_decode(range_arguments: list[str]) -> None:
+    """Decode with no output, which tells a damaged file from a full disk or a missing encoder."""
+    arguments = [*range_arguments, "-abort_on", "empty_output", "-f", "null", "-"]
     try:
         run_program("ffmpeg", arguments, CUT_TIMEOUT_SEC)
     except subprocess.CalledProcessError as error:

@@ -14,6 +14,7 @@ from sectorline.media.errors import UnusableVideoError
 from sectorline.media.ffmpeg import build_input_arguments, run_program
 
 PROBE_TIMEOUT_SEC = 15
+UNREADABLE_INPUT_EXIT_CODE = 1
 PROBED_ENTRIES = (
     "stream=codec_name,width,height,duration,color_space,color_transfer,color_primaries"
     ":packet=pts_time"
@@ -76,6 +77,8 @@ def _run_ffprobe(video_path: Path) -> Any:
     try:
         return json.loads(run_program("ffprobe", arguments, PROBE_TIMEOUT_SEC))
     except subprocess.CalledProcessError as error:
+        if error.returncode != UNREADABLE_INPUT_EXIT_CODE:
+            raise
         raise UnusableVideoError(
             ErrorCode.VIDEO_CORRUPT, "the file is truncated or damaged: its index is unreadable"
         ) from error

@@ -116,8 +116,8 @@ def _estimate_means(analysis_ids: Sequence[UUID]) -> dict[_Metric, _MeanEstimate
         .having(func.count() >= MIN_SAMPLE_SIZE)
     )
     return {
-        _Metric(*metric_values): _MeanEstimate(mean, float(standard_error))
-        for *metric_values, mean, standard_error in db.session.execute(statement)
+        _Metric(fix_key, label, unit, description): _MeanEstimate(mean, float(standard_error))
+        for fix_key, label, unit, description, mean, standard_error in db.session.execute(statement)
     }
 
 

@@ -45,9 +45,8 @@ def set_tracking_status(scope: AthleteScope, fix_key: str, status: TrackingStatu
     return tracking
 
 
-def update_fix_tracking(analysis: Analysis) -> None:
-    """Resolve the entries of analysis's athlete that now meet a rule. The caller commits."""
-    scope = AthleteScope.from_analysis(analysis)
+def update_fix_tracking(scope: AthleteScope) -> None:
+    """Resolve the entries that now meet a rule. The caller commits."""
     observations_by_fix_key = load_observations(scope)
     for tracking in list_trackings(scope):
         if tracking.status == TrackingStatus.RESOLVED:

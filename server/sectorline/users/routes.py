@@ -1,4 +1,4 @@
-from apiflask import APIBlueprint, EmptySchema
+from apiflask import APIBlueprint
 
 from sectorline.auth.tokens import get_current_user
 from sectorline.users.deletion import request_account_deletion
@@ -23,6 +23,7 @@ def patch_profile(body: ProfileUpdate) -> Profile:
 
 
 @blueprint.post("/me/delete")
-@blueprint.output(EmptySchema, status_code=204)
-def delete_account() -> None:
+@blueprint.output({}, status_code=204)
+def delete_account() -> str:
     request_account_deletion(get_current_user())
+    return ""

@@ -7,8 +7,9 @@ from sqlalchemy import update
 
 from sectorline.database import db
 from sectorline.extensions import get_object_store
-from sectorline.media.cut import ClipProperties, TrimRange, cut_clip
+from sectorline.media.cut import ClipProperties, cut_clip
 from sectorline.media.stills import encode_thumbnail_jpeg
+from sectorline.media.validation import TrimRange
 from sectorline.storage.interface import ObjectNotFoundError
 from sectorline.timing import StageTimer
 from sectorline.videos.models import Video

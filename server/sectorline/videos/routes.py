@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from apiflask import APIBlueprint, EmptySchema
+from apiflask import APIBlueprint
 
 from sectorline.auth.tokens import get_current_user
 from sectorline.extensions import get_settings, limiter
@@ -21,6 +21,7 @@ def create_video(body: VideoCreation) -> VideoUpload:
 
 
 @blueprint.delete("/videos/<uuid:video_id>")
-@blueprint.output(EmptySchema, status_code=204)
-def delete_video(video_id: UUID) -> None:
+@blueprint.output({}, status_code=204)
+def delete_video(video_id: UUID) -> str:
     cancel_upload(get_current_user(), video_id)
+    return ""

@@ -1,39 +1,11 @@
-import json
-import tempfile
-
 import pytest
 from structlog.contextvars import merge_contextvars
 from structlog.testing import capture_logs
 
 from dev.canned_report import build_canned_report
-from sectorline.analyses.job_directory import JOB_DIRECTORY_PREFIX, create_job_directory
 from sectorline.engine.enums import PHASE_NAMES_BY_EVENT, ThrowEvent
 from tests.media.videos import decode_jpeg
-from tests.support.api import (
-    get_clip_bytes,
-    get_error,
-    get_outcome,
-    get_used_count,
-    script_engine,
-    submit_analysis,
-    upload_video,
-)
-
-
-def build_report_response(event=ThrowEvent.DISCUS, **changed_fields):
-    report = build_canned_report(event).model_dump(mode="json") | changed_fields
-    return {"kind": "malformed", "text": json.dumps(report)}
-
-
-def raise_error(_request):
-    raise RuntimeError("the engine crashed")
-
-
-@pytest.fixture
-def temporary_directory(tmp_path_factory, monkeypatch):
-    directory = tmp_path_factory.mktemp("temporary")
-    monkeypatch.setattr(tempfile, "tempdir", str(directory))
-    return directory
+from tests.support.api import get_error, script_engine, submit_analysis, upload_video
 
 
 @pytest.mark.parametrize("event", ThrowEvent)
@@ -142,109 +114,6 @@ def test_pose_track_is_a_separate_resource(client, run_jobs):
 
 def test_pending_analysis_has_no_pose_track(client):
     assert get_error(client.get(f"{submit_analysis(client)}/poses")) == (404, "not_found")
-
-
-@pytest.mark.parametrize(("score", "expected"), [(7.26, 7.3), (11.2, 10), (-1, 0)])
-def test_score_is_rounded_and_clamped(client, run_jobs, score, expected):
-    script_engine(client, build_report_response(score=score))
-    path = submit_analysis(client)
-
-    run_jobs()
-
-    assert client.get(path).json["score"] == expected
-
-
-@pytest.mark.parametrize(
-    "response",
-    [
-        pytest.param({"kind": "malformed"}, id="malformed JSON"),
-        pytest.param({"kind": "malformed", "text": ""}, id="empty"),
-        pytest.param(build_report_response(fixes=[]), id="no fixes"),
-        pytest.param(build_report_response(strengths=[]), id="no strength"),
-        pytest.param(build_report_response(ThrowEvent.JAVELIN), id="another event"),
-    ],
-)
-def test_invalid_report_is_a_refunded_bad_response(client, run_jobs, response):
-    script_engine(client, response)
-    path = submit_analysis(client)
-
-    run_jobs()
-
-    assert get_outcome(client, path) == ("failed", "bad_response")
-    assert client.get(path).json["result"] is None
-    assert get_used_count(client) == 0
-
-
-def test_no_throw_verdict_is_refunded_and_carries_its_reason(client, run_jobs):
-    script_engine(client, {"kind": "no_throw", "reason": "wrong_event", "detectedEvent": "shot"})
-    path = submit_analysis(client)
-
-    run_jobs()
-
-    no_throw = client.get(path).json["noThrow"]
-    assert get_outcome(client, path) == ("failed", "no_throw_detected")
-    assert (no_throw["reason"], no_throw["detectedEvent"]) == ("wrong_event", "shot")
-    assert get_used_count(client) == 0
-
-
-@pytest.mark.parametrize(
-    ("damage_file", "trim_end_sec", "expected_error_code"),
-    [
-        (lambda content: content[: len(content) // 2], 2, "video_corrupt"),
-        (lambda _: b"Training notes, not a video.", 2, "unsupported_format"),
-        (lambda content: content, 9, "trim_out_of_range"),
-    ],
-)
-def test_unusable_upload_is_refunded_with_its_own_error_code(
-    client, run_jobs, damage_file, trim_end_sec, expected_error_code
-):
-    video_id = upload_video(client, damage_file(get_clip_bytes()), trimEndSec=trim_end_sec)
-    path = submit_analysis(client, video_id)
-
-    run_jobs()
-
-    assert get_outcome(client, path) == ("failed", expected_error_code)
-    assert get_used_count(client) == 0
-
-
-def test_engine_exception_is_a_refunded_internal_error(client, engine, run_jobs):
-    engine.side_effects = [raise_error]
-    path = submit_analysis(client)
-
-    run_jobs()
-
-    assert get_outcome(client, path) == ("failed", "internal_error")
-    assert get_used_count(client) == 0
-
-
-def test_failed_job_leaves_no_temporary_file(client, engine, run_jobs, temporary_directory):
-    engine.side_effects = [raise_error]
-    submit_analysis(client)
-
-    run_jobs()
-
-    assert engine.requests[0].clip_path.is_relative_to(temporary_directory)
-    assert list(temporary_directory.iterdir()) == []
-
-
-def test_job_deletes_the_directory_of_a_killed_worker(client, run_jobs, temporary_directory):
-    stale_directory = temporary_directory / f"{JOB_DIRECTORY_PREFIX}stale"
-    stale_directory.mkdir()
-    (stale_directory / "upload").touch()
-    submit_analysis(client)
-
-    run_jobs()
-
-    assert not stale_directory.exists()
-
-
-@pytest.mark.usefixtures("temporary_directory")
-def test_job_keeps_the_directory_of_a_running_job():
-    with create_job_directory() as running_directory:
-        (running_directory / "upload").touch()
-
-        with create_job_directory():
-            assert (running_directory / "upload").exists()
 
 
 def test_job_logs_the_analysis_id_with_stage_timings(client, run_jobs):

@@ -26,6 +26,14 @@ def test_submission_is_queued_with_its_details(client):
     assert analysis.items() >= {**details, "status": "queued", "result": None}.items()
 
 
+def test_server_generates_an_omitted_id(client):
+    body = {"videoId": upload_video(client), "event": "discus", "focusAreas": ["release"]}
+
+    analysis_id = client.post("/analyses", json=body).json["id"]
+
+    assert client.get(f"/analyses/{analysis_id}").json["status"] == "queued"
+
+
 def test_repeat_after_a_lost_response_returns_the_same_analysis(client, engine, run_jobs):
     first = post_analysis(client).json
     run_jobs()

@@ -17,19 +17,19 @@ EMAIL = "sam@example.com"
 
 @pytest.fixture
 def request_code(anonymous_client, inbox):
-    def request(email=EMAIL):
+    def post_code_request(email=EMAIL):
         assert anonymous_client.post("/auth/code", json={"email": email}).status_code == 204
         return inbox.get_latest_code()
 
-    return request
+    return post_code_request
 
 
 @pytest.fixture
 def verify_code(create_client):
-    def verify(code, email=EMAIL):
+    def post_verification(code, email=EMAIL):
         return create_client().post("/auth/verify", json={"email": email, "code": code})
 
-    return verify
+    return post_verification
 
 
 def change_code(code):
@@ -155,12 +155,12 @@ def test_token_expires_after_ninety_days(create_client, clock, user, age_days, e
 
 
 def test_sign_out_revokes_only_its_own_token(client, create_client, user):
-    other_phone = create_client(user)
+    other_client = create_client(user)
 
     client.post("/auth/sign-out")
 
     assert get_error(client.get("/me")) == (401, "unauthorised")
-    assert other_phone.get("/me").status_code == 200
+    assert other_client.get("/me").status_code == 200
 
 
 def test_retention_deletes_expired_codes_and_revocations(app, client, clock, request_code):

@@ -12,7 +12,7 @@ from tests.support.api import submit_analysis
 from tests.support.clients import serve_app
 
 DELIVERY_TIMEOUT_SEC = 10
-SILENCE_DURATION_SEC = 0.3
+NO_EVENT_TIMEOUT_SEC = 0.3
 
 
 @pytest.fixture
@@ -32,9 +32,9 @@ def connect_socket(app, create_test_app, settings):
         yield connect
 
 
-def assert_silent(socket):
+def assert_no_event(socket):
     with pytest.raises(socketio.exceptions.TimeoutError):
-        socket.receive(SILENCE_DURATION_SEC)
+        socket.receive(NO_EVENT_TIMEOUT_SEC)
 
 
 def test_owner_receives_each_status(client, connect_socket, run_jobs):
@@ -56,7 +56,7 @@ def test_another_user_receives_nothing(client, create_client, connect_socket):
     submit_analysis(client)
 
     assert owner_socket.receive(DELIVERY_TIMEOUT_SEC)
-    assert_silent(other_socket)
+    assert_no_event(other_socket)
 
 
 @pytest.mark.parametrize("auth", [None, {"token": "not-a-token"}])
@@ -81,4 +81,4 @@ def test_open_connection_receives_nothing_after_sign_out(
 
     submit_analysis(create_client(user))
 
-    assert_silent(socket)
+    assert_no_event(socket)

@@ -1,7 +1,8 @@
 import pytest
 
 from evaluation.rotation_tag import set_rotation_tag
-from sectorline.media.cut import TrimRange, choose_frame_rate, cut_clip
+from sectorline.media.cut import choose_frame_rate, cut_clip
+from sectorline.media.validation import TrimRange
 from tests.media.videos import (
     H264_ARGUMENTS,
     HEVC_ARGUMENTS,
@@ -63,8 +64,8 @@ def test_hevc_in_quicktime_becomes_8_bit_bt709_h264(tmp_path, clip_path):
 
 @pytest.mark.parametrize("transfer", ["arib-std-b67", "smpte2084"])
 def test_hdr_grey_card_stays_mid_grey(source_path, clip_path, transfer):
-    tags = ("-color_trc", transfer, "-color_primaries", "bt2020", "-colorspace", "bt2020nc")
-    output = (*HEVC_ARGUMENTS, "-pix_fmt", "yuv420p10le", *tags)
+    tags = f"color_trc={transfer}:color_primaries=bt2020:colorspace=bt2020nc"
+    output = (*HEVC_ARGUMENTS, "-filter:v", f"format=yuv420p10le,setparams={tags}")
     write_video(source_path, picture="color=0x616161:size={size}", output=output)
 
     cut_clip(source_path, clip_path)

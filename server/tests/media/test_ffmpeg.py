@@ -16,7 +16,7 @@ def test_playlist_cannot_open_another_file(tmp_path):
 
 
 def test_program_is_stopped_at_its_timeout():
-    endless_arguments = ["-re", "-f", "lavfi", "-i", "nullsrc", "-f", "null", "-"]
+    infinite_input_arguments = ["-re", "-f", "lavfi", "-i", "nullsrc", "-f", "null", "-"]
 
     with pytest.raises(subprocess.TimeoutExpired):
-        run_program("ffmpeg", endless_arguments, timeout_sec=0.2)
+        run_program("ffmpeg", infinite_input_arguments, timeout_sec=0.2)

@@ -5,8 +5,9 @@ import pytest
 
 from sectorline.error_codes import ErrorCode
 from sectorline.limits import INPUT_LIMITS
-from sectorline.media.cut import TrimRange, cut_clip
+from sectorline.media.cut import cut_clip
 from sectorline.media.errors import UnusableVideoError
+from sectorline.media.validation import TrimRange
 from tests.media.videos import H264_ARGUMENTS, run_ffmpeg, write_video
 
 MOVING_PICTURE = "testsrc2=size={size}:rate={rate}"
@@ -58,6 +59,14 @@ def test_file_truncated_after_its_index_is_corrupt(source_path, trim_range):
     write_truncated_video(source_path)
 
     assert get_error_code(source_path, trim_range) == ErrorCode.VIDEO_CORRUPT
+
+
+def test_file_whose_frames_do_not_decode_is_corrupt(source_path):
+    content = write_video(source_path).read_bytes()
+    start, end = content.index(b"mdat") + 4, content.index(b"moov") - 4
+    source_path.write_bytes(content[:start] + bytes(end - start) + content[end:])
+
+    assert get_error_code(source_path) == ErrorCode.VIDEO_CORRUPT
 
 
 @pytest.mark.parametrize("trim_range", [TrimRange(5, 8), TrimRange(1, 6), TrimRange(-1, 2)])

@@ -8,11 +8,11 @@ RISING_KNEE_ANGLES = [130, 131, 132, 140, 141, 142, 150, 151, 152]
 def add_series(add_throw):
     """Return a function that adds one throw for each knee angle, each longer than the last."""
 
-    def add(knee_angles, **values):
+    def add_throws(knee_angles, **values):
         for index, knee_angle in enumerate(knee_angles):
             add_throw(**{"distance": 40 + index, "values": {KNEE_KEY: knee_angle}} | values)
 
-    return add
+    return add_throws
 
 
 def test_no_distance_gives_no_plateau(add_throw, get_progress):

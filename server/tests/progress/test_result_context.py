@@ -1,6 +1,6 @@
 from datetime import UTC, datetime
 
-from sectorline.progress.service import get_athlete_history, get_result_context
+from sectorline.progress.context import get_athlete_history, get_result_context
 
 
 def test_first_throw_has_no_score_change(add_throw):

@@ -69,6 +69,16 @@ def test_deleting_the_fault_between_two_absences_resolves(get_entry, add_throw, 
     assert get_entry()["status"] == "resolved"
 
 
+def test_relabelling_the_fault_between_two_absences_resolves(get_entry, add_throw, client):
+    add_throw(score=5.0, fix_keys=OTHER_FAULTS)
+    fault = add_throw(score=5.0)
+    add_throw(score=5.0, fix_keys=OTHER_FAULTS)
+
+    client.patch(f"/analyses/{fault.id}", json={"athleteLabel": "Sam"})
+
+    assert get_entry()["status"] == "resolved"
+
+
 def test_entry_resolved_by_phase_score_says_that_its_check_still_fails(get_entry, add_throw):
     add_throw(phase_scores={"power position": 6.0})
     add_throw(phase_scores={"power position": 6.2})

@@ -32,12 +32,12 @@ def video_id(user):
     return create_video(user).id
 
 
-def use_up_quota(client, video_id):
+def exhaust_quota(client, video_id):
     return [submit_analysis(client, video_id) for _ in range(10)]
 
 
 def test_eleventh_analysis_is_refused_with_the_local_midnight(client, video_id):
-    use_up_quota(client, video_id)
+    exhaust_quota(client, video_id)
 
     response = post_analysis(client, video_id)
 
@@ -47,13 +47,13 @@ def test_eleventh_analysis_is_refused_with_the_local_midnight(client, video_id):
 
 
 def test_no_upload_starts_past_the_quota(client, video_id):
-    use_up_quota(client, video_id)
+    exhaust_quota(client, video_id)
 
     assert get_error(client.post("/videos", json=build_video_body())) == (429, "quota_exceeded")
 
 
 def test_repeated_requests_succeed_past_the_quota(client, video_id):
-    analysis_id = client.get(use_up_quota(client, video_id)[-1]).json["id"]
+    analysis_id = client.get(exhaust_quota(client, video_id)[-1]).json["id"]
 
     assert client.post("/videos", json=build_video_body(id=str(video_id))).status_code == 200
     assert post_analysis(client, video_id, id=analysis_id).status_code == 200
@@ -61,7 +61,7 @@ def test_repeated_requests_succeed_past_the_quota(client, video_id):
 
 def test_retry_past_the_quota_is_refused_and_not_counted(client, user, video_id):
     path = f"/analyses/{create_analysis(user, status='failed').id}"
-    use_up_quota(client, video_id)
+    exhaust_quota(client, video_id)
 
     assert get_error(client.post(f"{path}/retry")) == (429, "quota_exceeded")
     assert client.get(path).json["remainingRetryCount"] == 3
@@ -83,7 +83,7 @@ def test_quota_is_per_user(client, create_client, video_id):
 
 
 def test_quota_resets_at_local_midnight(client, clock, video_id):
-    use_up_quota(client, video_id)
+    exhaust_quota(client, video_id)
 
     clock.shift(60)
 
@@ -125,7 +125,7 @@ def test_deleting_an_analysis_refunds_nothing(client, video_id):
 
 def test_daily_limit_is_a_setting(create_test_app, user, video_id):
     client = clients.create_client(create_test_app(daily_analysis_limit=11), user)
-    use_up_quota(client, video_id)
+    exhaust_quota(client, video_id)
 
     assert post_analysis(client, video_id).status_code == 200
 

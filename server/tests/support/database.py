@@ -28,8 +28,14 @@ def record_queries():
     def append_query(_connection, _cursor, statement, parameters, _context, _executemany):
         queries.append((statement, parameters))
 
-    event.listen(db.engine, "before_cursor_execute", append_query)
-    try:
+    with listen_to_event(db.engine, "before_cursor_execute", append_query):
         yield queries
+
+
+@contextmanager
+def listen_to_event(target, event_name, listener):
+    event.listen(target, event_name, listener)
+    try:
+        yield
     finally:
-        event.remove(db.engine, "before_cursor_execute", append_query)
+        event.remove(target, event_name, listener)

@@ -14,3 +14,7 @@ class StubEngine:
         if self.side_effects:
             self.side_effects.pop(0)(request)
         return build_canned_report(request.event).model_dump_json()
+
+
+def raise_engine_error(_request):
+    raise RuntimeError("the engine crashed")

@@ -11,6 +11,11 @@ class Inbox(Message):
     def __init__(self):
         super().__init__()
         self.messages = []
+        self.recipient_reply = "250 OK"
+
+    async def handle_RCPT(self, _server, _session, envelope, address, _options):  # noqa: N802
+        envelope.rcpt_tos.append(address)
+        return self.recipient_reply
 
     def handle_message(self, message):
         self.messages.append(message)

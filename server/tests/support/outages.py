@@ -5,10 +5,10 @@ from dataclasses import replace
 from unittest.mock import patch
 
 from flask import current_app
-from sqlalchemy import event
 
 from sectorline.database import db
 from sectorline.storage.s3 import S3ObjectStore
+from tests.support.database import listen_to_event
 
 
 def simulate_object_store_outage(unreachable_s3_settings):
@@ -22,10 +22,6 @@ def simulate_database_outage(closed_port):
     def redirect_connection(_dialect, _record, _arguments, parameters):
         parameters.update(host="127.0.0.1", port=closed_port)
 
-    engine = db.engine
-    event.listen(engine, "do_connect", redirect_connection)
-    engine.dispose()
-    try:
+    with listen_to_event(db.engine, "do_connect", redirect_connection):
+        db.engine.dispose()
         yield
-    finally:
-        event.remove(engine, "do_connect", redirect_connection)

@@ -1,16 +1,20 @@
 """Each fault ends in a result, or in a reason and a way to retry, and is charged at most once."""
 
-import socket
 import sys
 from contextlib import ExitStack
 
 import pytest
 import requests
+from sqlalchemy import delete
 from sqlalchemy.exc import OperationalError
 
 from dev.processes import build_environment, run_process, run_production_api, wait_until
+from sectorline.analyses.models import Analysis
 from sectorline.clock import get_utc_now
+from sectorline.database import db
 from sectorline.job_queue import RECOVERY_INTERVAL, TaskName
+from sectorline.videos.models import Video
+from tests.factories import create_completed_analysis
 from tests.support.api import (
     get_error,
     get_outcome,
@@ -21,19 +25,19 @@ from tests.support.api import (
     upload_video,
 )
 from tests.support.clients import create_client
-from tests.support.database import list_populated_tables
+from tests.support.database import list_populated_tables, listen_to_event
 from tests.support.jobs import pop_job, run_task
 from tests.support.outages import simulate_database_outage, simulate_object_store_outage
 
 
 @pytest.fixture
 def run_recovery(app, run_jobs, time_machine):
-    def run():
+    def run_recovery_task():
         time_machine.move_to(get_utc_now() + RECOVERY_INTERVAL)
         run_task(app, TaskName.RECOVER_ANALYSES)
         run_jobs()
 
-    return run
+    return run_recovery_task
 
 
 def assert_complete_and_charged_once(client, path):
@@ -78,6 +82,19 @@ def test_deleting_an_analysis_during_its_job_leaves_nothing(client, engine, obje
 
     assert list_populated_tables() == {"users", "quota_charges"}
     assert list(object_store.list_keys("")) == []
+
+
+def test_analysis_that_is_deleted_during_its_read_is_returned_whole(client, user):
+    path = f"/analyses/{create_completed_analysis(user).id}"
+
+    def delete_analysis(_analysis, _context):
+        with db.engine.begin() as connection:
+            connection.execute(delete(Video))
+
+    with listen_to_event(Analysis, "load", delete_analysis):
+        response = client.get(path)
+
+    assert len(response.json["result"]["fixes"]) == 3
 
 
 def test_submission_during_a_redis_outage_runs_afterwards(
@@ -156,33 +173,3 @@ def test_job_that_loses_the_database_is_run_again(
     run_recovery()
 
     assert_complete_and_charged_once(client, path)
-
-
-def test_earlier_code_survives_a_mail_outage(anonymous_client, closed_port, create_test_app, inbox):
-    body = {"email": "sam@example.com"}
-    anonymous_client.post("/auth/code", json=body)
-    client = create_client(create_test_app(mail_port=closed_port))
-
-    response = client.post("/auth/code", json=body)
-
-    assert get_error(response) == (503, "service_unavailable")
-    verification = body | {"code": inbox.get_latest_code()}
-    assert client.post("/auth/verify", json=verification).status_code == 200
-
-
-def test_silent_mail_server_times_out(create_test_app):
-    with socket.create_server(("127.0.0.1", 0)) as silent_server:
-        app = create_test_app(mail_port=silent_server.getsockname()[1], mail_timeout_sec=0.1)
-
-        response = create_client(app).post("/auth/code", json={"email": "sam@example.com"})
-
-    assert get_error(response) == (503, "service_unavailable")
-
-
-def test_code_is_not_sent_in_clear_text_when_starttls_is_unavailable(create_test_app, inbox):
-    client = create_client(create_test_app(mail_security="starttls"))
-
-    response = client.post("/auth/code", json={"email": "sam@example.com"})
-
-    assert get_error(response) == (503, "service_unavailable")
-    assert inbox.messages == []

@@ -46,6 +46,17 @@ def test_purge_leaves_no_row_or_object(client, create_client, object_store, run_
     assert_purged(object_store)
 
 
+def test_signed_url_stops_working_with_the_purge(client, anonymous_client, run_jobs):
+    path = submit_analysis(client)
+    run_jobs()
+    clip_url = client.get(path).json["result"]["clip"]["url"]
+
+    client.post("/me/delete")
+    run_jobs()
+
+    assert anonymous_client.get(clip_url).status_code == 404
+
+
 def test_purge_keeps_another_users_data(client, create_client, run_jobs):
     other_client = create_client(create_user())
     path = submit_analysis(other_client)

@@ -68,6 +68,19 @@ def test_sweep_deletes_an_upload_that_arrived_after_its_cancel(
     assert list(object_store.list_keys("")) == []
 
 
+def test_sweep_deletes_an_upload_that_arrived_after_its_account_was_purged(
+    client, object_store, run_jobs, run_sweeps_for_a_day
+):
+    video = client.post("/videos", json=build_video_body()).json
+    client.post("/me/delete")
+    run_jobs()
+    assert post_file(client, video["uploadTarget"], b"late").status_code == 204
+
+    run_sweeps_for_a_day()
+
+    assert list(object_store.list_keys("")) == []
+
+
 def test_sweep_deletes_objects_whose_deletion_job_was_lost(
     app, client, object_store, run_jobs, run_sweeps_for_a_day
 ):
