@@ -56,8 +56,13 @@ class Body:
         radius = self.motion.count_samples(RELEASE_UNCERTAINTY_SEC)
         return self.throw.release_index - radius, self.throw.release_index + radius
 
+    def locate_point_px(self, point: Point) -> FloatArray:
+        """Return the mean of the landmarks that were seen. In profile, one hides its pair."""
+        positions_px = np.ma.masked_invalid(self.motion.xy_px[:, point])
+        return np.asarray(positions_px.mean(axis=1).filled(np.nan))
+
     def compute_offset_px(self, origin: Point, point: Point) -> FloatArray:
-        return self.motion.get_point_px(*point) - self.motion.get_point_px(*origin)
+        return self.locate_point_px(point) - self.locate_point_px(origin)
 
     def compute_offset_legs(self, origin: Point, point: Point) -> FloatArray:
         """Return the image offset of point from origin, in leg lengths."""

@@ -49,6 +49,8 @@ def measure_wind_sway(body: Body, timeline: Timeline) -> Observation:
 def measure_entry_tempo(body: Body, timeline: Timeline) -> Observation:
     """The duration of the first turn, as a share of the last wind's."""
     first_turn = _get_turn_ranges(timeline, min_count=1)[0]
+    if first_turn[0] <= timeline.get_index(KeyMoment.WIND_PEAK):
+        raise UnmeasurableError(UnmeasuredReason.NOT_TRACKED)
     last_wind = (timeline.get_index(KeyMoment.LAST_WIND_START), first_turn[0])
     return _observe_duration_ratio(body, first_turn, last_wind)
 
