@@ -17,9 +17,9 @@
   refinement_title: Keep your winds wide
   refinement_advice: Push the ball out until your elbows straighten each time it passes in front.
   too_low:
-    elite_limit: 160
-    school_limit: 145
-    fault_value: 112
+    elite_limit: 158
+    school_limit: 142
+    fault_value: 110
     title: Reach long in your winds
     remark: so the ball stayed on a small circle
     explanation: >-
@@ -157,15 +157,15 @@
   noise: 10
   plausible_range: [60, 180]
   cue: Long, loose arms
-  observation: Your elbows were at $value in the turns
+  observation: Your elbows opened to $value in the turns
   pass_remark: giving the ball a wide circle
   strength: Long arms in the turns
   refinement_title: Keep your arms long
   refinement_advice: Let the ball draw your shoulders forwards, as if your arms were part of the wire.
   too_low:
-    elite_limit: 166
-    school_limit: 152
-    fault_value: 122
+    elite_limit: 162
+    school_limit: 148
+    fault_value: 118
     title: Let your arms stay long
     remark: so you were pulling the ball in
     explanation: >-
@@ -299,7 +299,7 @@
   cause: short_finish
   unit: percent
   unit_description: of leg length, from your last landing
-  noise: 5
+  noise: 6
   plausible_range: [0, 65]
   cue: Stand up through it
   observation: Your hips rose $value of a leg length in the delivery

@@ -4,6 +4,7 @@ from dataclasses import replace
 
 import numpy as np
 
+from sectorline.engine.events.ankle_gap import observe_widest_gap
 from sectorline.engine.events.body import (
     ANKLES,
     HIPS,
@@ -31,10 +32,8 @@ MIN_REVERSED_KNEE_DEG = 140.0
 
 def measure_drive_step_length(body: Body, timeline: Timeline) -> Observation:
     """The furthest that the right ankle gets ahead of the left in the step before the delivery."""
-    signal = body.create_signal(PERCENT * body.compute_lead_legs(LEFT_ANKLE, RIGHT_ANKLE), ANKLES)
-    return signal.observe_max(
-        *timeline.get_range(KeyMoment.RIGHT_TOE_OFF, KeyMoment.RIGHT_TOUCHDOWN)
-    )
+    step = timeline.get_range(KeyMoment.RIGHT_TOE_OFF, KeyMoment.RIGHT_TOUCHDOWN)
+    return observe_widest_gap(body, body.compute_lead_legs(LEFT_ANKLE, RIGHT_ANKLE), *step)
 
 
 def measure_power_knee_angle(body: Body, timeline: Timeline) -> Observation:
@@ -45,8 +44,8 @@ def measure_power_knee_angle(body: Body, timeline: Timeline) -> Observation:
 
 def measure_stance_length(body: Body, timeline: Timeline) -> Observation:
     """How far the left ankle lands ahead of the right."""
-    signal = body.create_signal(PERCENT * body.compute_lead_legs(RIGHT_ANKLE, LEFT_ANKLE), ANKLES)
-    return signal.observe_max(*_get_landing_range(timeline))
+    gap_legs = body.compute_lead_legs(RIGHT_ANKLE, LEFT_ANKLE)
+    return observe_widest_gap(body, gap_legs, *_get_landing_range(timeline))
 
 
 def measure_shoulder_position(body: Body, timeline: Timeline) -> Observation:

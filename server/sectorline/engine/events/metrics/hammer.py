@@ -28,10 +28,12 @@ from sectorline.engine.events.series import find_max_index, smooth_series
 from sectorline.engine.events.signal import PERCENT
 from sectorline.engine.events.timeline import KeyMoment, Timeline, interpolate_index
 
-MIN_PROFILE_ARM_LEGS = 0.5
+MIN_PROFILE_ARM_LEGS = 0.54
 LIFT_MARGIN_SEC = 0.12
 MAX_TURN_TIME_CHANGE = 1.6
 """A larger factor between consecutive turns means that tracking lost or invented a turn."""
+
+TurnObserver = Callable[[int, int], Observation]
 
 
 def measure_wind_elbow_angle(body: Body, timeline: Timeline) -> Observation:
@@ -70,8 +72,12 @@ def measure_entry_trunk_bend(body: Body, timeline: Timeline) -> Observation:
 
 
 def measure_turn_elbow_angle(body: Body, timeline: Timeline) -> Observation:
-    """The angle of the straighter elbow where the hands reach furthest out in a typical turn."""
-    return _observe_typical_turn(timeline, partial(_observe_profile_elbow, body))
+    """The angle of the straighter elbow in profile, in the best turn.
+
+    Netting and blur make an arm look bent, never straight.
+    """
+    observations = _observe_turns(timeline, partial(_observe_profile_elbow, body))
+    return max(observations, key=lambda observation: observation.value)
 
 
 def measure_turn_knee_angle(body: Body, timeline: Timeline) -> Observation:
@@ -115,7 +121,7 @@ def measure_delivery_hip_rise(body: Body, timeline: Timeline) -> Observation:
         KeyMoment.RIGHT_TOUCHDOWN, KeyMoment.RELEASE
     )
     margin = body.motion.count_samples(LIFT_MARGIN_SEC)
-    low = signal.observe_min(touchdown_index - margin, release_index)
+    low = signal.observe_min(touchdown_index - 2 * margin, release_index)
     high = signal.observe_max(release_index - margin, release_index + margin)
     return replace(high, value=max(high.value - low.value, 0.0))
 
@@ -148,16 +154,20 @@ def _get_turn_ranges(timeline: Timeline, min_count: int) -> tuple[tuple[int, int
     raise UnmeasurableError(timeline.missing_reason)
 
 
-def _observe_typical_turn(
-    timeline: Timeline, observe_turn: Callable[[int, int], Observation]
-) -> Observation:
-    """Return the median over the tracked turns, on the turn that is closest to it."""
+def _observe_turns(timeline: Timeline, observe_turn: TurnObserver) -> list[Observation]:
+    """Return an observation for each tracked turn, of which there must be at least one."""
     observations = []
     for turn_range in _get_turn_ranges(timeline, min_count=1):
         with suppress(UnmeasurableError):
             observations.append(observe_turn(*turn_range))
     if not observations:
         raise UnmeasurableError(UnmeasuredReason.NOT_TRACKED)
+    return observations
+
+
+def _observe_typical_turn(timeline: Timeline, observe_turn: TurnObserver) -> Observation:
+    """Return the median over the tracked turns, on the turn that is closest to it."""
+    observations = _observe_turns(timeline, observe_turn)
     value = median(observation.value for observation in observations)
     closest = min(observations, key=lambda observation: abs(observation.value - value))
     return replace(closest, value=value)

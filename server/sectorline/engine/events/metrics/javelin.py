@@ -5,7 +5,7 @@ from sectorline.engine.events.metrics import delivery
 from sectorline.engine.events.observation import Observation, UnmeasurableError, UnmeasuredReason
 from sectorline.engine.events.series import smooth_series
 from sectorline.engine.events.signal import PERCENT
-from sectorline.engine.events.timeline import KeyMoment, Timeline
+from sectorline.engine.events.timeline import KeyMoment, Timeline, interpolate_index
 
 CARRY_SEC = 0.8
 """The last strides before the withdrawal."""
@@ -84,7 +84,8 @@ def _get_carry_range(body: Body, timeline: Timeline) -> tuple[int, int]:
 
 
 def _get_crossover_range(timeline: Timeline) -> tuple[int, int]:
-    """Return the last crossover, or the draw of a throw that has none."""
-    if KeyMoment.RIGHT_TOUCHDOWN in timeline.indices:
-        return timeline.get_range(KeyMoment.RIGHT_TOE_OFF, KeyMoment.RIGHT_TOUCHDOWN)
-    return timeline.get_range(KeyMoment.WITHDRAWAL, KeyMoment.LEFT_TOUCHDOWN)
+    """Return the second half of the last crossover, or the draw of a throw that has none."""
+    if KeyMoment.RIGHT_TOUCHDOWN not in timeline.indices:
+        return timeline.get_range(KeyMoment.WITHDRAWAL, KeyMoment.LEFT_TOUCHDOWN)
+    crossover = timeline.get_range(KeyMoment.RIGHT_TOE_OFF, KeyMoment.RIGHT_TOUCHDOWN)
+    return interpolate_index(*crossover, 0.5), crossover[1]

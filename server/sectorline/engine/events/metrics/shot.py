@@ -2,8 +2,8 @@
 
 import numpy as np
 
+from sectorline.engine.events.ankle_gap import observe_widest_gap
 from sectorline.engine.events.body import (
-    ANKLES,
     LEFT_ANKLE,
     RIGHT_ANKLE,
     RIGHT_LEG,
@@ -15,7 +15,7 @@ from sectorline.engine.events.body import (
 from sectorline.engine.events.knee_bend import observe_knee_bend
 from sectorline.engine.events.observation import Observation, UnmeasurableError, UnmeasuredReason
 from sectorline.engine.events.series import find_max_index, smooth_series
-from sectorline.engine.events.signal import HIGH_QUANTILE, PERCENT
+from sectorline.engine.events.signal import HIGH_QUANTILE
 from sectorline.engine.events.timeline import KeyMoment, Timeline
 from sectorline.engine.motion.geometry import compute_length
 
@@ -39,8 +39,8 @@ def measure_crouch_trunk_lean(body: Body, timeline: Timeline) -> Observation:
 
 def measure_glide_split(body: Body, timeline: Timeline) -> Observation:
     """The widest gap between the ankles in the glide."""
-    signal = body.create_signal(PERCENT * body.compute_lead_legs(RIGHT_ANKLE, LEFT_ANKLE), ANKLES)
-    return signal.observe_max(*timeline.get_range(KeyMoment.CROUCH, KeyMoment.LEFT_TOUCHDOWN))
+    glide = timeline.get_range(KeyMoment.CROUCH, KeyMoment.LEFT_TOUCHDOWN)
+    return observe_widest_gap(body, body.compute_lead_legs(RIGHT_ANKLE, LEFT_ANKLE), *glide)
 
 
 def measure_glide_trunk_lean(body: Body, timeline: Timeline) -> Observation:
