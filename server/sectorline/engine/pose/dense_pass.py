@@ -8,9 +8,10 @@ from pathlib import Path
 
 from sectorline.engine.pose.camera_motion import create_thumbnail
 from sectorline.engine.pose.frames import Frame, read_frames
-from sectorline.engine.pose.fusion import PosePair, fuse_pose_pairs
+from sectorline.engine.pose.fusion import fuse_pose_pairs
 from sectorline.engine.pose.landmarker import Landmarker
 from sectorline.engine.pose.netting import NettingFilter
+from sectorline.engine.pose.pose import PosePair
 from sectorline.engine.pose.repeats import pair_with_originals
 from sectorline.engine.pose.samples import Sample
 from sectorline.engine.pose.sampling import MAX_DENSE_FRAME_STEP
@@ -67,7 +68,5 @@ class DensePass:
 
     def _estimate_frame(self, frame: Frame) -> tuple[Frame, PosePair]:
         region = self.track.interpolate_region(frame.index)
-        return create_thumbnail(frame), (
-            self.landmarker.estimate_pose(frame, region, self.netting_filter),
-            self.landmarker.estimate_pose(frame, region, self.netting_filter, is_mirrored=True),
-        )
+        pair = self.landmarker.estimate_pose_pair(frame, region, self.netting_filter)
+        return create_thumbnail(frame), pair

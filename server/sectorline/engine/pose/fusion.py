@@ -9,10 +9,8 @@ from collections.abc import Sequence
 import numpy as np
 from numpy.typing import NDArray
 
-from sectorline.engine.pose.pose import ARM_JOINTS, LEG_JOINTS, Pose
+from sectorline.engine.pose.pose import ARM_JOINTS, LEG_JOINTS, Pose, PosePair
 from sectorline.engine.pose.sequence import LANDMARK_COUNT, OPPOSITE_INDICES, FloatArray, Landmark
-
-PosePair = tuple[Pose, Pose]
 
 IS_UPPER_BODY = np.arange(LANDMARK_COUNT) < Landmark.LEFT_HIP
 # Two estimates that are far apart are alternatives, and the more confident is nearly always right.

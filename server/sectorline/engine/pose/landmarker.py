@@ -5,11 +5,12 @@ from typing import Literal
 
 import cv2
 import numpy as np
+from cv2.typing import MatLike
 from scipy.special import expit
 
 from sectorline.engine.pose.frames import Frame
 from sectorline.engine.pose.netting import NettingFilter, apply_netting_filter
-from sectorline.engine.pose.pose import Pose
+from sectorline.engine.pose.pose import Pose, PosePair
 from sectorline.engine.pose.region import Region, crop_region
 from sectorline.engine.pose.runtime import Tensor, TfliteModel
 from sectorline.engine.pose.sequence import LANDMARK_COUNT, OPPOSITE_INDICES, FloatArray
@@ -23,17 +24,27 @@ HEATMAP_BLEND_RANGE = (0.2, 0.5)
 
 
 class Landmarker:
-    def __init__(self, model_directory: Path, variant: Literal["lite", "full", "heavy"]) -> None:
+    def __init__(self, model_directory: Path, variant: Literal["lite", "full"]) -> None:
         self._model = TfliteModel(
             model_directory / f"pose_landmark_{variant}.tflite",
             ["Identity", "Identity_3", "Identity_4"],
         )
 
-    def estimate_pose(
-        self, frame: Frame, region: Region, netting_filter: NettingFilter, is_mirrored: bool = False
-    ) -> Pose:
+    def estimate_pose(self, frame: Frame, region: Region, netting_filter: NettingFilter) -> Pose:
+        crop = _prepare_crop(frame, region, netting_filter)
+        return self._estimate_from_crop(crop, region, is_mirrored=False)
+
+    def estimate_pose_pair(
+        self, frame: Frame, region: Region, netting_filter: NettingFilter
+    ) -> PosePair:
+        crop = _prepare_crop(frame, region, netting_filter)
+        return (
+            self._estimate_from_crop(crop, region, is_mirrored=False),
+            self._estimate_from_crop(crop, region, is_mirrored=True),
+        )
+
+    def _estimate_from_crop(self, crop: MatLike, region: Region, is_mirrored: bool) -> Pose:
         """With is_mirrored, the model sees the mirror image and its output is mirrored back."""
-        crop = apply_netting_filter(crop_region(frame, region, INPUT_SIDE_PX), netting_filter)
         if is_mirrored:
             crop = cv2.flip(crop, 1)
         landmarks, heatmaps, world_landmarks = self._model.run_inference(
@@ -41,7 +52,7 @@ class Landmarker:
         )
 
         regressed_points = landmarks.reshape(-1, 5)[:POINT_COUNT, :2].astype(float) / INPUT_SIDE_PX
-        points, confidence = refine_with_heatmaps(regressed_points, heatmaps)
+        points, confidence = _refine_with_heatmaps(regressed_points, heatmaps)
         # The model reports pixel indices; a pixel's centre is half a pixel further on.
         points += 0.5 / INPUT_SIDE_PX
         world_xyz_m = world_landmarks.reshape(-1, 3).astype(float)
@@ -61,7 +72,11 @@ class Landmarker:
         )
 
 
-def refine_with_heatmaps(points: FloatArray, heatmaps: Tensor) -> tuple[FloatArray, FloatArray]:
+def _prepare_crop(frame: Frame, region: Region, netting_filter: NettingFilter) -> MatLike:
+    return apply_netting_filter(crop_region(frame, region, INPUT_SIDE_PX), netting_filter)
+
+
+def _refine_with_heatmaps(points: FloatArray, heatmaps: Tensor) -> tuple[FloatArray, FloatArray]:
     """Move each point to the centroid of the heatmap around it, and return the local peaks too.
 
     points are fractions of the crop's side. heatmaps holds logits of shape (rows, columns, points).

@@ -23,3 +23,7 @@ class Pose:
     @property
     def limb_confidence(self) -> float:
         return float(self.confidence[LIMB_JOINTS].mean())
+
+
+PosePair = tuple[Pose, Pose]
+"""The estimates from a crop and from its mirror image, both in the frame's coordinates."""
