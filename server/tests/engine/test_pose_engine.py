@@ -26,9 +26,13 @@ def pose_engine():
 
 @pytest.fixture(scope="module")
 def cached_request(pose_engine, tmp_path_factory):
-    request = replace(DISCUS_REQUEST, pose_cache_path=tmp_path_factory.mktemp("cache") / "a.npz")
-    pose_engine.analyse_clip(request)
-    return request
+    return replace(DISCUS_REQUEST, pose_cache_path=tmp_path_factory.mktemp("cache") / "poses.npz")
+
+
+@pytest.fixture(scope="module")
+def first_report(pose_engine, cached_request):
+    """This analysis also writes the pose cache."""
+    return pose_engine.analyse_clip(cached_request)
 
 
 def list_scores(report_json):
@@ -37,24 +41,25 @@ def list_scores(report_json):
     return [report.score, *sub_scores, *(item.score for item in report.measurements)]
 
 
-def test_another_clip_in_between_changes_no_report(pose_engine):
-    first_report = pose_engine.analyse_clip(DISCUS_REQUEST)
+def test_another_clip_in_between_changes_no_report(pose_engine, first_report):
     pose_engine.analyse_clip(SHOT_REQUEST)
 
     assert parse_report(first_report).verdict == "throw"
     assert pose_engine.analyse_clip(DISCUS_REQUEST) == first_report
 
 
-def test_cached_poses_give_the_same_report_without_the_clip(pose_engine, cached_request, tmp_path):
+def test_cached_poses_give_the_same_report_without_the_clip(
+    pose_engine, cached_request, first_report, tmp_path
+):
     report = pose_engine.analyse_clip(replace(cached_request, clip_path=tmp_path / "absent.mp4"))
 
-    assert report == pose_engine.analyse_clip(DISCUS_REQUEST)
+    assert report == first_report
 
 
-def test_focus_changes_no_score(pose_engine, cached_request):
+def test_focus_changes_no_score(pose_engine, cached_request, first_report):
     focused_report = pose_engine.analyse_clip(replace(cached_request, focus_areas=("release",)))
 
-    assert list_scores(focused_report) == list_scores(pose_engine.analyse_clip(cached_request))
+    assert list_scores(focused_report) == list_scores(first_report)
 
 
 def test_refuses_an_empty_scene(pose_engine):

@@ -17,8 +17,9 @@ def classify_camera_view(
     """Return None for a camera that the athlete throws at, which no check is defined for."""
     azimuth_deg = abs(throw_yaw_deg % 360 - REAR_YAW_DEG)
     if azimuth_deg <= VIEW_TOLERANCE_DEG:
-        # A run-up has no usual length, so its travel says nothing about the angle.
-        crosses_picture = event is not ThrowEvent.JAVELIN and travel_legs > MAX_REAR_TRAVEL_LEGS
+        # A run-up has no usual length, and hammer throwers drift sideways as they turn.
+        has_known_path = event in (ThrowEvent.DISCUS, ThrowEvent.SHOT)
+        crosses_picture = has_known_path and travel_legs > MAX_REAR_TRAVEL_LEGS
         return CameraView.OBLIQUE if crosses_picture else CameraView.REAR
     if abs(azimuth_deg - SIDE_AZIMUTH_DEG) <= VIEW_TOLERANCE_DEG:
         return CameraView.SIDE

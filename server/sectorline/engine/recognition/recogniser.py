@@ -2,6 +2,8 @@
 
 from itertools import product, starmap
 
+import numpy as np
+
 from sectorline.engine.enums import Handedness, NoThrowReason, ShotStyle, ThrowEvent
 from sectorline.engine.motion.cleaning import clean_poses
 from sectorline.engine.pose.sequence import PoseSequence
@@ -20,8 +22,12 @@ from sectorline.engine.recognition.travel import measure_travel_legs
 from sectorline.engine.recognition.verification import DELIVERY_SEC, is_convincing
 from sectorline.engine.report import NoThrowDetails
 
-MIN_SELECTED_EVIDENCE_SHARE = 0.75
-"""The athlete's selection stands unless another event or hand has clearly more evidence."""
+MIN_SELECTED_EVIDENCE_SHARES = (0.6, 0.75)
+"""The athlete's selection stands if it has this share of the best match's evidence.
+
+The first is for a view along the throw, in which a trailing arm resembles a hand at the neck, and
+the second for a view across it.
+"""
 OTHER_SPORT_RANGE_SEC = (-1.5, 0.7)
 """Real time around the release, in which the templates of other sports compete."""
 
@@ -82,8 +88,9 @@ def _find_throw(poses: PoseSequence, event: ThrowEvent, handedness: Handedness) 
         for match in matches
         if match.template.event is event and match.posture.handedness is handedness
     ]
-    min_evidence = MIN_SELECTED_EVIDENCE_SHARE * best_match.evidence
-    if any(match.evidence >= min_evidence for match in selected_matches):
+    across_share = abs(np.sin(np.radians(best_match.throw_yaw_deg)))
+    min_share = np.interp(across_share, (0, 1), MIN_SELECTED_EVIDENCE_SHARES)
+    if any(match.evidence >= min_share * best_match.evidence for match in selected_matches):
         return select_throw(selected_matches)
     return best_match
 

@@ -20,6 +20,8 @@ RELEASE_EVIDENCE_RANGE = (-2.5, 0.5)
 CHEST_TURN_RANGE = (0.15, 0.55)
 BASE_WIDTH_RANGE_M = (0.2, 0.4)
 ORBIT_TILT_RANGE = (0.1, 0.35)
+SEVERAL_TURNS_EVIDENCE_RANGE = (5.0, 25.0)
+SEVERAL_TURNS_CHEST_TURN_RANGE = (0.5, 0.85)
 MIN_GRADE = 0.3
 """Of the product of the grades: one weak sign is tolerated, but not an absent one or several."""
 
@@ -30,16 +32,19 @@ def is_convincing(match: Match) -> bool:
 
 def grade_match(match: Match) -> float:
     """Return the product of the grades of every sign of a throw, from 0 to 1."""
-    signs = [
-        (match.evidence, EVIDENCE_RANGE),
-        (_measure_release_evidence(match), RELEASE_EVIDENCE_RANGE),
-    ]
+    signs = [(_measure_release_evidence(match), RELEASE_EVIDENCE_RANGE)]
     if -match.template.yaw_deg[0] >= TWO_TURNS_DEG:
-        # Several turns identify a hammer throw even where netting hides the arms in the delivery.
-        signs.append((match.measure_chest_turn_share(-np.inf, 0), CHEST_TURN_RANGE))
+        # Several turns identify a hammer throw even where netting leaves little other evidence.
+        signs += [
+            (match.evidence, SEVERAL_TURNS_EVIDENCE_RANGE),
+            (match.measure_chest_turn_share(-np.inf, 0), SEVERAL_TURNS_CHEST_TURN_RANGE),
+        ]
     else:
-        signs.append((match.measure_chest_turn_share(*DELIVERY_SEC), CHEST_TURN_RANGE))
-        signs.append((_measure_order_evidence(match), ORDER_EVIDENCE_RANGE))
+        signs += [
+            (match.evidence, EVIDENCE_RANGE),
+            (match.measure_chest_turn_share(*DELIVERY_SEC), CHEST_TURN_RANGE),
+            (_measure_order_evidence(match), ORDER_EVIDENCE_RANGE),
+        ]
     if match.template.event is ThrowEvent.HAMMER:
         signs.append((_measure_orbit_tilt_share(match), ORBIT_TILT_RANGE))
     else:
