@@ -39,7 +39,8 @@ class ScoredCheck:
 
     @property
     def noise(self) -> float:
-        return round(math.hypot(self.check.noise, self.observation.timing_error))
+        tracking_noise = self.check.noise / self.observation.confidence
+        return round(math.hypot(tracking_noise, self.observation.timing_error))
 
     @property
     def status(self) -> CheckStatus:

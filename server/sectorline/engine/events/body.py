@@ -1,5 +1,8 @@
 """The thrower's posture over time. Each quantity is relative to the body, so a pan cancels out."""
 
+import math
+from dataclasses import replace
+
 import numpy as np
 
 from sectorline.engine.enums import CameraView
@@ -88,11 +91,21 @@ class Body:
         full_turn_count = (turn_deg[index] + QUARTER_TURN_DEG) // FULL_TURN_DEG
         return np.asarray(turn_deg - FULL_TURN_DEG * full_turn_count)
 
-    def trace_trunk_lean(self, direction_sign: float) -> Signal:
-        """Trace the trunk's angle from vertical, positive towards direction_sign on the x axis."""
+    def trace_trunk_lean(self, x_factor: float) -> Signal:
+        """Trace the trunk's angle from vertical. x_factor gives the x axis its sign and scale."""
         x_px, y_px = self.compute_offset_px(HIPS, SHOULDERS).T
-        lean_deg = np.degrees(np.arctan2(direction_sign * x_px, y_px))
-        return self.create_signal(lean_deg, SHOULDERS + HIPS)
+        return self.create_signal(np.degrees(np.arctan2(x_factor * x_px, y_px)), SHOULDERS + HIPS)
+
+    def trace_forward_lean(self) -> Signal:
+        """Trace the lean towards the sector, which an oblique camera sees only a share of."""
+        visible_share = abs(math.sin(math.radians(self.throw.throw_yaw_deg)))
+        return self.trace_trunk_lean(
+            self.throw.forward_sign / max(visible_share, MIN_PROJECTED_SHARE)
+        )
+
+    def trace_backward_lean(self) -> Signal:
+        signal = self.trace_forward_lean()
+        return replace(signal, values=-signal.values)
 
     def trace_joint_angle(self, limb: Limb) -> Signal:
         """Trace the angle of a knee or an elbow, except where a segment points at the camera."""

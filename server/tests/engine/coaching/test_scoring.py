@@ -1,3 +1,5 @@
+from dataclasses import replace
+
 import numpy as np
 import pytest
 
@@ -49,6 +51,20 @@ def test_two_sided_check_fails_in_either_direction(direction):
     scored = score_value(check, fault.fault_value)
 
     assert (scored.fault, scored.score) == (fault, 3)
+
+
+def test_poorly_tracked_value_must_be_further_out_to_fail():
+    scored = create_scored_check(value=SCHOOL_LIMIT - NOISE - 1, confidence=0.5)
+
+    assert scored.status is CheckStatus.BORDERLINE
+
+
+def test_fast_changing_value_must_be_further_out_to_fail():
+    scored = create_scored_check(value=SCHOOL_LIMIT - NOISE - 1)
+
+    fast_changing = replace(scored, observation=replace(scored.observation, timing_error=NOISE))
+
+    assert fast_changing.status is CheckStatus.BORDERLINE
 
 
 def test_impact_is_weight_times_severity_times_confidence():

@@ -364,7 +364,7 @@
   label: Trunk at release
   phase: release
   focus_areas: [block, release]
-  views: [side, oblique]
+  views: [side]
   weight: 3
   cause: release_posture
   unit: degrees

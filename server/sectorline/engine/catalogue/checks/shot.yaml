@@ -100,7 +100,7 @@
   unit: percent
   unit_description: of leg length, between your ankles
   noise: 8
-  plausible_range: [30, 200]
+  plausible_range: [15, 200]
   cue: Kick the board
   observation: Your feet split $value of a leg length in the glide
   pass_remark: a long kick towards the board
@@ -110,7 +110,7 @@
   too_low:
     elite_limit: 145
     school_limit: 115
-    fault_value: 78
+    fault_value: 70
     title: Kick further towards the board
     remark: too short a kick to pull you across
     explanation: >-

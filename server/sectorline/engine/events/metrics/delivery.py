@@ -72,7 +72,7 @@ def measure_block_knee_extension(body: Body, timeline: Timeline) -> Observation:
 
 def measure_release_trunk_lean(body: Body, timeline: Timeline) -> Observation:
     """The trunk's lean towards the sector at the release."""
-    signal = body.trace_trunk_lean(body.throw.forward_sign)
+    signal = body.trace_forward_lean()
     return signal.observe_moment(timeline.get_index(KeyMoment.RELEASE))
 
 

@@ -28,7 +28,7 @@ def measure_carry_range(body: Body, timeline: Timeline) -> Observation:
 
 def measure_approach_trunk_lean(body: Body, timeline: Timeline) -> Observation:
     """The trunk's usual lean towards the sector in the run."""
-    signal = body.trace_trunk_lean(body.throw.forward_sign)
+    signal = body.trace_forward_lean()
     return signal.observe_median(*_get_carry_range(body, timeline))
 
 
@@ -51,7 +51,7 @@ def measure_crossover_shoulder_turn(body: Body, timeline: Timeline) -> Observati
 
 def measure_landing_trunk_lean(body: Body, timeline: Timeline) -> Observation:
     """The trunk's lean towards the sector as the right foot lands from the last crossover."""
-    signal = body.trace_trunk_lean(body.throw.forward_sign)
+    signal = body.trace_forward_lean()
     return signal.observe_moment(timeline.get_index(KeyMoment.RIGHT_TOUCHDOWN))
 
 

@@ -34,19 +34,19 @@ def measure_crouch_knee_angle(body: Body, timeline: Timeline) -> Observation:
 def measure_crouch_trunk_lean(body: Body, timeline: Timeline) -> Observation:
     """The trunk's deepest lean away from the sector before the glide."""
     start = timeline.get_range(KeyMoment.START, KeyMoment.RIGHT_TOE_OFF)
-    return body.trace_trunk_lean(-body.throw.forward_sign).observe_quantile(*start, HIGH_QUANTILE)
+    return body.trace_backward_lean().observe_quantile(*start, HIGH_QUANTILE)
 
 
 def measure_glide_split(body: Body, timeline: Timeline) -> Observation:
     """The widest gap between the ankles in the glide."""
-    glide = timeline.get_range(KeyMoment.CROUCH, KeyMoment.LEFT_TOUCHDOWN)
+    glide = timeline.get_range(KeyMoment.CROUCH, KeyMoment.RIGHT_TOUCHDOWN)
     return observe_widest_gap(body, body.compute_lead_legs(RIGHT_ANKLE, LEFT_ANKLE), *glide)
 
 
 def measure_glide_trunk_lean(body: Body, timeline: Timeline) -> Observation:
     """The trunk's usual lean away from the sector while the right foot travels."""
     glide = timeline.get_range(KeyMoment.RIGHT_TOE_OFF, KeyMoment.RIGHT_TOUCHDOWN)
-    return body.trace_trunk_lean(-body.throw.forward_sign).observe_median(*glide)
+    return body.trace_backward_lean().observe_median(*glide)
 
 
 def measure_shoulder_closure(body: Body, timeline: Timeline) -> Observation:
