@@ -19,6 +19,7 @@ from evaluation.real_clips.recognition_figures import RECOGNITION_ROWS
 from evaluation.real_clips.report_figures import compute_report_figures
 from evaluation.synthetic.evaluate import evaluate_synthetic_throws
 from sectorline.engine.enums import ThrowEvent
+from sectorline.media.errors import UnusableVideoError
 
 STATUS_WORDS = {True: "met", False: "MISSED", None: ""}
 
@@ -62,8 +63,16 @@ def evaluate_clips(directory: Path, model_directory: Path, is_quick: bool) -> li
     evaluate_label = partial(
         evaluate_clip, directory=directory, model_directory=model_directory, variants=variants
     )
+    labels = read_labels(directory)
+    outcomes: list[ClipOutcome] = []
     with ProcessPoolExecutor() as executor:
-        return list(executor.map(evaluate_label, read_labels(directory)))
+        try:
+            for outcome in executor.map(evaluate_label, labels):
+                outcomes.append(outcome)
+                click.echo(f"{len(outcomes)}/{len(labels)} {outcome.label.file}", err=True)
+        except (FileNotFoundError, UnusableVideoError) as error:
+            raise click.ClickException(f"{labels[len(outcomes)].file}: {error}") from error
+    return outcomes
 
 
 def print_figures(figures: Sequence[Figure]) -> None:

@@ -6,7 +6,7 @@ from typing import Literal
 
 from pydantic import BaseModel
 
-from sectorline.engine.enums import CameraView, Handedness, ShotStyle, ThrowEvent, ThrowType
+from sectorline.engine.enums import Handedness, ShotStyle, ThrowEvent, ThrowType
 
 LABELS_FILE_NAME = "labels.csv"
 
@@ -19,10 +19,9 @@ class ClipLabel(BaseModel):
     shot_style: ShotStyle = ShotStyle.GLIDE
     handedness: Handedness = Handedness.RIGHT
     throw_type: ThrowType | None = None
-    camera_view: CameraView | None = None
+    camera_view: str | None = None
     release_sec: float | None = None
     release_uncertainty_sec: float = 0.0
-    turn_count: int | None = None
     hip_x: float | None = None
     hip_y: float | None = None
     """The thrower's hips at release_sec, as fractions of the frame."""

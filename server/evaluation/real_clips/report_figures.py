@@ -97,7 +97,7 @@ def compute_knee_agreement(outcomes: Sequence[ClipOutcome]) -> Figure:
     cases = []
     for outcome in outcomes:
         label = outcome.label
-        if label.camera_view is CameraView.SIDE and label.front_knee_at_release:
+        if label.camera_view == CameraView.SIDE and label.front_knee_at_release:
             knee_deg = _find_front_knee_deg(outcome.report)
             is_straight = label.front_knee_at_release == "straight"
             agrees = knee_deg is not None and (knee_deg > KNEE_BOUNDARY_DEG) == is_straight

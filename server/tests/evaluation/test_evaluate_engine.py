@@ -22,15 +22,28 @@ def create_outcome(report, variant_reports=None, **label_fields):
     return ClipOutcome(label, report, {}, variant_reports or {}, hip_error_heights=None)
 
 
+def run_quick_evaluation(directory, label_row):
+    (directory / "labels.csv").write_text(f"file,event,release_sec\n{label_row}\n")
+    arguments = [directory, "--quick", "--model-directory", DevSettings().pose_model_directory]
+    return CliRunner().invoke(evaluate_engine, list(map(str, arguments)))
+
+
 def test_quick_run_prints_counts_and_names_the_failing_clip(tmp_path):
     shutil.copy(SAMPLE_DIRECTORY / "discus.mp4", tmp_path)
-    (tmp_path / "labels.csv").write_text("file,event,release_sec\ndiscus.mp4,discus,0.5\n")
-    arguments = [tmp_path, "--quick", "--model-directory", DevSettings().pose_model_directory]
 
-    result = CliRunner().invoke(evaluate_engine, list(map(str, arguments)))
+    result = run_quick_evaluation(tmp_path, "discus.mp4,discus,0.5")
 
     assert "Throws refused as another event | 3/3 (100%)" in " ".join(result.stdout.split())
     assert "Failing: Release within tolerance\n  discus.mp4" in result.stdout
+
+
+def test_unusable_clip_stops_the_run_with_its_name(tmp_path):
+    (tmp_path / "text.mp4").write_text("not a video")
+
+    result = run_quick_evaluation(tmp_path, "text.mp4,none,")
+
+    assert result.exit_code == 1
+    assert result.stderr.startswith("Error: text.mp4: ")
 
 
 @pytest.mark.parametrize(

@@ -55,7 +55,3 @@ class Motion:
     def count_samples(self, real_duration_sec: float) -> int:
         """Return how many samples span real_duration_sec of the athlete's time."""
         return round(real_duration_sec * SAMPLE_RATE_HZ / self.playback_speed)
-
-    def compute_rate(self, values: FloatArray) -> FloatArray:
-        """Return the derivative of per-sample values, for each second of the athlete's time."""
-        return np.asarray(np.gradient(values, axis=0) * SAMPLE_RATE_HZ / self.playback_speed)
