@@ -1,6 +1,7 @@
 """Chooses the drills of a fix for one athlete."""
 
 from collections import deque
+from collections.abc import Collection
 
 from sectorline.engine.catalogue.definitions import DrillDefinition, DrillLevel, render_text
 from sectorline.engine.catalogue.lookup import load_catalogue
@@ -14,11 +15,15 @@ ROTATION_PRACTICE_DAY_COUNT = 3
 
 
 def select_drills(
-    scored: ScoredCheck, handedness: Handedness, practice_day_count: int
+    scored: ScoredCheck,
+    handedness: Handedness,
+    practice_day_count: int,
+    used_names: Collection[str] = (),
 ) -> list[Drill]:
     """Return drills at the fix's level, rotated by one every ROTATION_PRACTICE_DAY_COUNT days.
 
     practice_day_count is the number of earlier days on which the fix was reported as a fault.
+    The drills in used_names, which a higher fix already has, come last.
     """
     is_severe = scored.is_failed and scored.severity >= MIN_BEGINNER_SEVERITY
     level = DrillLevel.BEGINNER if is_severe else DrillLevel.ADVANCED
@@ -26,12 +31,13 @@ def select_drills(
     definitions = [definitions_by_slug[slug] for slug in scored.fault.drills]
     queue = deque(sorted(definitions, key=lambda definition: definition.level is not level))
     queue.rotate(-(practice_day_count // ROTATION_PRACTICE_DAY_COUNT))
-    return [_render_drill(definition, handedness) for definition in list(queue)[:DRILLS_PER_FIX]]
+    unused_first = sorted(queue, key=lambda definition: definition.name in used_names)
+    return [_render_drill(definition, handedness) for definition in unused_first[:DRILLS_PER_FIX]]
 
 
 def _render_drill(definition: DrillDefinition, handedness: Handedness) -> Drill:
     return Drill(
-        name=render_text(definition.name, handedness),
+        name=definition.name,
         prescription=render_text(definition.prescription, handedness),
         cues=[render_text(cue, handedness) for cue in definition.cues],
         equipment=render_text(definition.equipment, handedness),

@@ -3,7 +3,7 @@
 from collections.abc import Collection, Sequence
 
 from sectorline.engine.enums import PHASE_NAMES_BY_EVENT
-from sectorline.engine.report import FIX_COUNT, CheckStatus, FixImpact
+from sectorline.engine.report import FIX_COUNT, FixImpact
 from sectorline.engine.scoring import ScoredCheck
 
 FOCUS_IMPACT_FACTOR = 2.0
@@ -79,7 +79,7 @@ def select_strengths(
     strengths = [
         scored
         for scored in best_first
-        if scored.status is CheckStatus.PASSED and scored.check.cause not in criticised_causes
+        if scored.is_passed and scored.check.cause not in criticised_causes
     ]
     return _drop_repeated_causes(strengths)[:MAX_STRENGTH_COUNT] or best_first[:1]
 

@@ -24,6 +24,7 @@ from sectorline.engine.report import (
     UnmeasuredCheck,
 )
 from sectorline.engine.scoring import ScoredCheck, compute_mean_score
+from sectorline.engine.unmeasured_wording import describe_unmeasured_phase, explain_skipped_check
 
 TIME_DECIMALS = 3
 
@@ -58,7 +59,7 @@ def build_throw_report(
             _build_phase(name, phase_times_sec.get(name), scored_checks, skipped_checks, request)
             for name in PHASE_NAMES_BY_EVENT[throw.event]
         ],
-        fixes=[_build_fix(scored, rank, request) for rank, scored in enumerate(fixes, start=1)],
+        fixes=_build_fixes(fixes, request),
         measurements=[
             _build_measurement(
                 scored, handedness, pose_track, is_displaced=scored.check.key in displaced_keys
@@ -86,7 +87,7 @@ def _build_phase(
         comment=(
             wording.describe_phase(measured, request.handedness, request.focus_areas)
             if measured
-            else wording.describe_unmeasured_phase(unmeasured)
+            else describe_unmeasured_phase(unmeasured)
         ),
         start_sec=start_sec,
         end_sec=end_sec,
@@ -100,10 +101,20 @@ def _snap_to_frame(time_sec: float, pose_track: PoseTrack) -> float:
     return min(frame_times_sec, key=lambda frame_sec: abs(frame_sec - time_sec), default=time_sec)
 
 
-def _build_fix(scored: ScoredCheck, rank: int, request: AnalysisRequest) -> ReportFix:
+def _build_fixes(ranked_checks: Sequence[ScoredCheck], request: AnalysisRequest) -> list[ReportFix]:
+    fixes: list[ReportFix] = []
+    for scored in ranked_checks:
+        fixes.append(_build_fix(scored, fixes, request))
+    return fixes
+
+
+def _build_fix(
+    scored: ScoredCheck, higher_fixes: Sequence[ReportFix], request: AnalysisRequest
+) -> ReportFix:
+    used_drill_names = {drill.name for fix in higher_fixes for drill in fix.drills}
     practice_day_count = request.athlete_history.practice_day_counts.get(scored.check.key, 0)
     return ReportFix(
-        rank=rank,
+        rank=len(higher_fixes) + 1,
         fix_key=scored.check.key,
         kind=FixKind.FAULT if scored.is_failed else FixKind.REFINEMENT,
         impact=ranking.classify_impact(scored),
@@ -111,7 +122,7 @@ def _build_fix(scored: ScoredCheck, rank: int, request: AnalysisRequest) -> Repo
         explanation=wording.explain_fix(scored, request.handedness),
         cue=wording.get_cue(scored, request.handedness),
         phase_name=scored.check.phase,
-        drills=select_drills(scored, request.handedness, practice_day_count),
+        drills=select_drills(scored, request.handedness, practice_day_count, used_drill_names),
     )
 
 
@@ -163,5 +174,5 @@ def _build_unmeasured_check(skipped: SkippedCheck) -> UnmeasuredCheck:
         fix_key=skipped.check.key,
         label=skipped.check.label,
         phase_name=skipped.check.phase,
-        reason=wording.explain_skipped_check(skipped),
+        reason=explain_skipped_check(skipped),
     )

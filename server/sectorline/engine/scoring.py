@@ -51,6 +51,10 @@ class ScoredCheck:
         return CheckStatus.FAILED
 
     @property
+    def is_passed(self) -> bool:
+        return self.status is CheckStatus.PASSED
+
+    @property
     def is_failed(self) -> bool:
         return self.status is CheckStatus.FAILED
 

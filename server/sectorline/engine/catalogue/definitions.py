@@ -68,7 +68,7 @@ class DrillLevel(StrEnum):
 
 
 class DrillDefinition(CatalogueModel):
-    name: CoachingText
+    name: str = Field(pattern=r"^[^$]+$")
     level: DrillLevel
     prescription: CoachingText
     cues: tuple[CoachingText, ...] = Field(min_length=1)

@@ -89,7 +89,7 @@ def test_title_is_worded_for_the_throwing_hand():
 def test_title_of_a_two_sided_check_names_no_direction():
     check = find_check("discus.base_width")
 
-    assert check.get_title(Handedness.RIGHT) == "Land the same base every time"
+    assert check.get_title(Handedness.RIGHT) == "Land in a solid stance"
 
 
 @pytest.mark.parametrize(

@@ -34,3 +34,9 @@ def test_drill_is_worded_for_a_left_hander():
     _, half_turn = select_drills(SEVERE_FAULT, Handedness.LEFT, practice_day_count=0)
 
     assert half_turn.cues == ["Left foot keeps turning", "Right foot down fast"]
+
+
+def test_drill_of_a_higher_fix_is_not_repeated():
+    drills = select_drills(SEVERE_FAULT, Handedness.RIGHT, 0, used_names={"Hip pivots"})
+
+    assert [drill.name for drill in drills] == ["Half turn", "Standing throw, no reverse"]

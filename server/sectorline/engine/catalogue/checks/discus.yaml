@@ -39,11 +39,11 @@
   unit_description: from hanging down; 90° is shoulder height
   noise: 8
   plausible_range: [0, 150]
-  cue: Wind it level
+  cue: Wind it high
   observation: Your arm was lifted $value at the back of the wind-up
   pass_remark: high enough to set a wide path
   strength: A wide, level arm in the wind-up
-  refinement_title: Keep your wind-up level
+  refinement_title: Keep your wind-up high
   refinement_advice: Swing the discus back as if along a shelf at shoulder height.
   too_low:
     elite_limit: 75
@@ -102,7 +102,7 @@
   pass_remark: a wide arc that builds the turn
   strength: A wide sweep of your $throw leg
   refinement_title: Keep your sweep wide
-  refinement_advice: Lead with the inside of your thigh and draw a big, low circle with the foot.
+  refinement_advice: Lead with the inside of your thigh and draw a big, low circle with that leg.
   too_low:
     elite_limit: 76
     school_limit: 54
@@ -210,11 +210,11 @@
   weight: 5
   cause: upper_body_leads
   unit: degrees
-  unit_description: of arm swing left when your $block foot lands
+  unit_description: of arm swing remaining when your $block foot lands
   noise: 20
   plausible_range: [40, 360]
   cue: Leave it behind
-  observation: The discus had $value left to travel when your $block foot landed
+  observation: The discus had $value still to travel when your $block foot landed
   pass_remark: which gave you a long pull
   strength: Your hips lead and the discus waits
   refinement_title: Keep your pull long
@@ -268,7 +268,7 @@
   weight: 4
   cause: upper_body_leads
   unit: percent
-  unit_description: of the way from your back foot to your front
+  unit_description: of your stance, from your back foot; minus is behind it
   noise: 9
   plausible_range: [-70, 120]
   cue: Chest over $throw knee
@@ -301,11 +301,11 @@
   unit_description: of leg length, between your ankles
   noise: 7
   plausible_range: [15, 180]
-  cue: Land your base
+  cue: Solid stance
   observation: Your feet landed $value of a leg length apart
   pass_remark: a solid base to throw from
   strength: A solid base at the front of the circle
-  refinement_title: Land the same base every time
+  refinement_title: Land in a solid stance
   refinement_advice: Aim for the stance of your best standing throw, a little wider than your shoulders.
   too_low:
     elite_limit: 76

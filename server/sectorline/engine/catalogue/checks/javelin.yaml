@@ -1,6 +1,6 @@
 - key: javelin.unstable_carry
   metric: carry_range
-  label: Carry bounce
+  label: Hand in the run-up
   phase: approach
   focus_areas: [approach, arm]
   views: [side, rear, oblique]

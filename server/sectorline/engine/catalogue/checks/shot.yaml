@@ -305,7 +305,7 @@
   weight: 4
   cause: high_chest
   unit: percent
-  unit_description: of the way from your back foot to your front
+  unit_description: of your stance, from your back foot; minus is behind it
   noise: 9
   plausible_range: [-70, 120]
   cue: Chest over $throw knee
@@ -339,11 +339,11 @@
   unit_description: of leg length, between your ankles
   noise: 7
   plausible_range: [15, 190]
-  cue: Land your base
+  cue: Solid stance
   observation: Your feet landed $value of a leg length apart
   pass_remark: a solid base to put from
   strength: A solid base at the board
-  refinement_title: Land the same base every time
+  refinement_title: Land in a solid stance
   refinement_advice: Aim for the stance of your best standing put.
   too_low:
     elite_limit: 82

@@ -12,7 +12,7 @@ wind_and_go:
   name: Wind-up into the first pivot
   level: advanced
   prescription: 3 × 5
-  cues: [Finish the wind, Feet move before the arm]
+  cues: [Finish the wind, Hand at shoulder height, Feet move before the arm]
   equipment: A towel
   how_to: >-
     Wind fully with the towel in your $throw hand. Leave it there while your $block foot and knee
