@@ -1,5 +1,4 @@
 /** The product's twelve acceptance checks. Checks 4 and 7 use the real engine. */
-import type { Page } from '@playwright/test';
 import { subDays } from 'date-fns';
 
 import {
@@ -14,19 +13,10 @@ import {
 } from './support/app';
 import { generatePlainClip, getSamplePath } from './support/clips';
 import { expect, test } from './support/fixtures';
+import { readLog } from './support/standIns';
+import { dragTrimHandle } from './support/trim';
 
 const RESULT_TIMEOUT_MS = 60_000;
-
-async function dragTrimEnd(page: Page, fraction: number) {
-  const startBox = (await page.getByRole('slider', { name: 'Trim start' }).boundingBox())!;
-  const endHandle = page.getByRole('slider', { name: 'Trim end' });
-  const endBox = (await endHandle.boundingBox())!;
-  await endHandle.hover();
-  await page.mouse.down();
-  const targetX = startBox.x + (endBox.x - startBox.x) * fraction + endBox.width / 2;
-  await page.mouse.move(targetX, endBox.y + endBox.height / 2, { steps: 10 });
-  await page.mouse.up();
-}
 
 test('1. a new account sees empty History and Progress, which lead to Analyse', async ({
   page,
@@ -55,9 +45,7 @@ test('2. a denied camera permission is explained, with a link to settings', asyn
   await expect(page.getByRole('heading', { name: /camera/i })).toBeVisible();
   await pressButton(page, 'Open settings');
 
-  await expect
-    .poll(() => page.evaluate(() => localStorage.getItem('dev.deviceEvents')))
-    .toContain('openSettings');
+  await expect.poll(() => readLog(page, 'deviceEvents')).toContain('openSettings');
 });
 
 test('3. a 45 s video cannot be submitted until it is trimmed to 20 s', async ({
@@ -68,7 +56,7 @@ test('3. a 45 s video cannot be submitted until it is trimmed to 20 s', async ({
   await chooseClip(page, generatePlainClip(45));
   await expect(getButton(page, 'Continue')).toBeDisabled();
 
-  await dragTrimEnd(page, 0.3);
+  await dragTrimHandle(page, 'end', -220);
   await pressButton(page, 'Continue');
 
   await expect(getButton(page, 'Submit')).toBeEnabled();
