@@ -25,6 +25,7 @@ from sectorline.engine.events.timeline import KeyMoment, Timeline, interpolate_i
 LANDING_FRACTION = 0.4
 """The share of the delivery in which both feet are still where they landed."""
 IMAGE_LEFT_SIGN = -1.0
+RELEASE_LAG_SEC = 0.03
 FINAL_PULL_SEC = 0.1
 STRAIGHT_DEG = 180.0
 MIN_REVERSED_KNEE_DEG = 140.0
@@ -72,15 +73,12 @@ def measure_block_knee_extension(body: Body, timeline: Timeline) -> Observation:
 
 def measure_release_trunk_lean(body: Body, timeline: Timeline) -> Observation:
     """The trunk's lean towards the sector at the release."""
-    signal = body.trace_forward_lean()
-    return signal.observe_moment(timeline.get_index(KeyMoment.RELEASE))
+    return body.trace_forward_lean().observe_moment(_get_released_index(body))
 
 
 def measure_release_side_lean(body: Body, timeline: Timeline) -> Observation:
     """The trunk's lean away from the throwing arm at the release, seen from behind."""
-    return body.trace_trunk_lean(IMAGE_LEFT_SIGN).observe_moment(
-        timeline.get_index(KeyMoment.RELEASE)
-    )
+    return body.trace_trunk_lean(IMAGE_LEFT_SIGN).observe_moment(_get_released_index(body))
 
 
 def measure_recovery_overshoot(body: Body, timeline: Timeline) -> Observation:
@@ -97,6 +95,12 @@ def measure_recovery_drift(body: Body, timeline: Timeline) -> Observation:
     signal = body.create_signal(PERCENT * np.maximum(drift_legs, 0.0), HIPS + ANKLES)
     recovery = timeline.get_range(KeyMoment.RELEASE, KeyMoment.RECOVERY_END)
     return signal.observe_quantile(*recovery, HIGH_QUANTILE)
+
+
+def _get_released_index(body: Body) -> int:
+    """The release is the last frame with the implement in the hand, so it leaves just after."""
+    index = body.throw.release_index + body.motion.count_samples(RELEASE_LAG_SEC)
+    return min(index, len(body.motion.times_sec) - 1)
 
 
 def _get_landing_range(timeline: Timeline) -> tuple[int, int]:

@@ -37,8 +37,10 @@ TurnObserver = Callable[[int, int], Observation]
 
 
 def measure_wind_elbow_angle(body: Body, timeline: Timeline) -> Observation:
-    """The angle of the straighter elbow where the hands reach furthest out in the winds."""
-    return _observe_profile_elbow(body, *timeline.get_range(KeyMoment.START, KeyMoment.WIND_PEAK))
+    """The angle of the straighter elbow as the hands pass in front in the winds."""
+    reach_legs = smooth_series(body.motion, body.compute_lead_legs(WRISTS, SHOULDERS))
+    winds = timeline.get_range(KeyMoment.START, KeyMoment.WIND_PEAK)
+    return _observe_straighter_elbow(body, find_max_index(reach_legs, *winds))
 
 
 def measure_wind_sway(body: Body, timeline: Timeline) -> Observation:
@@ -138,7 +140,10 @@ def _find_profile_index(body: Body, first_index: int, last_index: int) -> int:
 
 
 def _observe_profile_elbow(body: Body, first_index: int, last_index: int) -> Observation:
-    index = _find_profile_index(body, first_index, last_index)
+    return _observe_straighter_elbow(body, _find_profile_index(body, first_index, last_index))
+
+
+def _observe_straighter_elbow(body: Body, index: int) -> Observation:
     signals = [
         body.drop_short_arm(body.trace_joint_angle(arm), arm, MIN_PROFILE_ARM_LEGS)
         for arm in (LEFT_ARM, RIGHT_ARM)
