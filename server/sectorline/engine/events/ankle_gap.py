@@ -9,7 +9,7 @@ from sectorline.engine.events.signal import PERCENT
 from sectorline.engine.motion.geometry import compute_length
 from sectorline.engine.pose.sequence import FloatArray
 
-MIN_SHANK_LEGS = 0.25
+MIN_SHANK_LEGS = 0.3
 
 
 def observe_widest_gap(
@@ -23,6 +23,6 @@ def observe_widest_gap(
         compute_length(body.compute_offset_legs((knee,), (ankle,))) for _, knee, ankle in LEGS
     ]
     is_in_sight = np.min(shanks_legs, axis=0) >= MIN_SHANK_LEGS
-    signal = body.create_signal(np.where(is_in_sight, PERCENT * gap_legs, np.nan), ANKLES)
+    signal = body.create_signal(PERCENT * gap_legs, ANKLES).select_samples(is_in_sight)
     peak_index = find_max_index(smooth_series(body.motion, gap_legs), first_index, last_index)
     return signal.observe_at(peak_index)

@@ -4,6 +4,7 @@ import math
 from dataclasses import replace
 
 import numpy as np
+from numpy.typing import NDArray
 
 from sectorline.engine.enums import CameraView
 from sectorline.engine.events.orbit import FULL_TURN_DEG, QUARTER_TURN_DEG
@@ -39,6 +40,7 @@ LEGS = (LEFT_LEG, RIGHT_LEG)
 RELEASE_UNCERTAINTY_SEC = 0.06
 UPPER_ARM_SHARE = 0.52
 MIN_PROJECTED_SHARE = 0.6
+MIN_PROFILE_ARM_LEGS = 0.54
 MIN_STANCE_LEGS = 0.35
 """A stance that looks narrower than this is too short a ruler for a position between the feet."""
 WORLD_LEG_LENGTH_M = 0.8
@@ -115,7 +117,7 @@ class Body:
         shorter_segment_px = compute_length(np.diff(points_px, axis=1)).min(axis=1)
         is_in_plane = shorter_segment_px >= MIN_PROJECTED_SHARE * half_length_px
         angle_deg = compute_joint_angle_deg(*points_px.swapaxes(0, 1))
-        return self.create_signal(np.where(is_in_plane, angle_deg, np.nan), limb)
+        return self.create_signal(angle_deg, limb).select_samples(is_in_plane)
 
     def trace_lift_angle(self, origin: Point, point: Point, length_px: FloatArray) -> Signal:
         """Trace a segment's angle from hanging down.
@@ -133,8 +135,10 @@ class Body:
         upper_arm_length_px = UPPER_ARM_SHARE * self.scale.arm_length_px
         return self.trace_lift_angle(RIGHT_SHOULDER, RIGHT_ELBOW, upper_arm_length_px)
 
-    def drop_short_arm(self, signal: Signal, arm: Limb, min_length_legs: float) -> Signal:
-        """Leave out samples in which the pose model lost a blurred arm and drew it too short."""
-        length_px = compute_length(np.diff(self.motion.xy_px[:, arm], axis=1)).sum(axis=1)
-        is_tracked = length_px >= min_length_legs * self.scale.leg_length_px
-        return self.create_signal(np.where(is_tracked, signal.values, np.nan), signal.landmarks)
+    def compute_limb_length_legs(self, limb: Limb) -> FloatArray:
+        length_px = compute_length(np.diff(self.motion.xy_px[:, limb], axis=1)).sum(axis=1)
+        return np.asarray(length_px / self.scale.leg_length_px)
+
+    def is_arm_in_profile(self, arm: Limb) -> NDArray[np.bool_]:
+        """It is false too where the pose model lost a blurred arm and drew it too short."""
+        return self.compute_limb_length_legs(arm) >= MIN_PROFILE_ARM_LEGS

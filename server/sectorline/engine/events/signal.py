@@ -3,6 +3,7 @@
 from dataclasses import dataclass, replace
 
 import numpy as np
+from numpy.typing import NDArray
 
 from sectorline.engine.events.observation import Observation, UnmeasurableError, UnmeasuredReason
 from sectorline.engine.motion.motion import Motion
@@ -24,6 +25,9 @@ class Signal:
     values: FloatArray
     """One for each sample of motion. NaN where a landmark was not seen."""
     landmarks: tuple[Landmark, ...]
+
+    def select_samples(self, is_reliable: NDArray[np.bool_]) -> "Signal":
+        return replace(self, values=np.where(is_reliable, self.values, np.nan))
 
     def observe_at(self, index: int) -> Observation:
         radius = self.motion.count_samples(MOMENT_RADIUS_SEC)

@@ -28,7 +28,6 @@ from sectorline.engine.events.series import find_max_index, smooth_series
 from sectorline.engine.events.signal import PERCENT
 from sectorline.engine.events.timeline import KeyMoment, Timeline, interpolate_index
 
-MIN_PROFILE_ARM_LEGS = 0.54
 LIFT_MARGIN_SEC = 0.12
 MAX_TURN_TIME_CHANGE = 1.6
 """A larger factor between consecutive turns means that tracking lost or invented a turn."""
@@ -145,7 +144,7 @@ def _observe_profile_elbow(body: Body, first_index: int, last_index: int) -> Obs
 
 def _observe_straighter_elbow(body: Body, index: int) -> Observation:
     signals = [
-        body.drop_short_arm(body.trace_joint_angle(arm), arm, MIN_PROFILE_ARM_LEGS)
+        body.trace_joint_angle(arm).select_samples(body.is_arm_in_profile(arm))
         for arm in (LEFT_ARM, RIGHT_ARM)
     ]
     return max(signals, key=lambda signal: np.nan_to_num(signal.values[index])).observe_at(index)

@@ -1,5 +1,8 @@
 """Metrics of the javelin throw."""
 
+import numpy as np
+from numpy.typing import NDArray
+
 from sectorline.engine.events.body import RIGHT_ARM, RIGHT_SHOULDER, RIGHT_WRIST, SHOULDERS, Body
 from sectorline.engine.events.metrics import delivery
 from sectorline.engine.events.observation import Observation, UnmeasurableError, UnmeasuredReason
@@ -11,6 +14,7 @@ CARRY_SEC = 0.8
 """The last strides before the withdrawal."""
 MIN_CARRY_HEIGHT_TORSOS = -0.2
 CARRY_TREND_SIGMA_SEC = 0.2
+MIN_STRIKING_HEIGHT_LEGS = -0.05
 MIN_STRIKING_ARM_LEGS = 0.4
 """An arm is about 0.67 leg lengths, and part of it points at the camera as it strikes."""
 
@@ -66,14 +70,24 @@ def measure_plant_reach(body: Body, timeline: Timeline) -> Observation:
     """How far the hand is behind the shoulder as the left foot lands."""
     reach_px = body.throw.forward_sign * body.compute_offset_px(RIGHT_WRIST, RIGHT_SHOULDER)[:, 0]
     signal = body.create_signal(PERCENT * reach_px / body.scale.arm_length_px, RIGHT_ARM)
-    signal = body.drop_short_arm(signal, RIGHT_ARM, MIN_STRIKING_ARM_LEGS)
-    return signal.observe_moment(timeline.get_index(KeyMoment.LEFT_TOUCHDOWN))
+    is_tracked = body.is_arm_in_profile(RIGHT_ARM) | _is_arm_striking(body)
+    return signal.select_samples(is_tracked).observe_moment(
+        timeline.get_index(KeyMoment.LEFT_TOUCHDOWN)
+    )
 
 
 def measure_release_elbow_angle(body: Body, timeline: Timeline) -> Observation:
     """The highest lift of the upper arm as it passes the shoulder."""
-    signal = body.drop_short_arm(body.trace_upper_arm_lift(), RIGHT_ARM, MIN_STRIKING_ARM_LEGS)
+    signal = body.trace_upper_arm_lift().select_samples(_is_arm_striking(body))
     return signal.observe_max(*body.get_release_range())
+
+
+def _is_arm_striking(body: Body) -> NDArray[np.bool_]:
+    """A striking hand is not below the shoulder. A lower one is a blur, or the free arm."""
+    is_raised = (
+        body.compute_offset_legs(RIGHT_SHOULDER, RIGHT_WRIST)[:, 1] >= MIN_STRIKING_HEIGHT_LEGS
+    )
+    return is_raised & (body.compute_limb_length_legs(RIGHT_ARM) >= MIN_STRIKING_ARM_LEGS)
 
 
 def _get_carry_range(body: Body, timeline: Timeline) -> tuple[int, int]:
