@@ -28,6 +28,7 @@ from sectorline.engine.events.series import find_max_index, smooth_series
 from sectorline.engine.events.signal import PERCENT
 from sectorline.engine.events.timeline import KeyMoment, Timeline, interpolate_index
 
+PROFILE_RADIUS_SEC = 0.08
 LIFT_MARGIN_SEC = 0.12
 MAX_TURN_TIME_CHANGE = 1.6
 """A larger factor between consecutive turns means that tracking lost or invented a turn."""
@@ -143,11 +144,18 @@ def _observe_profile_elbow(body: Body, first_index: int, last_index: int) -> Obs
 
 
 def _observe_straighter_elbow(body: Body, index: int) -> Observation:
-    signals = [
-        body.trace_joint_angle(arm).select_samples(body.is_arm_in_profile(arm))
-        for arm in (LEFT_ARM, RIGHT_ARM)
-    ]
-    return max(signals, key=lambda signal: np.nan_to_num(signal.values[index])).observe_at(index)
+    """The two arms pass through profile a moment apart, so look on either side of index."""
+    radius = body.motion.count_samples(PROFILE_RADIUS_SEC)
+    observations = []
+    for arm in (LEFT_ARM, RIGHT_ARM):
+        signal = body.trace_joint_angle(arm).select_samples(body.is_arm_in_profile(arm))
+        with suppress(UnmeasurableError):
+            observations.append(signal.observe_max(index - radius, index))
+        with suppress(UnmeasurableError):
+            observations.append(signal.observe_max(index, index + radius))
+    if not observations:
+        raise UnmeasurableError(UnmeasuredReason.NOT_TRACKED)
+    return max(observations, key=lambda observation: observation.value)
 
 
 def _get_turn_ranges(timeline: Timeline, min_count: int) -> tuple[tuple[int, int], ...]:
