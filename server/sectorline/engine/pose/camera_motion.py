@@ -5,6 +5,7 @@ from dataclasses import replace
 import cv2
 import numpy as np
 
+from sectorline.engine.pose.clip_reader import REDUCED_PIXEL_COUNT
 from sectorline.engine.pose.frames import Frame, shrink_frame
 from sectorline.engine.pose.region import Region
 from sectorline.engine.pose.sequence import FloatArray
@@ -22,8 +23,8 @@ BODY_RADIUS_PER_REGION_SIDE = 0.4
 
 
 def create_thumbnail(frame: Frame) -> Frame:
-    """Return a small greyscale copy."""
-    small = shrink_frame(frame, THUMBNAIL_PIXEL_COUNT)
+    """Return a small greyscale copy, the same for a full-size frame as for its reduced one."""
+    small = shrink_frame(shrink_frame(frame, REDUCED_PIXEL_COUNT), THUMBNAIL_PIXEL_COUNT)
     return replace(small, image=cv2.cvtColor(small.image, cv2.COLOR_BGR2GRAY))
 
 

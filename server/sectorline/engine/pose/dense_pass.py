@@ -1,13 +1,13 @@
-"""Estimates the thrower's pose precisely, on full-size frames."""
+"""Estimates the thrower's pose precisely, on the frames around the throw."""
 
 from collections.abc import Iterable, Sequence
 from concurrent.futures import Executor, Future
 from dataclasses import dataclass
 from itertools import pairwise
-from pathlib import Path
 
 from sectorline.engine.pose.camera_motion import create_thumbnail
-from sectorline.engine.pose.frames import Frame, read_frames
+from sectorline.engine.pose.clip_reader import ClipReader
+from sectorline.engine.pose.frames import Frame
 from sectorline.engine.pose.fusion import fuse_pose_pairs
 from sectorline.engine.pose.landmarker import Landmarker
 from sectorline.engine.pose.netting import NettingFilter
@@ -41,9 +41,9 @@ class DensePass:
     track: Track
     executor: Executor
 
-    def estimate_samples(self, clip_path: Path, dense_indices: Sequence[int]) -> list[Sample]:
+    def estimate_samples(self, reader: ClipReader, dense_indices: Sequence[int]) -> list[Sample]:
         futures: list[Future[tuple[Frame, PosePair]]] = []
-        for frame in self._read_distinct_frames(clip_path, dense_indices):
+        for frame in self._read_distinct_frames(reader, dense_indices):
             futures.append(self.executor.submit(self._estimate_frame, frame))
             if len(futures) >= MAX_QUEUED_FRAME_COUNT:
                 futures[-MAX_QUEUED_FRAME_COUNT].result()
@@ -58,8 +58,8 @@ class DensePass:
             if pose.limb_confidence >= MIN_VISIBLE_CONFIDENCE
         ]
 
-    def _read_distinct_frames(self, clip_path: Path, indices: Sequence[int]) -> Iterable[Frame]:
-        frames = read_frames(clip_path, list_covered_frames(indices))
+    def _read_distinct_frames(self, reader: ClipReader, indices: Sequence[int]) -> Iterable[Frame]:
+        frames = reader.read_frames(list_covered_frames(indices))
         previous: Frame | None = None
         for index, original in pair_with_originals(frames, self.track.interpolate_region):
             if index in indices and original is not previous:

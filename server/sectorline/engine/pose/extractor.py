@@ -7,8 +7,9 @@ from pathlib import Path
 import cv2
 
 from sectorline.engine.pose.activity import measure_pixel_motion
+from sectorline.engine.pose.clip_reader import ClipReader
 from sectorline.engine.pose.dense_pass import DensePass, list_covered_frames
-from sectorline.engine.pose.frames import read_clip_format
+from sectorline.engine.pose.landmarker import INPUT_SIDE_PX
 from sectorline.engine.pose.models import load_pose_models
 from sectorline.engine.pose.netting_selection import select_track_netting_filter
 from sectorline.engine.pose.samples import Sample, build_pose_sequence
@@ -36,20 +37,22 @@ class PoseExtractor:
 
     def extract_poses(self, clip_path: Path) -> PoseSequence:
         """clip_path is upright and has a constant frame rate."""
-        clip_format = read_clip_format(clip_path)
-        search_frames = read_search_frames(clip_path, clip_format)
+        reader = ClipReader(clip_path)
+        search_frames = read_search_frames(reader)
         track = ThrowerSearch(self._models, self._executor, search_frames).find_thrower()
         samples = []
         if track is not None:
-            samples = self._sample_track(clip_path, clip_format.frame_rate, search_frames, track)
-        return build_pose_sequence(clip_format, samples, self._executor)
+            samples = self._sample_track(reader, search_frames, track)
+        return build_pose_sequence(reader.clip_format, samples, self._executor)
 
     def _sample_track(
-        self, clip_path: Path, frame_rate: float, search_frames: Sequence[SearchFrame], track: Track
+        self, reader: ClipReader, search_frames: Sequence[SearchFrame], track: Track
     ) -> list[Sample]:
         """Return precise samples around each likely release, and track's own elsewhere."""
+        # A small athlete needs full-size frames to fill the model's input.
+        reader.require_scale(INPUT_SIDE_PX / track.usual_side_px)
         pixel_motion = measure_pixel_motion(track, search_frames)
-        dense_indices = plan_dense_frames(clip_path, frame_rate, track, pixel_motion)
+        dense_indices = plan_dense_frames(reader, track, pixel_motion)
 
         landmarker, executor = self._models.full, self._executor
         netting_filter = select_track_netting_filter(landmarker, executor, track, search_frames)
@@ -61,4 +64,4 @@ class PoseExtractor:
             for search_frame, pose in track.pair_with_frames(search_frames)
             if search_frame.frame.index not in covered_indices
         ]
-        return dense_pass.estimate_samples(clip_path, dense_indices) + sparse_samples
+        return dense_pass.estimate_samples(reader, dense_indices) + sparse_samples

@@ -13,6 +13,7 @@ from sectorline.engine.pose.sequence import FloatArray
 
 # Over a shorter gap, decoding every frame is faster than restarting from a keyframe.
 MIN_SEEK_FRAME_COUNT = 45
+ROUNDING_TOLERANCE_PX = 1e-6
 
 
 @dataclass(frozen=True)
@@ -78,13 +79,16 @@ def read_frames(clip_path: Path, frame_indices: Iterable[int]) -> Iterator[Frame
 
 
 def shrink_frame(frame: Frame, max_pixel_count: int) -> Frame:
-    """Reduce frame to about max_pixel_count pixels, without aliasing."""
+    """Reduce frame to at most max_pixel_count pixels, without aliasing."""
     image = frame.image
     height_px, width_px = image.shape[:2]
     scale = math.sqrt(max_pixel_count / (width_px * height_px))
     if scale >= 1:
         return frame
-    size_px = (max(1, round(width_px * scale)), max(1, round(height_px * scale)))
+    size_px = (
+        max(1, int(width_px * scale + ROUNDING_TOLERANCE_PX)),
+        max(1, int(height_px * scale + ROUNDING_TOLERANCE_PX)),
+    )
     # INTER_AREA is fast only for a factor of two, and INTER_LINEAR aliases only beyond it.
     while image.shape[1] > 2 * size_px[0] and image.shape[0] > 2 * size_px[1]:
         image = halve_image(image)

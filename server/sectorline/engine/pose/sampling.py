@@ -1,13 +1,11 @@
 """Spends a fixed number of precise estimates on the frames that most need them."""
 
-from pathlib import Path
-
 import numpy as np
 from numpy.typing import NDArray
 from scipy.ndimage import gaussian_filter1d
 
 from sectorline.engine.pose.activity import measure_hand_heights, measure_limb_speeds
-from sectorline.engine.pose.frames import read_frames
+from sectorline.engine.pose.clip_reader import ClipReader
 from sectorline.engine.pose.repeats import measure_repeat_length
 from sectorline.engine.pose.sequence import FloatArray
 from sectorline.engine.pose.track import Track
@@ -28,12 +26,11 @@ RELEVANCE_BY_OFFSET_SEC = {-8.0: 0.0, -4.0: 0.4, -1.5: 0.9, 0.0: 1.0, 0.3: 1.0, 
 BENEFIT_BY_RATE_HZ = {15.0: 1.0, 30.0: 0.68, 60.0: 0.33}
 
 
-def plan_dense_frames(
-    clip_path: Path, frame_rate: float, track: Track, pixel_motion: FloatArray
-) -> list[int]:
+def plan_dense_frames(reader: ClipReader, track: Track, pixel_motion: FloatArray) -> list[int]:
+    frame_rate = reader.clip_format.frame_rate
     likelihood = estimate_release_likelihood(track, pixel_motion, frame_rate)
     build_up_start = max(0, int(likelihood.argmax() - BUILD_UP_SEC * frame_rate))
-    build_up_frames = read_frames(clip_path, track.frame_span[build_up_start:].tolist())
+    build_up_frames = reader.read_frames(track.frame_span[build_up_start:].tolist())
     repeat_length = measure_repeat_length(build_up_frames, track.interpolate_region)
     return select_dense_frames(track.frame_span, likelihood, frame_rate, repeat_length)
 

@@ -2,19 +2,18 @@
 
 import math
 from dataclasses import dataclass
-from pathlib import Path
 
 import cv2
 import numpy as np
 from cv2.typing import MatLike
 
 from sectorline.engine.pose.camera_motion import create_thumbnail, estimate_camera_shift_px
-from sectorline.engine.pose.frames import ClipFormat, Frame, read_frames, shrink_frame
+from sectorline.engine.pose.clip_reader import ClipReader
+from sectorline.engine.pose.frames import Frame
 from sectorline.engine.pose.region import Region
 from sectorline.engine.pose.sequence import FloatArray
 
 MAX_SEARCH_RATE_HZ = 11
-SEARCH_FRAME_PIXEL_COUNT = 960 * 540
 MIN_CHANGE_GREY_LEVELS = 16
 MIN_CHANGED_PIXEL_COUNT = 8
 MAX_UNCHANGED_INTERVAL_SEC = 0.39
@@ -39,14 +38,12 @@ class SearchFrame:
         return float(self.motion_mask[top:bottom, left:right].sum() / area_px)
 
 
-def read_search_frames(clip_path: Path, clip_format: ClipFormat) -> list[SearchFrame]:
+def read_search_frames(reader: ClipReader) -> list[SearchFrame]:
     """Sample the clip at up to MAX_SEARCH_RATE_HZ, and more sparsely while nothing changes."""
-    frame_step = math.ceil(clip_format.frame_rate / MAX_SEARCH_RATE_HZ)
-    last_index = clip_format.frame_count - 1
+    frame_step = math.ceil(reader.clip_format.frame_rate / MAX_SEARCH_RATE_HZ)
     search_frames: list[SearchFrame] = []
-    for full_frame in read_frames(clip_path, [*range(0, last_index, frame_step), last_index]):
-        frame = shrink_frame(full_frame, SEARCH_FRAME_PIXEL_COUNT)
-        thumbnail = create_thumbnail(full_frame)
+    for frame in reader.scan_frames(frame_step):
+        thumbnail = create_thumbnail(frame)
         if not search_frames:
             motion_mask = np.zeros_like(thumbnail.image)
             search_frames.append(SearchFrame(frame, thumbnail, np.zeros(2), motion_mask))

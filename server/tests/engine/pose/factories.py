@@ -3,6 +3,8 @@
 import cv2
 import numpy as np
 
+from evaluation.synthetic.camera import CameraSetup
+from evaluation.synthetic.video import encode_video
 from sectorline.engine.pose.camera_motion import create_thumbnail
 from sectorline.engine.pose.frames import Frame
 from sectorline.engine.pose.pose import Pose
@@ -71,3 +73,12 @@ def create_search_frames(frame_count, pan_px_per_frame=0):
         )
         for index in range(frame_count)
     ]
+
+
+def write_numbered_clip(path, frame_rate):
+    """Write 160 frames of 160 by 16 pixels, each with a white column at its own index."""
+    images = np.zeros((160, 16, 160, 3), np.uint8)
+    for index, image in enumerate(images):
+        image[:, index] = 255
+    encode_video(images, CameraSetup(width_px=160, height_px=16, frame_rate=frame_rate), path)
+    return path

@@ -1,28 +1,13 @@
-import numpy as np
 import pytest
 
-from evaluation.synthetic.camera import CameraSetup
-from evaluation.synthetic.video import encode_video
 from sectorline.engine.pose.frames import ClipFormat, read_clip_format, read_frames
-
-FRAME_COUNT = 160
-
-
-def write_numbered_clip(path, frame_rate):
-    """Each frame has a white column at its own index."""
-    images = np.zeros((FRAME_COUNT, 16, FRAME_COUNT, 3), np.uint8)
-    for index, image in enumerate(images):
-        image[:, index] = 255
-    encode_video(
-        images, CameraSetup(width_px=FRAME_COUNT, height_px=16, frame_rate=frame_rate), path
-    )
-    return path
+from tests.engine.pose.factories import write_numbered_clip
 
 
 def test_clip_format_is_read(tmp_path):
     clip_path = write_numbered_clip(tmp_path / "clip.mp4", frame_rate=50)
 
-    assert read_clip_format(clip_path) == ClipFormat(160, 16, 50, FRAME_COUNT)
+    assert read_clip_format(clip_path) == ClipFormat(160, 16, 50, 160)
 
 
 @pytest.mark.parametrize("frame_rate", [29.97, 60])
