@@ -51,13 +51,13 @@ class Camera:
 
     def transform_points(self, points_m: FloatArray) -> FloatArray:
         """Convert field coordinates to camera coordinates."""
-        return (points_m - np.array(self.position_m)) @ self.rotation.T
+        return np.asarray((points_m - self.position_m) @ self.rotation.T)
 
     def project_points(self, camera_points_m: FloatArray) -> FloatArray:
         """Convert camera coordinates to pixels."""
         centre_px = np.array([self.width_px, self.height_px]) / 2
         depths_m = camera_points_m[..., 2:]
-        return centre_px + self.focal_length_px * camera_points_m[..., :2] / depths_m
+        return np.asarray(centre_px + self.focal_length_px * camera_points_m[..., :2] / depths_m)
 
 
 def create_cameras(frames: BodyMotion, setup: CameraSetup) -> list[Camera]:

@@ -19,12 +19,11 @@ Scalars = float | FloatArray
 
 
 def normalise_vectors(vectors: FloatArray) -> FloatArray:
-    unit_vectors: FloatArray = vectors / np.linalg.norm(vectors, axis=-1, keepdims=True)
-    return unit_vectors
+    return np.asarray(vectors / np.linalg.norm(vectors, axis=-1, keepdims=True))
 
 
 def scale_vectors(vectors: FloatArray, factors: Scalars) -> FloatArray:
-    return vectors * np.expand_dims(factors, -1)
+    return np.asarray(vectors * np.expand_dims(factors, -1))
 
 
 def compute_perpendicular(vectors: FloatArray, unit_axes: FloatArray) -> FloatArray:

@@ -7,7 +7,7 @@ import numpy as np
 from scipy.interpolate import make_interp_spline
 
 from sectorline.engine.enums import Handedness, ShotStyle, ThrowEvent
-from sectorline.engine.pose.sequence import FloatArray, Landmark
+from sectorline.engine.pose.sequence import OPPOSITE_INDICES, FloatArray, Landmark
 
 
 class Technique(StrEnum):
@@ -65,14 +65,9 @@ def compute_hip_centres(landmarks: FloatArray) -> FloatArray:
 def convert_to_left_handed(motion: BodyMotion) -> BodyMotion:
     """Reflect a right-handed motion in the throwing axis and swap its left and right labels."""
     reflection = np.array([1.0, 1.0, -1.0])
-    landmarks_m = motion.landmarks_m * reflection
-    for left in Landmark:
-        if left.name.startswith("LEFT_"):
-            right = Landmark[left.name.replace("LEFT_", "RIGHT_")]
-            landmarks_m[:, [left, right]] = landmarks_m[:, [right, left]]
     return replace(
         motion,
-        landmarks_m=landmarks_m,
+        landmarks_m=motion.landmarks_m[:, OPPOSITE_INDICES] * reflection,
         implement_axes=motion.implement_axes * reflection,
         handedness=Handedness.LEFT,
     )

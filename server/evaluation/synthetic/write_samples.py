@@ -33,11 +33,15 @@ SAMPLE_THROWS: dict[str, tuple[Technique, dict[str, float]]] = {
     ),
     "shot-rotational": (
         Technique.SHOT_ROTATIONAL,
-        {"shot.rotational_narrow_sweep": 1.0, "shot.early_weight_transfer": 1.0, "shot.bent_block_leg": 1.0},
+        {
+            "shot.rotational_narrow_sweep": 1.0,
+            "shot.early_weight_transfer": 1.0,
+            "shot.bent_block_leg": 1.0,
+        },
     ),
     "hammer": (
         Technique.HAMMER,
-        {"hammer.bent_arms": 1.0, "hammer.entry_trunk_flexion": 1.0, "hammer.high_right_foot": 1.0},
+        {"hammer.bent_arms": 1.0, "hammer.low_finish": 1.0, "hammer.high_right_foot": 1.0},
     ),
     "javelin": (
         Technique.JAVELIN,

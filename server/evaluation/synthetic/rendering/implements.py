@@ -48,7 +48,7 @@ def _compute_flight_offset(event: ThrowEvent, elapsed_sec: float) -> FloatArray:
     velocity = RELEASE_SPEED_M_PER_SEC[event] * compute_direction(180.0, RELEASE_ANGLE_DEG)
     landing_sec = np.roots([-GRAVITY_M_PER_SEC2 / 2, velocity[1], RELEASE_HEIGHT_M]).max()
     flight_sec = float(np.clip(elapsed_sec, 0.0, landing_sec))
-    return flight_sec * velocity - GRAVITY_M_PER_SEC2 / 2 * flight_sec**2 * UP
+    return np.asarray(flight_sec * velocity - GRAVITY_M_PER_SEC2 / 2 * flight_sec**2 * UP)
 
 
 def _create_discus(palm: FloatArray, forearm: FloatArray) -> list[Capsule]:
