@@ -101,7 +101,7 @@
   unit_description: of leg length, between your ankles
   noise: 8
   plausible_range: [15, 200]
-  cue: Kick the board
+  cue: Long, low kick
   observation: Your feet split $value of a leg length in the glide
   pass_remark: a long kick towards the board
   strength: A long, strong kick across the circle
@@ -269,7 +269,7 @@
 
 - key: shot.early_shoulder_rotation
   metric: shoulder_closure
-  label: Shoulders closed
+  label: Shoulder turn
   phase: power position
   focus_areas: [power_position]
   views: [side, rear, oblique]
@@ -289,7 +289,7 @@
     elite_limit: 170
     school_limit: 140
     fault_value: 90
-    title: Keep your shoulders closed
+    title: Open your shoulders later
     remark: so you had opened early
     explanation: >-
       Your shoulders have turned towards the sector before both feet are down. The twist between
@@ -511,7 +511,7 @@
   cue: Land and sink
   observation: Your hips finished $value of a leg length $direction your leading foot
   direction_words: [behind, past]
-  pass_remark: so your feet stayed under you
+  pass_remark: so you stayed in balance
   strength: Your feet stay under you after the put
   refinement_title: Keep your feet under you at the finish
   refinement_advice: Switch feet once the shot has gone, then sink on a flat $throw foot.
