@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
+import { getProfile } from '@/lib/api/profile';
 import { loadQueueState, saveQueueState } from '@/lib/uploadQueue/persistence';
 import {
   apiMock,
@@ -184,6 +185,19 @@ describe('an expired sign-in', () => {
     await screen.findByText('Your sign-in has expired');
     expect((await loadQueueState('user-1')).items).toHaveLength(1);
   });
+});
+
+it('saves a recording as a draft before a 401 during it returns to Sign in', async () => {
+  await renderSignedInApp();
+  await pressButton('Record throw');
+  await pressButton('Start recording');
+  apiMock.onGet('/me').reply(401, createErrorResponse('unauthorised'));
+  await act(() => getProfile().catch(() => {}));
+
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Stop recording' })));
+
+  await screen.findByText('Your sign-in has expired');
+  expect((await loadQueueState('user-1')).drafts).toHaveLength(1);
 });
 
 it('restarts signed in after a render error', async () => {

@@ -1,6 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
+import { deferSessionExpiry } from '@/lib/api/client';
+
 import { useIsLandscape } from './useIsLandscape';
 
 type PreviewStatus = 'releasing' | 'starting' | 'ready' | 'unavailable';
@@ -37,6 +39,9 @@ export function useCameraPreview(isRecording: boolean): CameraPreviewState {
     const timeoutId = setTimeout(() => setStatus('starting'), 0);
     return () => clearTimeout(timeoutId);
   }, [status]);
+
+  // The end of the session unmounts the preview, which would also lose the recording.
+  useEffect(() => (isRecording ? deferSessionExpiry() : undefined), [isRecording]);
 
   const isMounted = mount.isFocused && (status === 'starting' || status === 'ready');
   return { status, isMounted, setStatus, restartPreview };

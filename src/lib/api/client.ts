@@ -15,6 +15,7 @@ interface Credentials {
 }
 
 let credentials: Credentials | null = null;
+let expiryDeferral: { rejectedToken?: string } | null = null;
 
 export const apiClient = create({ timeout: REQUEST_TIMEOUT_MS });
 
@@ -30,6 +31,16 @@ export function setApiCredentials(nextCredentials: Credentials | null): void {
   credentials = nextCredentials;
   apiClient.defaults.headers.common.Authorization =
     credentials && formatBearerHeader(credentials.token);
+}
+
+/** Until the returned function is called, a 401 fails its request but does not end the session. */
+export function deferSessionExpiry(): () => void {
+  expiryDeferral = {};
+  return () => {
+    const rejectedToken = expiryDeferral?.rejectedToken;
+    expiryDeferral = null;
+    if (credentials && credentials.token === rejectedToken) credentials.onRejected('unauthorised');
+  };
 }
 
 function createApiError({ response, message }: AxiosError<ErrorResponse | undefined>): ApiError {
@@ -56,7 +67,11 @@ apiClient.interceptors.response.use(undefined, (error: unknown) => {
     credentials &&
     error.config?.headers.Authorization === formatBearerHeader(credentials.token)
   ) {
-    credentials.onRejected(errorCode);
+    if (errorCode === 'unauthorised' && expiryDeferral) {
+      expiryDeferral.rejectedToken = credentials.token;
+    } else {
+      credentials.onRejected(errorCode);
+    }
   }
   throw apiError;
 });
