@@ -19,7 +19,8 @@ export function buildSubmission(
   { editedClip, analysis, item }: SetupSource,
 ): Submission {
   const earlierDetails = analysis ?? item?.details;
-  const needsUpload = editedClip || (!analysis && item?.editedClip);
+  const isUploaded = analysis || (item?.state.status === 'held' && item.state.isUploaded);
+  const needsUpload = editedClip || (!isUploaded && item?.editedClip);
   return {
     details: {
       ...output,

@@ -8,6 +8,7 @@ import type { ItemStatus, QueueAction, QueueItem } from './types';
 export class StepRunner {
   private unsubscribe: (() => void) | null = null;
   private activeRun: { itemId: string; controller: AbortController } | null = null;
+  private pausedItemId: string | null = null;
   private timeoutId: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
@@ -29,15 +30,22 @@ export class StepRunner {
     this.activeRun?.controller.abort();
   }
 
+  setPausedItemId(itemId: string | null): void {
+    this.pausedItemId = itemId;
+    this.scheduleNextRun();
+  }
+
   private scheduleNextRun(): void {
     clearTimeout(this.timeoutId);
     const items = this.store
       .getState()
-      .items.filter(({ state }) => this.statuses.includes(state.status));
+      .items.filter(
+        ({ id, state }) => id !== this.pausedItemId && this.statuses.includes(state.status),
+      );
 
     if (this.activeRun) {
       const { itemId, controller } = this.activeRun;
-      // The user has cancelled or discarded the item.
+      // The user has cancelled or discarded the item, or is editing it.
       if (!items.some(({ id }) => id === itemId)) {
         controller.abort();
       }

@@ -72,7 +72,8 @@ export class UploadQueue {
     const { details, editedClip, uploadedVideoId, replacedId } = submission;
     const unsentItem = selectUnsentItem(this.findItem(replacedId));
     const item: QueueItem = {
-      id: randomUUID(),
+      // The server may already have an uploaded item's analysis, and it charges each id once.
+      id: unsentItem?.state.status === 'uploaded' ? unsentItem.id : randomUUID(),
       videoId: uploadedVideoId ?? randomUUID(),
       details,
       editedClip,
@@ -84,6 +85,12 @@ export class UploadQueue {
     };
     await this.store.dispatch({ type: 'itemAdded', item, replacedItemId: replacedId ?? null });
     return item.id;
+  }
+
+  /** Runs no step of the item until the returned function is called. */
+  pauseItem(id: string): () => void {
+    this.runners.forEach((runner) => runner.setPausedItemId(id));
+    return () => this.runners.forEach((runner) => runner.setPausedItemId(null));
   }
 
   /** Stops the upload and keeps the file, so that the user can still send it. */

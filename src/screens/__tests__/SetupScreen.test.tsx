@@ -13,6 +13,7 @@ import {
 import { advanceTime, pressButton, selectOption } from '@/testing/appEvents';
 import { FakeSubmissionServer } from '@/testing/FakeSubmissionServer';
 import {
+  createItemWithClip,
   createQueueItem,
   createStoredClip,
   createThrowDetails,
@@ -241,5 +242,40 @@ describe('a re-analysis', () => {
     await submitForm();
 
     expect([...server.analyses.values()]).toMatchObject([{ event: 'hammer', status: 'queued' }]);
+  });
+});
+
+describe('a throw that is held for the quota', () => {
+  function renderHeldThrow(isUploaded: boolean) {
+    const state = { status: 'held', resetsAt: new Date().toISOString(), isUploaded };
+    const item = createItemWithClip({ state });
+    return renderSetup({ items: [item], params: { analysisId: item.id } });
+  }
+
+  it('is sent once, as edited, when the quota resets during the edit', async () => {
+    server.usedCount = 10;
+    await renderHeldThrow(false);
+    server.usedCount = 0;
+    setOnline(false);
+    setOnline(true);
+    await selectOption('Hammer');
+
+    await submitForm();
+
+    expect(getRequestBodies('post', '/analyses')).toMatchObject([{ event: 'hammer' }]);
+  });
+
+  it('is sent unchanged when the edit is abandoned', async () => {
+    await renderHeldThrow(false);
+
+    await pressButton('Back');
+
+    expect([...server.analyses.keys()]).toEqual(['analysis-1']);
+  });
+
+  it('reuses its finished upload', async () => {
+    await renderHeldThrow(true);
+
+    expect(await submitForm()).toMatchObject({ videoId: 'video-1' });
   });
 });

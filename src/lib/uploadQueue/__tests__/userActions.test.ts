@@ -72,6 +72,16 @@ describe('cancelUpload', () => {
   });
 });
 
+it('charges once for an edited throw whose original the server already accepted', async () => {
+  harness.server.loseResponses('POST /analyses');
+  const replacedId = await harness.submitRecording();
+  harness.server.clearFaults();
+
+  await harness.submitThrow({ editedClip: harness.getItem(replacedId).editedClip, replacedId });
+
+  expect(harness.server.usedCount).toBe(1);
+});
+
 describe('discardThrow', () => {
   it('deletes an unsent throw and its file without a connection', async () => {
     harness.isOnline = false;
