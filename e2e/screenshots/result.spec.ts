@@ -122,5 +122,5 @@ test('a result that cannot load', async ({ page, account }) => {
   await captureState(page, 'result-video-failed');
 
   await page.context().setOffline(true);
-  await captureOnText(page, 'Offline: the video needs signal', 'result-video-offline');
+  await captureOnText(page, 'Video needs signal', 'result-video-offline');
 });

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Pill } from '@/components/ui';
 import type { AnalysisResult } from '@/lib/api/types';
@@ -15,21 +15,20 @@ function isMovingLeft({ phases }: AnalysisResult): boolean {
   return (xValues.at(-1) ?? 0) < (xValues.at(0) ?? 0);
 }
 
-/** Names a compared throw, in the top corner that the athlete has left by the release. */
+/** Names a compared throw, in the top corner behind the athlete, clear of the throwing arm. */
 export function ThrowCaption({ analysis }: { analysis: CompletedAnalysis }) {
   const { athleteLabel, thrownAt, result } = analysis;
-  const parts = [formatScore(result.score), formatDayAndTime(thrownAt), athleteLabel];
   return (
-    <Pill
-      tone="overlay"
-      label={parts.filter(Boolean).join(' · ')}
-      style={[styles.caption, isMovingLeft(result) ? styles.right : styles.left]}
-    />
+    <View style={[styles.caption, isMovingLeft(result) ? styles.right : styles.left]}>
+      <Pill tone="overlay" label={`${formatScore(result.score)} · ${formatDayAndTime(thrownAt)}`} />
+      {!!athleteLabel && <Pill tone="overlay" label={athleteLabel} style={styles.athlete} />}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  caption: { position: 'absolute', top: spacing.sm, maxWidth: '80%' },
-  left: { left: spacing.sm },
-  right: { right: spacing.sm },
+  caption: { position: 'absolute', top: spacing.sm, gap: spacing.xs },
+  left: { left: spacing.sm, alignItems: 'flex-start' },
+  right: { right: spacing.sm, alignItems: 'flex-end' },
+  athlete: { maxWidth: 120 },
 });

@@ -42,7 +42,7 @@ export function ClipPlayer({
 
   function renderNotice() {
     if (!isOnline && !isVideoVisible) {
-      return <Pill tone="overlay" icon="cloud-offline" label="Offline: the video needs signal" />;
+      return <Pill tone="overlay" icon="cloud-offline" label="Video needs signal" />;
     }
     if (source.status === 'failed' && !source.isRefreshingUrl) {
       return (

@@ -9,7 +9,6 @@ import { useThemedStyles } from '@/hooks/useThemedStyles';
 import { getFrameCount } from '@/lib/playback/frames';
 import type { PlaybackController } from '@/lib/playback/PlaybackController';
 import {
-  findSegment,
   getFrameAtX,
   getShortPhaseLabel,
   getXAtFrame,
@@ -36,7 +35,7 @@ export function PhaseScrubber({ controller, disabled }: PhaseScrubberProps) {
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_LABEL_FONT_SCALE);
   const currentPhaseName = useSyncExternalStore(
     controller.subscribe,
-    () => findSegment(controller.timeline, controller.getState().frameIndex)?.phaseName,
+    controller.getCurrentPhaseName,
   );
   const segments = useMemo(
     () => positionSegments(controller.timeline, width, fontScale),

@@ -3,7 +3,7 @@ import { clamp } from '@/utils/geometry';
 import { findMeasurement } from '@/utils/measurements';
 
 import { getFrameCount, getNearestFrameIndex, type ClipTiming, type FrameRange } from './frames';
-import { createTimeline, getThrowRange, type TimelineSegment } from './timeline';
+import { createTimeline, findSegment, getThrowRange, type TimelineSegment } from './timeline';
 
 export type PlaybackRate = 0.25 | 0.5 | 1;
 
@@ -23,6 +23,7 @@ export interface PlaybackState {
 
 const NEXT_RATES: Record<PlaybackRate, PlaybackRate> = { 0.25: 0.5, 0.5: 1, 1: 0.25 };
 const LOOP_MARGIN_SEC = 0.4;
+const RELEASE_PHASE_NAME = 'release';
 
 /**
  * The state that a scrubber, its buttons and one or more video players share. It lives outside
@@ -62,6 +63,15 @@ export class PlaybackController {
   }
 
   getState = (): PlaybackState => this.state;
+
+  /** A check or the release can lie on the first frame of the next phase, and keeps its own. */
+  getCurrentPhaseName = (): string | null | undefined => {
+    const { evidenceKey, frameIndex } = this.state;
+    const evidence = findMeasurement(this.primaryResult, evidenceKey);
+    if (evidence) return evidence.phaseName;
+    if (frameIndex === getNearestFrameIndex(this.releaseSec, this.clip)) return RELEASE_PHASE_NAME;
+    return findSegment(this.timeline, frameIndex)?.phaseName;
+  };
 
   subscribe = (listener: () => void): (() => void) => {
     this.listeners.add(listener);

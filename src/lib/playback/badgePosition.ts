@@ -4,7 +4,7 @@ import { spacing } from '@/utils/theme';
 import type { Highlight } from './skeleton';
 
 /** The space for a measured value and its label. */
-export const BADGE_SIZE = { width: 80, height: 68 };
+export const BADGE_SIZE = { width: 84, height: 68 };
 export const BADGE_VALUE_HEIGHT = 30;
 
 export interface BadgePosition extends Point {

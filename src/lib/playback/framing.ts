@@ -37,8 +37,8 @@ const MAX_FILL_FRACTION = 0.85;
 /** Beyond this magnification the picture is too blurred to read. */
 const MAX_POINTS_PER_PIXEL = 2.5;
 
-/** A still view is easier to read, so it pans only if the athlete is then this much larger. */
-const MIN_PANNING_GAIN = 1.4;
+/** Vertical panning hides the rise and fall of the body, so it must give this much more zoom. */
+const MIN_VERTICAL_PANNING_GAIN = 1.2;
 const PANNING_WINDOW_SEC = 0.6;
 
 function computeScale(boxSize: Size, { widthPx, heightPx }: ClipSize, viewport: Size): number {
@@ -129,7 +129,7 @@ function getUnionBox(samples: AthleteSample[]): Rect {
   );
 }
 
-/** Zoom in as far as keeps the whole athlete in view throughout `throwRange`. */
+/** Follow the athlete, zoomed in as far as keeps the whole body in view throughout `throwRange`. */
 export function createFraming(
   track: PoseTrack,
   throwRange: TimeRange,
@@ -144,15 +144,14 @@ export function createFraming(
     return () => computeFrameRect({ x: 0, y: 0, width: 1, height: 1 }, clip, viewport);
   }
 
-  const getViewCentre = (timeSec: number) => computeSmoothedCentre(samples, timeSec);
-  const panningScale = computeScale(
-    computePanningSize(throwSamples, getViewCentre),
-    clip,
-    viewport,
-  );
-  const throwBox = getUnionBox(throwSamples);
-  if (panningScale < computeScale(throwBox, clip, viewport) * MIN_PANNING_GAIN) {
-    return () => computeFrameRect(throwBox, clip, viewport);
-  }
-  return (timeSec) => positionFrame(getViewCentre(timeSec), panningScale, clip, viewport);
+  const computePanningScale = (getViewCentre: (timeSec: number) => Point) =>
+    computeScale(computePanningSize(throwSamples, getViewCentre), clip, viewport);
+  const { y } = getCentre(getUnionBox(throwSamples));
+  const getAthleteCentre = (timeSec: number) => computeSmoothedCentre(samples, timeSec);
+  const getLevelCentre = (timeSec: number) => ({ x: getAthleteCentre(timeSec).x, y });
+  const athleteScale = computePanningScale(getAthleteCentre);
+  const levelScale = computePanningScale(getLevelCentre);
+  return athleteScale < levelScale * MIN_VERTICAL_PANNING_GAIN
+    ? (timeSec) => positionFrame(getLevelCentre(timeSec), levelScale, clip, viewport)
+    : (timeSec) => positionFrame(getAthleteCentre(timeSec), athleteScale, clip, viewport);
 }

@@ -200,7 +200,7 @@ describe('source', () => {
 
     it('shows the key frame and says why', () => {
       expect(screen.getByTestId('key-frame')).toBeOnTheScreen();
-      expect(screen.getByText('Offline: the video needs signal')).toBeOnTheScreen();
+      expect(screen.getByText('Video needs signal')).toBeOnTheScreen();
     });
 
     it('disables playback', () => {

@@ -5,14 +5,14 @@ const PORTRAIT = { widthPx: 720, heightPx: 1280 };
 const VIEWPORT = { width: 390, height: 250 };
 const THROW_RANGE = { startSec: 0, endSec: 3 };
 
-/** Three seconds of an athlete who is a fifth of the frame high, at x = getX(timeSec). */
-function createTrack(getX) {
+/** Three seconds of an athlete who is a fifth of the frame high, with the head at getX, getY. */
+function createTrack(getX, getY = (_timeSec) => 0.4) {
   const timesSec = Array.from({ length: 91 }, (_, index) => index / 30);
   return {
     joints: ['head', 'left_ankle'],
     frames: timesSec.map((timeSec) => ({
       timeSec,
-      coordinates: [getX(timeSec), 0.4, getX(timeSec) + 0.04, 0.6],
+      coordinates: [getX(timeSec), getY(timeSec), getX(timeSec) + 0.04, getY(timeSec) + 0.2],
     })),
   };
 }
@@ -56,12 +56,24 @@ describe('computeFrameRect', () => {
 });
 
 describe('createFraming', () => {
-  it('holds still for an athlete who stays in the circle', () => {
-    const track = createTrack((timeSec) => 0.45 + 0.03 * timeSec);
+  it('centres an athlete who has crossed the circle', () => {
+    const getX = (timeSec) => 0.45 + 0.03 * timeSec;
+
+    const getFrameRect = createFraming(createTrack(getX), THROW_RANGE, LANDSCAPE, VIEWPORT);
+
+    const { x } = projectPoint({ x: getX(2.5) + 0.02, y: 0.5 }, getFrameRect(2.5));
+    expect(x / VIEWPORT.width).toBeCloseTo(0.5);
+  });
+
+  it('does not pan vertically when the athlete rises', () => {
+    const track = createTrack(
+      () => 0.5,
+      (timeSec) => 0.4 - 0.01 * timeSec,
+    );
 
     const getFrameRect = createFraming(track, THROW_RANGE, LANDSCAPE, VIEWPORT);
 
-    expect(getFrameRect(0)).toEqual(getFrameRect(3));
+    expect(getFrameRect(0).y).toBe(getFrameRect(3).y);
   });
 
   it('shows the whole frame without a track', () => {
