@@ -12,35 +12,28 @@ import {
   SkeletonGroup,
   TabHeader,
 } from '@/components/ui';
-import { useDefaultAthleteLabel } from '@/hooks/useDefaultAthleteLabel';
-import { useProfile } from '@/hooks/useProfile';
 import { useProgress } from '@/hooks/useProgress';
+import { useProgressFilter } from '@/hooks/useProgressFilter';
 import { useRefetchOnFocus } from '@/hooks/useRefetchOnFocus';
-import type { ThrowEvent } from '@/lib/api/types';
 import type { DateRange } from '@/lib/progress/trend';
 import { queryKeys } from '@/lib/query/queryKeys';
 import { radii } from '@/utils/theme';
 
 export function ProgressScreen() {
-  const { defaultEvent } = useProfile();
-  const defaultAthleteLabel = useDefaultAthleteLabel();
-  const [selectedEvent, setSelectedEvent] = useState<ThrowEvent>();
-  const [selectedLabel, setSelectedLabel] = useState<string>();
+  const { athleteLabel, event, selectAthlete, selectEvent } = useProgressFilter();
   const [range, setRange] = useState<DateRange>('30d');
-  const event = selectedEvent ?? defaultEvent;
-  const athleteLabel = selectedLabel ?? defaultAthleteLabel;
   const query = useProgress(event, athleteLabel);
   useRefetchOnFocus(queryKeys.allProgress);
 
   const header = (
     <TabHeader title="Progress">
-      <AthleteFilter value={athleteLabel} onChange={setSelectedLabel} />
+      <AthleteFilter value={athleteLabel} onChange={selectAthlete} />
     </TabHeader>
   );
 
   return (
     <Screen isTab header={header}>
-      <EventFilter value={event} onChange={setSelectedEvent} />
+      <EventFilter value={event} onChange={selectEvent} />
       {query.data ? (
         <>
           <OfflineBanner />

@@ -41,11 +41,6 @@ export function ProgressContent({ event, athleteLabel, ...trendProps }: Progress
           {trackedFixes.map((fix) => (
             <TrackedFixCard key={fix.fixKey} fix={fix} event={event} athleteLabel={athleteLabel} />
           ))}
-          {trackedFixes.some((fix) => fix.status === 'active') && (
-            <IconText icon="information-circle" iconColor="statusInfo">
-              A fix resolves itself when either of its bars is full.
-            </IconText>
-          )}
           {trackedFixes.length === 0 && (
             <Card>
               <IconText icon="flag" iconColor="actionText" variant="body">

@@ -9,6 +9,7 @@ import {
   IconBadge,
   IconButton,
   ProgressBar,
+  SectionLabel,
   type SheetAction,
 } from '@/components/ui';
 import { useUpdateFixTracking } from '@/hooks/useUpdateFixTracking';
@@ -75,16 +76,17 @@ export function TrackedFixCard({ fix, event, athleteLabel }: TrackedFixCardProps
           style={styles.menuButton}
         />
       </View>
-      {isActive && (
-        <>
-          <RuleBar {...getAbsenceProgress(fix)} />
-          <RuleBar {...getPhaseScoreProgress(fix)} />
-        </>
-      )}
       {!!summary && (
         <AppText variant="detail" color="onSurfaceVariant">
           {summary}
         </AppText>
+      )}
+      {isActive && (
+        <View style={styles.rules}>
+          <SectionLabel>To resolve it</SectionLabel>
+          <RuleBar {...getAbsenceProgress(fix)} />
+          <RuleBar {...getPhaseScoreProgress(fix)} />
+        </View>
       )}
       {!!reopenReason && (
         <Banner
@@ -152,6 +154,7 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   title: { flex: 1 },
   menuButton: { marginVertical: -spacing.xs, marginHorizontal: -spacing.sm },
+  rules: { gap: spacing.md },
   rule: { gap: 6 },
   ruleText: { flexDirection: 'row', gap: spacing.sm },
 });

@@ -10,7 +10,7 @@ export function describePlateau(plateau: Plateau): string {
   const group = `${describeThrowKind(plateau, 'throws')}${weight}`;
 
   if (throwCount < requiredThrowCount) {
-    return `Not enough throws yet. It takes ${requiredThrowCount} ${group}, each with a distance. You have ${throwCount}.`;
+    return `Not enough throws yet: ${throwCount} of ${requiredThrowCount}. We count ${group} that have a distance.`;
   }
   if (findings.length === 0) {
     return `Nothing we measure sets your longest throws apart from your shortest, across ${throwCount} ${group}.`;

@@ -1,6 +1,4 @@
 import type { MetricTrend, TrackedFix } from '@/lib/api/types';
-import { formatScoreDifference } from '@/lib/result/resultWording';
-import { formatName } from '@/utils/labels';
 import { formatMeasurement } from '@/utils/measurements';
 import { formatScore } from '@/utils/score';
 
@@ -13,22 +11,25 @@ export interface RuleProgress {
 
 export function getAbsenceProgress({ absentCount, requiredAbsentCount }: TrackedFix): RuleProgress {
   return {
-    label: 'Out of your top three',
-    valueText: `${absentCount} of ${requiredAbsentCount} in a row`,
+    label: 'Keep it out of your top three',
+    valueText: `${absentCount} of ${requiredAbsentCount} throws`,
     fraction: absentCount / requiredAbsentCount,
   };
 }
 
 export function getPhaseScoreProgress(fix: TrackedFix): RuleProgress {
   const { phaseScoreGain: gain, requiredPhaseScoreGain: requiredGain } = fix;
-  const label = `${formatName(fix.phaseName)} score`;
-  if (gain === null) return { label, valueText: 'Too few throws yet', fraction: 0 };
+  const label = `Or raise your ${fix.phaseName} score`;
+  if (gain === null) return { label, valueText: 'Too early', fraction: 0 };
 
-  // Rounding alone would show a gain of 0.97 as "+1.0 of +1.0" on a fix that is still active.
+  // Rounding alone would show a gain of 0.97 as "Up 1.0 of 1.0" on a fix that is still active.
   const shownGain = Math.min(Math.round(gain * 10) / 10, requiredGain - 0.1);
   return {
     label,
-    valueText: `${formatScoreDifference(shownGain)} of ${formatScoreDifference(requiredGain)}`,
+    valueText:
+      shownGain < 0
+        ? `Down ${formatScore(-shownGain)}`
+        : `Up ${formatScore(shownGain)} of ${formatScore(requiredGain)}`,
     fraction: gain / requiredGain,
   };
 }
@@ -47,7 +48,7 @@ export function describeMetricTrend(metric: MetricTrend): string | null {
 export function describeResolution(fix: TrackedFix): string {
   switch (fix.resolutionReason) {
     case 'absent_from_top_three':
-      return 'Out of your top three twice in a row.';
+      return 'It stayed out of your top three for two throws.';
     case 'phase_score_rose':
       return `Your ${fix.phaseName} score rose by ${formatScore(fix.requiredPhaseScoreGain)} or more.`;
     default:

@@ -105,6 +105,15 @@ describe('filters', () => {
     expect(await screen.findByLabelText(`Athlete, ${expectedLabel}`)).toBeOnTheScreen();
   });
 
+  it("selects the athlete's latest event if they have no throw in the main event", async () => {
+    const analysis = createAnalysisSummary({ athleteLabel: 'Sam', event: 'hammer' });
+    apiMock.onGet('/analyses').reply(200, createAnalysisPage([analysis]));
+
+    await renderProgress();
+
+    await waitFor(() => expect(getLastProgressQuery()).toEqual({ event: 'hammer', label: 'Sam' }));
+  });
+
   it('loads the selected athlete', async () => {
     apiMock
       .onGet('/athlete-labels')
@@ -266,13 +275,17 @@ describe('fix tracker', () => {
   it('shows the progress toward both rules', async () => {
     await renderProgress({ trackedFixes: [createTrackedFix()] });
 
-    expect(screen.getByLabelText('Out of your top three')).toHaveAccessibilityValue({ now: 50 });
-    expect(screen.getByLabelText('Release score')).toHaveAccessibilityValue({ now: 70 });
+    expect(screen.getByLabelText('Keep it out of your top three')).toHaveAccessibilityValue({
+      now: 50,
+    });
+    expect(screen.getByLabelText('Or raise your release score')).toHaveAccessibilityValue({
+      now: 70,
+    });
   });
 
   it.each([
     ["the metric's trend", createTrackedFix(), 'Block knee has gone from 126° to 141°.'],
-    ['why a fix resolved', resolvedFix, /^Out of your top three twice in a row/],
+    ['why a fix resolved', resolvedFix, /^It stayed out of your top three/],
     ['that a resolved check still fails', resolvedFix, 'Block knee is still off target at 141°.'],
     ['that a resolved fault has returned', { ...resolvedFix, hasReturned: true }, 'Returned'],
   ])('shows %s', async (_description, fix, expectedText) => {

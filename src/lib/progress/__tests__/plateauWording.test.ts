@@ -4,7 +4,7 @@ import { describePlateau } from '../plateauWording';
 
 it('counts the throws that are still needed', () => {
   expect(describePlateau(createPlateau({ throwCount: 4, findings: [] }))).toBe(
-    'Not enough throws yet. It takes 9 full throws filmed side-on with 2 kg, each with a distance. You have 4.',
+    'Not enough throws yet: 4 of 9. We count full throws filmed side-on with 2 kg that have a distance.',
   );
 });
 

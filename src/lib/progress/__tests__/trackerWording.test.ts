@@ -8,11 +8,11 @@ import {
 } from '../trackerWording';
 
 it.each([
-  [null, 'Too few throws yet'],
-  [0.7, '+0.7 of +1.0'],
-  [0.97, '+0.9 of +1.0'],
-  [-0.02, '+0.0 of +1.0'],
-  [-0.4, '−0.4 of +1.0'],
+  [null, 'Too early'],
+  [0.7, 'Up 0.7 of 1.0'],
+  [0.97, 'Up 0.9 of 1.0'],
+  [-0.02, 'Up 0.0 of 1.0'],
+  [-0.4, 'Down 0.4'],
 ])('shows a phase score gain of %s as "%s"', (phaseScoreGain, expectedText) => {
   expect(getPhaseScoreProgress(createTrackedFix({ phaseScoreGain })).valueText).toBe(expectedText);
 });
@@ -28,7 +28,7 @@ it.each([
 });
 
 it.each([
-  ['absent_from_top_three', 'Out of your top three twice in a row.'],
+  ['absent_from_top_three', 'It stayed out of your top three for two throws.'],
   ['phase_score_rose', 'Your release score rose by 1.0 or more.'],
   ['manual', 'You marked it as resolved.'],
 ])('says that a fix resolved by %s', (resolutionReason, expectedText) => {
