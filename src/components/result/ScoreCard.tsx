@@ -41,7 +41,13 @@ export function ScoreCard({ result }: { result: AnalysisResult }) {
           “{result.cue}”
         </AppText>
         {result.scoreChange && <ScoreChangeText {...result.scoreChange} />}
-        {tags.length > 0 && <Pill tone="overlay" label={tags.join(' · ')} style={styles.tags} />}
+        {tags.length > 0 && (
+          <View style={styles.tags}>
+            {tags.map((tag) => (
+              <Pill key={tag} tone="overlay" label={tag} style={styles.tag} />
+            ))}
+          </View>
+        )}
       </View>
     </HeroCard>
   );
@@ -69,5 +75,6 @@ const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   maxScore: { fontSize: 16 },
   text: { flex: 1, gap: spacing.xs },
-  tags: { alignSelf: 'flex-start', maxWidth: '100%' },
+  tags: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  tag: { maxWidth: '100%' },
 });

@@ -71,19 +71,26 @@ export function describeMismatch(first: AnalysisResult, second: AnalysisResult):
   return 'They were scored by different versions of Sectorline.';
 }
 
-export function describeCoverage(result: AnalysisResult): string {
+function countChecks(result: AnalysisResult): { measuredCount: number; checkCount: number } {
   const measuredCount = result.measurements.length;
-  const checkCount = measuredCount + result.unmeasuredChecks.length;
+  return { measuredCount, checkCount: measuredCount + result.unmeasuredChecks.length };
+}
+
+export function describeCoverage(result: AnalysisResult): string {
+  const { measuredCount, checkCount } = countChecks(result);
   const view = `Filmed ${CAMERA_VIEW_PHRASES[result.cameraView]}`;
   return measuredCount === checkCount
     ? `${view}: all ${checkCount} checks measured.`
     : `${view}: ${measuredCount} of ${checkCount} checks measured. Open a phase to see how to film the rest.`;
 }
 
-/** Return the facts that qualify a score: "Partial throw", "3 turns". */
-export function getThrowTags({ throwType, turnCount }: AnalysisResult): string[] {
+/** Return the facts that qualify a score: "Partial throw", "3 turns", "4 of 10 checks". */
+export function getThrowTags(result: AnalysisResult): string[] {
+  const { throwType, turnCount } = result;
+  const { measuredCount, checkCount } = countChecks(result);
   return [
     ...(throwType === 'partial' ? ['Partial throw'] : []),
     ...(turnCount ? [formatCount(turnCount, 'turn')] : []),
+    ...(measuredCount < checkCount / 2 ? [`${measuredCount} of ${checkCount} checks`] : []),
   ];
 }

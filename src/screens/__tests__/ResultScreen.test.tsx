@@ -77,6 +77,7 @@ describe('summary', () => {
     [{ scoreChange: { difference: 0.2, isWithinNoise: true } }, 'About the same as last time'],
     [{ throwType: 'partial' }, 'Partial throw'],
     [{ turnCount: 3 }, '3 turns'],
+    [{ unmeasuredChecks: Array(4).fill({ phaseName: 'entry' }) }, '3 of 7 checks'],
   ])('shows %j as "%s"', async (resultOverrides, expectedText) => {
     await renderResultScreen(resultOverrides);
 
