@@ -1,6 +1,7 @@
-import { truncateSync, writeFileSync } from 'node:fs';
+import { readFileSync, truncateSync, writeFileSync } from 'node:fs';
 
 import { chooseClip, getButton, getVisibleText, openApp, pressButton } from '../support/app';
+import { captureOnText } from '../support/captureOnText';
 import { generateClip, generatePlainClip, getSamplePath } from '../support/clips';
 import { expect, test } from '../support/fixtures';
 import { captureState } from '../support/screenshots';
@@ -68,4 +69,14 @@ test('Trim with an unusable file', async ({ page, account }) => {
     await captureState(page, `trim-${state}`);
     await pressButton(page, 'Try another clip');
   }
+});
+
+test('Trim with a file that ends after its header', async ({ page, account }) => {
+  const clipPath = generateClip('-i', getSamplePath('discus'), '-r', '5', '-movflags', 'faststart');
+  truncateSync(clipPath, readFileSync(clipPath).indexOf('mdat') + 1000);
+  await openApp(page, account);
+
+  await chooseClip(page, clipPath);
+
+  await captureOnText(page, 'It may be damaged', 'trim-truncated');
 });

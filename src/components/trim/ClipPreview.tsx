@@ -2,7 +2,7 @@ import { useEvent } from 'expo';
 import { VideoView, type VideoPlayer } from 'expo-video';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '@/components/ui';
+import { IconButton, Pill } from '@/components/ui';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 import type { RotationDeg } from '@/lib/clips/types';
@@ -16,6 +16,7 @@ interface ClipPreviewProps {
 export function ClipPreview({ player, rotationDeg }: ClipPreviewProps) {
   const styles = useThemedStyles(createStyles);
   const { isPlaying } = useEvent(player, 'playingChange', { isPlaying: player.playing });
+  const { status } = useEvent(player, 'statusChange', { status: player.status });
   const [{ width, height }, onLayout] = useLayoutSize();
   const sizeBeforeRotation =
     rotationDeg % 180 === 0 ? { width, height } : { width: height, height: width };
@@ -35,10 +36,14 @@ export function ClipPreview({ player, rotationDeg }: ClipPreviewProps) {
           surfaceType="textureView"
         />
       </View>
+      {status === 'error' && (
+        <Pill tone="overlay" icon="warning" label="Can't play. It may be damaged" />
+      )}
       <IconButton
         icon={isPlaying ? 'pause' : 'play'}
         label={isPlaying ? 'Pause' : 'Play'}
         variant="overlay"
+        disabled={status === 'error'}
         style={styles.playButton}
         onPress={() => (isPlaying ? player.pause() : player.play())}
       />

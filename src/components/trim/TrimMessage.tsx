@@ -27,7 +27,7 @@ export function TrimMessage({ validity, onShorten }: TrimMessageProps) {
       return (
         <Banner
           tone="error"
-          message={`Too long.\nTrim it to ${maximum} seconds or less.`}
+          message={`Too long. Trim it to ${maximum} seconds or less.`}
           actionLabel="Shorten"
           onAction={onShorten}
         />

@@ -11,7 +11,7 @@ export function getRejectionWording(rejection: ClipRejection): ErrorWording {
     case 'video_too_large':
       return {
         ...wording,
-        message: `This clip is ${formatMegabytes(rejection.sizeBytes)} MB and the limit is ${formatMegabytes(INPUT_LIMITS.maxVideoSizeBytes)} MB. Open it in your gallery, tap Edit, trim it to the throw and save it as a new clip.`,
+        message: `This clip is ${formatMegabytes(rejection.sizeBytes)} MB. The limit is ${formatMegabytes(INPUT_LIMITS.maxVideoSizeBytes)} MB. In your gallery, tap Edit, trim it to the throw and save a copy.`,
       };
     case 'video_too_short':
       return {
@@ -22,7 +22,7 @@ export function getRejectionWording(rejection: ClipRejection): ErrorWording {
       return {
         title: "This clip won't play",
         message:
-          "It is damaged or incomplete, or in a format that this phone can't play. Choose another copy.",
+          "The file isn't a video that this phone can read. It may be damaged or incomplete.",
       };
     case 'unsupported_format':
       return wording;

@@ -18,6 +18,14 @@ export function getUneditedClip(clip: StoredClip): EditedClip {
   return { clip, trimRange: getFullRange(clip.durationSec), rotationDeg: 0 };
 }
 
+export function hasSameEdits(first: EditedClip, second: EditedClip): boolean {
+  return (
+    first.trimRange.startSec === second.trimRange.startSec &&
+    first.trimRange.endSec === second.trimRange.endSec &&
+    first.rotationDeg === second.rotationDeg
+  );
+}
+
 export function getTrimDurationSec({ startSec, endSec }: TrimRange): number {
   return roundTrimTime(endSec - startSec);
 }

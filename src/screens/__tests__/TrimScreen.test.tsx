@@ -2,6 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { VideoView } from 'expo-video';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { getUneditedClip } from '@/lib/clips/trimRange';
 import { renderScreen } from '@/testing';
 import { advanceTime, pressButton } from '@/testing/appEvents';
 import { getVideoPlayers } from '@/testing/expoVideoMock';
@@ -115,6 +116,14 @@ describe('the preview', () => {
     expect(getVideoPlayers()[0].currentTime).toBe(1);
   });
 
+  it('says that a clip cannot be played', async () => {
+    await renderTrim();
+
+    getVideoPlayers()[0].emitStatus('error');
+
+    expect(screen.getByText("Can't play. It may be damaged")).toBeOnTheScreen();
+  });
+
   it('passes its rotation to Setup', async () => {
     const { getCurrentRoute } = await renderTrim();
     await pressButton('Rotate');
@@ -122,6 +131,41 @@ describe('the preview', () => {
     await pressButton('Continue');
 
     expect(getCurrentRoute().params.editedClip.rotationDeg).toBe(90);
+  });
+});
+
+describe('when opened from Setup', () => {
+  async function renderTrimAboveSetup() {
+    const params = getUneditedClip(createStoredClip());
+    const services = await seedUploadQueue({ drafts: [params.clip] });
+    const view = renderScreen(TrimScreen, { params, services });
+    const routes = [
+      { name: 'Setup', params: { analysisId: 'analysis-1' } },
+      { name: 'Subject', params },
+    ];
+    act(() => view.navigation.reset({ index: 1, routes }));
+    await advanceTime();
+    return view;
+  }
+
+  it('returns no clip to upload if nothing changed', async () => {
+    const { getCurrentRoute } = await renderTrimAboveSetup();
+
+    await pressButton('Continue');
+
+    expect(getCurrentRoute().params).toEqual({ analysisId: 'analysis-1' });
+  });
+
+  it('returns a changed clip', async () => {
+    const { getCurrentRoute } = await renderTrimAboveSetup();
+    await pressButton('Rotate');
+
+    await pressButton('Continue');
+
+    expect(getCurrentRoute().params).toMatchObject({
+      analysisId: 'analysis-1',
+      editedClip: { rotationDeg: 90 },
+    });
   });
 });
 
@@ -163,7 +207,7 @@ it.each([
   [{ reason: 'video_corrupt' }, /damaged or incomplete/],
   [
     { reason: 'video_too_large', sizeBytes: 150_000_001 },
-    /is 151 MB and the limit is 150 MB.*gallery/,
+    /is 151 MB\. The limit is 150 MB.*gallery/,
   ],
   [{ reason: 'video_too_short', durationSec: 1.99 }, /lasts 1.9 s/],
 ])('explains the rejection %j', async (rejection, expectedText) => {
