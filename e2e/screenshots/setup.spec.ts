@@ -9,6 +9,7 @@ const PHONE_WITH_KEYBOARD = {
   viewport: { width: 390, height: 508 },
   insets: { ...STANDARD_PHONE.insets, bottom: 0 },
 };
+const SMALL_PHONE_WITH_KEYBOARD = { ...SMALL_PHONE, viewport: { width: 320, height: 315 } };
 
 test('Setup', async ({ page, account }) => {
   const selectOption = (name: string) => page.getByRole('radio', { name, exact: true }).click();
@@ -57,4 +58,10 @@ test('Setup', async ({ page, account }) => {
   await page.getByLabel('Distance').fill('41.2');
   await page.getByLabel('Note').fill('Headwind, felt late on the block');
   await captureScreen(page, 'dark', 'setup-keyboard');
+  await page.emulateMedia({ colorScheme: 'light' });
+  await captureScreen(page, 'light', 'setup-keyboard');
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await emulatePhone(page, SMALL_PHONE_WITH_KEYBOARD);
+  await page.getByLabel('Note').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'small', 'setup-keyboard');
 });

@@ -45,8 +45,8 @@ export function CodeEntryScreen({ route }: RootStackScreenProps<'CodeEntry'>) {
         Code on its way
       </AppText>
       <AppText color="onSurfaceVariant" style={styles.instructions}>
-        Enter the six digits we sent to <AppText variant="bodyStrong">{email}</AppText>. They work
-        for {INPUT_LIMITS.signInCodeLifetimeMin} minutes.
+        Enter the six digits we sent to <AppText variant="bodyStrong">{email}</AppText>.{'\n'}They
+        work for {INPUT_LIMITS.signInCodeLifetimeMin} minutes.
       </AppText>
       <CodeInput code={code} isInvalid={isCodeRefused(verification.error)} onChange={changeCode} />
       {verification.error && <FieldError message={getErrorWording(verification.error).message} />}

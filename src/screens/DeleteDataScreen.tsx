@@ -36,7 +36,6 @@ export function DeleteDataScreen() {
     <>
       <TextField
         label={`Type ${DELETE_CONFIRMATION_WORD} to confirm`}
-        placeholder={`Type “${DELETE_CONFIRMATION_WORD}” here`}
         value={confirmation}
         onChangeText={setConfirmation}
         error={deletion.error ? getErrorWording(deletion.error).message : undefined}

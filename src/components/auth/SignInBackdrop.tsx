@@ -5,9 +5,9 @@ import { SectorMotif } from '@/components/ui';
 import { clamp } from '@/utils/geometry';
 import { backdropGradient } from '@/utils/theme';
 
-/** The motif takes the space above the title and the form, which need about this height. */
-const CONTENT_HEIGHT = 430;
-const MOTIF_SIZE = { minimum: 120, maximum: 330 };
+/** The motif takes the space above the title, a notice and the form, which need this height. */
+const CONTENT_HEIGHT = 560;
+const MOTIF_SIZE = { minimum: 100, maximum: 330 };
 
 export function SignInBackdrop() {
   const { height } = useWindowDimensions();

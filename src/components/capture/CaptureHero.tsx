@@ -37,7 +37,7 @@ export function CaptureHero({ isFirstUse }: { isFirstUse: boolean }) {
         <Banner
           tone="error"
           title="That clip couldn't be imported"
-          message="It needs free space, and signal if it's in the cloud. Check both and choose it again."
+          message="Check that your phone has free space. A clip in the cloud also needs signal."
         />
       )}
       <PermissionDialog gate={cameraGate} />

@@ -18,7 +18,7 @@ export function FilmingTips({ event, handedness, isDetailed = false }: FilmingTi
   return (
     <View style={styles.tips}>
       <FilmingDiagram event={event} handedness={handedness} />
-      <TipRow icon="phone-landscape" text={`Film side-on, from the thrower's ${handedness}`} />
+      <TipRow icon="phone-landscape" text="Film side-on, on the throwing-arm side" />
       <TipRow icon="body" text="Keep the whole body in frame" />
       <TipRow icon="timer" text={timing} />
       {isDetailed && (

@@ -11,7 +11,7 @@ import { spacing } from '@/utils/theme';
 
 const REASON_LABELS: Record<ComparisonReason, string> = {
   previous: 'Previous',
-  best_score: 'Best score',
+  best_score: 'Best',
   longest: 'Longest',
 };
 

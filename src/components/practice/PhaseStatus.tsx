@@ -11,7 +11,7 @@ import type { ColorToken } from '@/utils/theme';
 
 const PAUSE_MESSAGES: Record<PauseReason, string> = {
   user: 'Paused. Resume when you are ready.',
-  background: 'Paused, because Sectorline left the screen.',
+  background: 'Paused when you left the app.',
   cameraError: 'Paused, because the camera stopped recording.',
   storageError: "Paused. That clip couldn't be saved, so free up some space.",
 };

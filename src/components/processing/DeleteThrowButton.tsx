@@ -26,7 +26,7 @@ export function DeleteThrowButton({ analysisId }: { analysisId: string }) {
       <Dialog
         isVisible={isConfirming}
         title="Delete this throw?"
-        message="A clip that you recorded in Sectorline goes with it, for good. Your gallery isn't touched."
+        message="Its clip leaves Sectorline for good. Videos in your gallery aren't touched."
         confirmLabel="Delete"
         cancelLabel="Keep it"
         isDestructive

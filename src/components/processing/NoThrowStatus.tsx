@@ -7,6 +7,7 @@ import { useOpenCamera } from '@/hooks/useOpenCamera';
 import { useProfile } from '@/hooks/useProfile';
 import { ERROR_WORDING } from '@/lib/api/errorWording';
 import type { AnalysisDetail, NoThrowDetails } from '@/lib/api/types';
+import type { EditedClip } from '@/lib/clips/types';
 import { getNoThrowTip, isSetupMismatch } from '@/lib/processing/noThrowWording';
 import { describeRefund } from '@/lib/processing/quotaWording';
 
@@ -15,11 +16,11 @@ import { StoppedStatus } from './StoppedStatus';
 interface NoThrowStatusProps {
   analysis: AnalysisDetail;
   noThrow: NoThrowDetails;
-  /** The throw may be in a part that was trimmed off, or the clip may need rotating. */
-  hasOriginalFile: boolean;
+  /** The phone's own file: the throw may be in a part that was trimmed off, or need rotating. */
+  editedClip: EditedClip | null | undefined;
 }
 
-export function NoThrowStatus({ analysis, noThrow, hasOriginalFile }: NoThrowStatusProps) {
+export function NoThrowStatus({ analysis, noThrow, editedClip }: NoThrowStatusProps) {
   const { id, event, handedness } = analysis;
   const navigation = useNavigation();
   const { quota } = useProfile();
@@ -34,6 +35,11 @@ export function NoThrowStatus({ analysis, noThrow, hasOriginalFile }: NoThrowSta
   const [primaryAction, secondaryAction] = isClipUsable
     ? [setupAction, filmAction]
     : [filmAction, setupAction];
+
+  function openTrimAboveSetup() {
+    setupAction.onPress();
+    if (editedClip) navigation.navigate('Trim', editedClip);
+  }
 
   return (
     <StoppedStatus
@@ -54,8 +60,8 @@ export function NoThrowStatus({ analysis, noThrow, hasOriginalFile }: NoThrowSta
         tone="action"
         icon="bulb"
         message={getNoThrowTip(noThrow)}
-        actionLabel={hasOriginalFile && !isClipUsable ? 'Edit clip' : undefined}
-        onAction={setupAction.onPress}
+        actionLabel={editedClip && !isClipUsable ? 'Edit clip' : undefined}
+        onAction={openTrimAboveSetup}
       />
       <Card>
         <FilmingTips

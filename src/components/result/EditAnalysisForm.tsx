@@ -72,6 +72,7 @@ export function EditAnalysisForm({ analysis, header }: EditAnalysisFormProps) {
           control={control}
           name="distance"
           label="Distance"
+          autoFocus={analysis.distance === null}
           containerStyle={styles.column}
           {...getDistanceInputProps(units)}
         />

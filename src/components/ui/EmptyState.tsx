@@ -60,6 +60,6 @@ const styles = StyleSheet.create({
     gap: spacing.xl,
     paddingVertical: spacing.xxl,
   },
-  text: { gap: spacing.sm, maxWidth: 300 },
+  text: { gap: spacing.sm, maxWidth: 280 },
   action: { minWidth: 160, paddingHorizontal: spacing.xxl },
 });

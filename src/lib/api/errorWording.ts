@@ -29,7 +29,8 @@ export const ERROR_WORDING: Record<ApiErrorCode, ErrorWording> = {
   },
   account_deleted: {
     title: 'Account deleted',
-    message: 'This account has been deleted. Its address can sign up again within 30 days.',
+    message:
+      'This account has been deleted. It can take up to 30 days before you can sign up with this address again.',
   },
   not_found: {
     title: 'Throw not found',
@@ -44,16 +45,16 @@ export const ERROR_WORDING: Record<ApiErrorCode, ErrorWording> = {
     message: "That's too many tries for now. Wait a little and try again.",
   },
   service_unavailable: {
-    title: 'Sectorline is unavailable',
+    title: 'Service unavailable',
     message: "Sectorline isn't answering just now. Try again in a moment.",
   },
   internal_error: {
     title: 'Something went wrong',
-    message: "That didn't work, and it's nothing you did. Try again in a moment.",
+    message: 'The problem is at our end. Try again in a moment.',
   },
   wrong_code: {
     title: 'Wrong code',
-    message: "That code isn't right. Check the latest e-mail.",
+    message: "That code isn't right. Use the latest one.",
   },
   code_expired: { title: 'Code expired', message: 'That code has expired. Ask for a new one.' },
   too_many_attempts: {
@@ -73,7 +74,7 @@ export const ERROR_WORDING: Record<ApiErrorCode, ErrorWording> = {
     message: "The clip didn't reach us. Send it again.",
   },
   unsupported_format: {
-    title: 'Not an MP4 or MOV video',
+    title: 'Wrong file type',
     message: "This file isn't an MP4 or MOV video. Choose another, or record the throw in the app.",
   },
   video_corrupt: {
@@ -93,15 +94,15 @@ export const ERROR_WORDING: Record<ApiErrorCode, ErrorWording> = {
     message: `A clip can be up to ${MAX_CLIP_SEC} seconds. Trim it to one throw.`,
   },
   trim_out_of_range: {
-    title: 'Trim is outside the video',
+    title: 'Check the trim',
     message: 'The part you chose runs past the end of the video. Trim it again.',
   },
   resolution_too_high: {
-    title: 'Resolution is too high',
+    title: 'Resolution too high',
     message: "This video's picture is larger than we can read. Film at 4K or lower.",
   },
   frame_rate_too_high: {
-    title: 'Frame rate is too high',
+    title: 'Frame rate too high',
     message: 'This video has more frames a second than we can read. Film at 240 or fewer.',
   },
   no_throw_detected: {

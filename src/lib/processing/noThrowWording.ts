@@ -4,7 +4,7 @@ import { EVENT_LABELS } from '@/utils/labels';
 const TIPS: Record<NoThrowReason, string> = {
   no_person: 'Nobody was in frame. Point the camera at the thrower, and check the clip is upright.',
   too_small:
-    'The thrower was too small to measure. Zoom in, or move the phone closer if it is safe.',
+    'The thrower was too small to measure. Move closer if it is safe, or zoom in with your camera app.',
   body_cut_off:
     'Part of the body was out of frame. Move the phone back until feet and raised hand both show.',
   camera_angle:

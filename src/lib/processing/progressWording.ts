@@ -14,7 +14,7 @@ export interface ProgressWording {
 }
 
 const LEAVE_MESSAGE = 'You can leave this screen.\nThe result will be in History.';
-const KEEP_OPEN_MESSAGE = 'You can leave this screen.\nKeep Sectorline open until it has sent.';
+const KEEP_OPEN_MESSAGE = 'You can film your next throw.\nKeep the app open until this one sends.';
 
 export function getItemProgress(item: QueueItem, isOnline: boolean): ProgressWording {
   const { state, editedClip, failureCount } = item;
@@ -24,6 +24,7 @@ export function getItemProgress(item: QueueItem, isOnline: boolean): ProgressWor
       title: 'Waiting for signal',
       message: "Your throw is safe on this phone. It will send as soon as you're back online.",
       step,
+      stepDetail: 'Paused',
       indicator: 'offline',
     };
   }
@@ -48,7 +49,7 @@ export function getItemProgress(item: QueueItem, isOnline: boolean): ProgressWor
     };
   }
   const title = state.status === 'uploaded' ? 'In the queue' : 'Waiting to upload';
-  return { title, message: KEEP_OPEN_MESSAGE, step, indicator: 'waiting' };
+  return { title, message: KEEP_OPEN_MESSAGE, step, stepDetail: 'Waiting', indicator: 'waiting' };
 }
 
 export function getAnalysisProgress(status: AnalysisStatus, isOnline: boolean): ProgressWording {
@@ -70,7 +71,13 @@ export function getAnalysisProgress(status: AnalysisStatus, isOnline: boolean): 
     };
   }
   return status === 'queued'
-    ? { title: 'In the queue', message: LEAVE_MESSAGE, step, indicator: 'waiting' }
+    ? {
+        title: 'In the queue',
+        message: LEAVE_MESSAGE,
+        step,
+        stepDetail: 'Waiting',
+        indicator: 'waiting',
+      }
     : {
         title: 'Analysing your throw',
         message: LEAVE_MESSAGE,

@@ -31,6 +31,6 @@ export function describeQueueItem({ state, failureCount }: QueueItem, isOnline: 
     case 'failed':
       return getQueueErrorWording(state.errorCode).title;
     case 'cancelled':
-      return 'Upload cancelled';
+      return 'Saved on this phone';
   }
 }

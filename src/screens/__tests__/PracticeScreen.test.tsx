@@ -142,7 +142,7 @@ it('pauses when the app leaves the foreground', async () => {
 
   await sendAppToBackground();
 
-  expect(screen.getByText('Paused, because Sectorline left the screen.')).toBeOnTheScreen();
+  expect(screen.getByText('Paused when you left the app.')).toBeOnTheScreen();
 });
 
 it('submits the recording before it closes in the middle of one', async () => {

@@ -256,7 +256,7 @@ describe('a clip without a throw', () => {
 
   it.each([
     ['Film again', { name: 'Camera' }],
-    ['Edit clip', { name: 'Setup', params: { analysisId: 'analysis-1' } }],
+    ['Edit clip', { name: 'Trim' }],
     ['Change event or hand', { name: 'Setup', params: { analysisId: 'analysis-1' } }],
   ])('opens the screen for "%s"', async (action, expectedRoute) => {
     const { getCurrentRoute } = await renderFailure('no_throw_detected', {
