@@ -145,6 +145,8 @@ class ScoreChange(CamelCaseModel):
     previous_analysis_id: UUID
     difference: float
     is_within_noise: bool
+    has_skipped_throws: bool
+    """True when an unlike throw lies between the two."""
 
 
 class AnalysisResult(CamelCaseModel):

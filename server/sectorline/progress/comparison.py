@@ -27,9 +27,8 @@ DETECTABLE_CHANGE_FACTOR = 2.8
 
 def compute_score_change(analysis: Analysis) -> ScoreChange | None:
     """Compare with the athlete's previous like throw. Return None if there is none."""
-    previous = db.session.scalar(
-        _select_earlier_throws(analysis).filter_by(**_get_conditions(analysis)).limit(1)
-    )
+    earlier_throws = _select_earlier_throws(analysis)
+    previous = db.session.scalar(earlier_throws.filter_by(**_get_conditions(analysis)).limit(1))
     if previous is None or previous.score is None or analysis.score is None:
         return None
     difference = round(analysis.score - previous.score, 1)
@@ -37,6 +36,7 @@ def compute_score_change(analysis: Analysis) -> ScoreChange | None:
         previous_analysis_id=previous.id,
         difference=difference,
         is_within_noise=abs(difference) <= SCORE_NOISE,
+        has_skipped_throws=previous is not db.session.scalar(earlier_throws.limit(1)),
     )
 
 

@@ -15,7 +15,13 @@ def test_score_change_skips_unlike_throws(add_throw):
 
     change = get_result_context(add_throw(score=6.5)).score_change
 
-    assert (change.difference, change.is_within_noise) == (1.5, False)
+    assert (change.difference, change.has_skipped_throws) == (1.5, True)
+
+
+def test_score_change_from_the_last_throw_skips_none(add_throw):
+    add_throw(-1)
+
+    assert not get_result_context(add_throw()).score_change.has_skipped_throws
 
 
 def test_small_score_change_is_within_the_noise(add_throw):
