@@ -1,6 +1,6 @@
 """Serves both passes over a clip, from one decode where memory allows."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterator, Sequence, Sized
 from pathlib import Path
 
 from sectorline.engine.pose.frames import Frame, read_clip_format, read_frames, shrink_frame
@@ -17,21 +17,30 @@ class ClipReader:
         self._max_cache_bytes = max_cache_bytes
         self._cached_frames: dict[int, Frame] = {}
 
-    def scan_frames(self, frame_step: int) -> Iterator[Frame]:
+    def scan_frames(self, frame_step: int, retained_frames: Sized = ()) -> Iterator[Frame]:
         """Yield every frame_step-th frame and the last, reduced to REDUCED_PIXEL_COUNT.
 
-        Meanwhile, cache as much as fits of the end of the clip, where a throw usually is.
+        Meanwhile, cache as much as fits of the end of the clip, where a throw usually is. The
+        caller adds the frames that it keeps to retained_frames, which share the memory limit.
         """
-        frame_count = self.clip_format.frame_count
-        scanned_indices = {*range(0, frame_count, frame_step), frame_count - 1}
-        cached_indices = range(
-            max(0, frame_count - self._count_cacheable_frames(frame_step)), frame_count
+        frame_count, capacity = self.clip_format.frame_count, self._compute_frame_capacity()
+
+        def is_scanned(index: int) -> bool:
+            return index % frame_step == 0 or index == frame_count - 1
+
+        def is_cacheable(index: int) -> bool:
+            return (
+                bool(self._cached_frames) or len(retained_frames) + frame_count - index <= capacity
+            )
+
+        indices = (
+            index for index in range(frame_count) if is_scanned(index) or is_cacheable(index)
         )
-        for full_frame in read_frames(self._clip_path, sorted({*scanned_indices, *cached_indices})):
+        for full_frame in read_frames(self._clip_path, indices):
             frame = shrink_frame(full_frame, REDUCED_PIXEL_COUNT)
-            if frame.index in cached_indices:
+            if is_cacheable(frame.index):
                 self._cached_frames[frame.index] = frame
-            if frame.index in scanned_indices:
+            if is_scanned(frame.index):
                 yield frame
 
     def require_scale(self, min_scale: float) -> None:
@@ -46,10 +55,6 @@ class ClipReader:
             yield from read_frames(self._clip_path, uncached_indices)
         yield from (cache[index] for index in frame_indices if index in cache)
 
-    def _count_cacheable_frames(self, frame_step: int) -> int:
-        """The caller keeps the scanned frames, so they count against the limit but only once."""
-        pixel_count = min(
-            self.clip_format.width_px * self.clip_format.height_px, REDUCED_PIXEL_COUNT
-        )
-        capacity = self._max_cache_bytes // (BYTES_PER_PIXEL * pixel_count)
-        return (capacity * frame_step - self.clip_format.frame_count) // max(1, frame_step - 1)
+    def _compute_frame_capacity(self) -> int:
+        pixel_count = self.clip_format.width_px * self.clip_format.height_px
+        return self._max_cache_bytes // (BYTES_PER_PIXEL * min(pixel_count, REDUCED_PIXEL_COUNT))

@@ -2,7 +2,7 @@
 
 from collections.abc import Iterable, Sequence
 from concurrent.futures import Executor, Future
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from itertools import pairwise
 
 from sectorline.engine.pose.camera_motion import create_thumbnail
@@ -16,6 +16,9 @@ from sectorline.engine.pose.repeats import pair_with_originals
 from sectorline.engine.pose.samples import Sample
 from sectorline.engine.pose.sampling import MAX_DENSE_FRAME_STEP
 from sectorline.engine.pose.track import Track
+
+FrameEstimate = tuple[Frame, PosePair]
+"""A frame's thumbnail and its two poses."""
 
 # Decoding outruns inference, and a queued frame holds several megabytes.
 MAX_QUEUED_FRAME_COUNT = 8
@@ -40,11 +43,16 @@ class DensePass:
     netting_filter: NettingFilter
     track: Track
     executor: Executor
+    _futures_by_frame_index: dict[int, Future[FrameEstimate]] = field(default_factory=dict)
 
     def estimate_samples(self, reader: ClipReader, dense_indices: Sequence[int]) -> list[Sample]:
-        futures: list[Future[tuple[Frame, PosePair]]] = []
+        """A frame that an earlier call estimated is not estimated again."""
+        futures: list[Future[FrameEstimate]] = []
         for frame in self._read_distinct_frames(reader, dense_indices):
-            futures.append(self.executor.submit(self._estimate_frame, frame))
+            if frame.index not in self._futures_by_frame_index:
+                future = self.executor.submit(self._estimate_frame, frame)
+                self._futures_by_frame_index[frame.index] = future
+            futures.append(self._futures_by_frame_index[frame.index])
             if len(futures) >= MAX_QUEUED_FRAME_COUNT:
                 futures[-MAX_QUEUED_FRAME_COUNT].result()
         results = [future.result() for future in futures]
@@ -66,7 +74,7 @@ class DensePass:
                 previous = original
                 yield original
 
-    def _estimate_frame(self, frame: Frame) -> tuple[Frame, PosePair]:
+    def _estimate_frame(self, frame: Frame) -> FrameEstimate:
         region = self.track.interpolate_region(frame.index)
         pair = self.landmarker.estimate_pose_pair(frame, region, self.netting_filter)
         return create_thumbnail(frame), pair

@@ -1,8 +1,6 @@
 """Recognises repeated frames, which slow-motion replays and screen recordings are full of."""
 
 from collections.abc import Callable, Iterable, Iterator
-from itertools import groupby, islice
-from statistics import median_low
 
 import cv2
 import numpy as np
@@ -19,7 +17,6 @@ CHANGE_PERCENTILE = 99.3
 MIN_CHANGE_GREY_LEVELS = 5.0
 # An encoder keeps refining a repeated picture, by more if that picture was a large change.
 MIN_CHANGE_RATIO = 0.2
-MEASURED_RUN_COUNT = 5
 
 
 def pair_with_originals(
@@ -37,13 +34,6 @@ def pair_with_originals(
         elif (change := _measure_change(original, frame, get_region(frame.index))) >= min_change:
             original, min_change = frame, max(MIN_CHANGE_GREY_LEVELS, MIN_CHANGE_RATIO * change)
         yield frame.index, original
-
-
-def measure_repeat_length(frames: Iterable[Frame], get_region: RegionLookup) -> int:
-    """Return how many frames usually show one picture. Only the first few runs are read."""
-    original_indices = (original.index for _, original in pair_with_originals(frames, get_region))
-    runs = islice(groupby(original_indices), MEASURED_RUN_COUNT)
-    return median_low([len(list(run)) for _, run in runs] or [1])
 
 
 def _measure_change(first: Frame, second: Frame, region: Region) -> float:

@@ -1,20 +1,22 @@
 """Spends a fixed number of precise estimates on the frames that most need them."""
 
+from collections.abc import Sequence
+from statistics import median_low
+
 import numpy as np
 from numpy.typing import NDArray
 from scipy.ndimage import gaussian_filter1d
 
 from sectorline.engine.pose.activity import measure_hand_heights, measure_limb_speeds
-from sectorline.engine.pose.clip_reader import ClipReader
-from sectorline.engine.pose.repeats import measure_repeat_length
 from sectorline.engine.pose.sequence import FloatArray
 from sectorline.engine.pose.track import Track
 
-# Frames for each second of the track. A short clip gets the budget of a longer one.
-BUDGET_BY_FRAME_RATE = {30.0: 15.0, 60.0: 19.0}
-BUDGET_DURATION_RANGE_SEC = (8, 20)
+# Frames for each second that is relevant to a release, so that waiting adds nothing.
+BUDGET_BY_FRAME_RATE = {30.0: 16.0, 60.0: 24.0}
+BUDGET_DURATION_RANGE_SEC = (7.5, 20)
 MAX_DENSE_FRAME_STEP = 4
-MIN_FRAME_PRIORITY = 0.25
+MIN_FRAME_PRIORITY = 0.4
+MEASURED_STEP_COUNT = 9
 
 BUILD_UP_SEC = 1.0
 HAND_HEIGHT_SIGMA_SEC = 0.1
@@ -23,16 +25,7 @@ HAND_HEIGHT_RANGE = (0.05, 0.35)
 # The relevance of a frame by its time from a release. Most checks precede the release.
 RELEVANCE_BY_OFFSET_SEC = {-8.0: 0.0, -4.0: 0.4, -1.5: 0.9, 0.0: 1.0, 0.3: 1.0, 0.9: 0.55, 2.0: 0.0}
 # The benefit of raising the sampling rate to each value.
-BENEFIT_BY_RATE_HZ = {15.0: 1.0, 30.0: 0.68, 60.0: 0.33}
-
-
-def plan_dense_frames(reader: ClipReader, track: Track, pixel_motion: FloatArray) -> list[int]:
-    frame_rate = reader.clip_format.frame_rate
-    likelihood = estimate_release_likelihood(track, pixel_motion, frame_rate)
-    build_up_start = max(0, int(likelihood.argmax() - BUILD_UP_SEC * frame_rate))
-    build_up_frames = reader.read_frames(track.frame_span[build_up_start:].tolist())
-    repeat_length = measure_repeat_length(build_up_frames, track.interpolate_region)
-    return select_dense_frames(track.frame_span, likelihood, frame_rate, repeat_length)
+BENEFIT_BY_RATE_HZ = {15.0: 1.0, 30.0: 0.68, 60.0: 0.44}
 
 
 def estimate_release_likelihood(
@@ -67,14 +60,31 @@ def select_dense_frames(
     rates_hz = frame_rate / np.gcd(frame_span, MAX_DENSE_FRAME_STEP)
     priorities = relevance * _interpolate(rates_hz, BENEFIT_BY_RATE_HZ)
 
-    frame_budget = repeat_length * compute_frame_budget(len(frame_span) / frame_rate, frame_rate)
+    relevant_duration_sec = np.count_nonzero(relevance >= MIN_FRAME_PRIORITY) / frame_rate
+    frame_budget = repeat_length * compute_frame_budget(float(relevant_duration_sec), frame_rate)
     ranking = np.argsort(-priorities, kind="stable")[:frame_budget]
     return sorted(frame_span[ranking[priorities[ranking] >= MIN_FRAME_PRIORITY]].tolist())
+
+
+def infer_repeat_length(
+    release_index: int, dense_indices: Sequence[int], distinct_indices: Sequence[int]
+) -> int:
+    """Return how many frames show one picture before the release, or 1 if none were skipped."""
+    planned_step, distinct_step = (
+        _measure_step_before(release_index, indices)
+        for indices in (dense_indices, distinct_indices)
+    )
+    return distinct_step if distinct_step > planned_step else 1
 
 
 def compute_frame_budget(duration_sec: float, frame_rate: float) -> int:
     frames_per_sec = _interpolate(frame_rate, BUDGET_BY_FRAME_RATE)
     return round(float(frames_per_sec * np.clip(duration_sec, *BUDGET_DURATION_RANGE_SEC)))
+
+
+def _measure_step_before(release_index: int, frame_indices: Sequence[int]) -> int:
+    steps = np.diff([index for index in frame_indices if index <= release_index])
+    return int(median_low(steps[-MEASURED_STEP_COUNT:].tolist() or [1]))
 
 
 def _interpolate(values: FloatArray | float, curve: dict[float, float]) -> FloatArray:

@@ -42,7 +42,7 @@ def read_search_frames(reader: ClipReader) -> list[SearchFrame]:
     """Sample the clip at up to MAX_SEARCH_RATE_HZ, and more sparsely while nothing changes."""
     frame_step = math.ceil(reader.clip_format.frame_rate / MAX_SEARCH_RATE_HZ)
     search_frames: list[SearchFrame] = []
-    for frame in reader.scan_frames(frame_step):
+    for frame in reader.scan_frames(frame_step, retained_frames=search_frames):
         thumbnail = create_thumbnail(frame)
         if not search_frames:
             motion_mask = np.zeros_like(thumbnail.image)

@@ -47,3 +47,13 @@ def test_reduced_frames_are_used_only_at_a_sufficient_scale(tmp_path, min_scale,
     reader.require_scale(min_scale)
 
     assert [frame.scale for frame in reader.read_frames([1])] == [expected_scale]
+
+
+def test_frames_that_the_caller_retains_leave_less_room_in_the_cache(clip_path):
+    reader = ClipReader(clip_path, max_cache_bytes=160 * FRAME_BYTES)
+    list(reader.scan_frames(3, retained_frames=range(100)))
+    clip_path.unlink()
+
+    assert list_frame_numbers(reader.read_frames([100])) == [100]
+    with pytest.raises(ValueError, match="not a readable video"):
+        list(reader.read_frames([99]))

@@ -1,9 +1,8 @@
 import cv2
 import numpy as np
-import pytest
 
 from sectorline.engine.pose.region import Region
-from sectorline.engine.pose.repeats import measure_repeat_length, pair_with_originals
+from sectorline.engine.pose.repeats import pair_with_originals
 from tests.engine.pose.factories import create_frame, create_texture
 
 
@@ -51,10 +50,3 @@ def test_small_movement_of_one_limb_is_not_a_repeat():
 
 def test_still_athlete_is_sampled_more_than_twice_a_second():
     assert set(list_original_indices([create_texture()] * 30)) == {0, 12, 24}
-
-
-@pytest.mark.parametrize("repeat_length", [1, 2, 10])
-def test_repeat_length_is_measured_from_within_a_run(repeat_length):
-    images = [create_texture(seed=index // repeat_length) for index in range(1, 60)]
-
-    assert measure_repeat_length(create_frames(images), get_athlete_region) == repeat_length
