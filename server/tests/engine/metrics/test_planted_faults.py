@@ -5,14 +5,14 @@ from functools import cache
 
 import pytest
 
-from evaluation.synthetic.camera import AZIMUTH_DEG_BY_VIEW, CameraSetup
+from evaluation.synthetic.camera import CameraSetup
 from evaluation.synthetic.cases import SyntheticCase, analyse_motion, list_single_fault_cases
 from evaluation.synthetic.evaluate import MIN_SCORE_DROP, TRIPLE_FAULT_CASES
 from evaluation.synthetic.motion import Technique
 from evaluation.synthetic.projection import project_poses
 from evaluation.synthetic.throws import list_fault_keys
 from sectorline.engine.catalogue.lookup import list_checks
-from sectorline.engine.enums import CameraView, Handedness, ThrowType
+from sectorline.engine.enums import Handedness
 from sectorline.engine.report import CheckStatus, FixKind
 
 SINGLE_FAULT_CASES = list_single_fault_cases()
