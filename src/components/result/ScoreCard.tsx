@@ -53,11 +53,11 @@ export function ScoreCard({ result }: { result: AnalysisResult }) {
   );
 }
 
-function ScoreChangeText({ difference, isWithinNoise }: ScoreChange) {
+function ScoreChangeText({ difference, isWithinNoise, hasSkippedThrows }: ScoreChange) {
   if (isWithinNoise) {
     return (
       <AppText variant="detail" color="onHeroVariant">
-        About the same as last time
+        About the same as {hasSkippedThrows ? 'your last similar throw' : 'last time'}
       </AppText>
     );
   }
@@ -66,7 +66,7 @@ function ScoreChangeText({ difference, isWithinNoise }: ScoreChange) {
       <AppText variant="detailStrong" color={difference > 0 ? 'heroSuccess' : 'onHero'}>
         {formatScoreDifference(difference)}
       </AppText>{' '}
-      on your last throw
+      on your last {hasSkippedThrows ? 'similar throw' : 'throw'}
     </AppText>
   );
 }

@@ -75,6 +75,11 @@ describe('summary', () => {
     [{ scoreChange: { difference: 0.6, isWithinNoise: false } }, '+0.6 on your last throw'],
     [{ scoreChange: { difference: -1, isWithinNoise: false } }, '−1.0 on your last throw'],
     [{ scoreChange: { difference: 0.2, isWithinNoise: true } }, 'About the same as last time'],
+    [{ scoreChange: { difference: 1, hasSkippedThrows: true } }, '+1.0 on your last similar throw'],
+    [
+      { scoreChange: { isWithinNoise: true, hasSkippedThrows: true } },
+      'About the same as your last similar throw',
+    ],
     [{ throwType: 'partial' }, 'Partial throw'],
     [{ turnCount: 3 }, '3 turns'],
     [{ unmeasuredChecks: Array(4).fill({ phaseName: 'entry' }) }, '3 of 7 checks'],
