@@ -12,7 +12,7 @@ from sectorline.engine.pose.sequence import FloatArray
 from sectorline.engine.pose.track import Track
 
 # Frames for each second that is relevant to a release, so that waiting adds nothing.
-BUDGET_BY_FRAME_RATE = {30.0: 16.0, 60.0: 24.0}
+BUDGET_BY_FRAME_RATE = {30.0: 16.0, 50.0: 25.0}
 BUDGET_DURATION_RANGE_SEC = (7.5, 20)
 MAX_DENSE_FRAME_STEP = 4
 MIN_FRAME_PRIORITY = 0.4
@@ -25,7 +25,7 @@ HAND_HEIGHT_RANGE = (0.05, 0.35)
 # The relevance of a frame by its time from a release. Most checks precede the release.
 RELEVANCE_BY_OFFSET_SEC = {-8.0: 0.0, -4.0: 0.4, -1.5: 0.9, 0.0: 1.0, 0.3: 1.0, 0.9: 0.55, 2.0: 0.0}
 # The benefit of raising the sampling rate to each value.
-BENEFIT_BY_RATE_HZ = {15.0: 1.0, 30.0: 0.68, 60.0: 0.44}
+BENEFIT_BY_RATE_HZ = {15.0: 1.0, 30.0: 0.68, 50.0: 0.44}
 
 
 def estimate_release_likelihood(
