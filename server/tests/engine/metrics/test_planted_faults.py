@@ -25,7 +25,6 @@ CLEAN_CASES = [
 ]
 KNOWN_MISS_REASONS = {
     "javelin.open_shoulders": "from the rear, a true chest turn of 28 degrees reads 48",
-    "javelin.side_lean": "from the rear, the release of a leaning thrower is found 0.09 s early",
 }
 
 
