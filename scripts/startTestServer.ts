@@ -10,10 +10,9 @@ function replaceUrlPath(address: string, pathname: string): string {
   return url.href;
 }
 
-const { DATABASE_URL = 'postgresql:///', REDIS_URL = 'redis://127.0.0.1:6379' } = process.env;
 Object.assign(process.env, {
-  DATABASE_URL: replaceUrlPath(DATABASE_URL, '/sectorline_e2e'),
-  REDIS_URL: replaceUrlPath(REDIS_URL, '/1'),
+  DATABASE_URL: replaceUrlPath(process.env.DATABASE_URL ?? 'postgresql:///', '/sectorline_e2e'),
+  REDIS_URL: replaceUrlPath(process.env.REDIS_URL ?? 'redis://127.0.0.1:6379', '/1'),
   REDIS_KEY_PREFIX: 'sectorline-e2e',
   DATA_DIRECTORY: path.resolve('.cache/e2e-objects'),
   S3_BUCKET: 'sectorline-e2e',
