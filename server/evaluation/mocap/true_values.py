@@ -78,12 +78,13 @@ def _compute_true_percentages(motion: BodyMotion) -> dict[str, float]:
     recovery = _cut_interval(motion, release_sec, release_sec + RECOVERY_SEC)
 
     sweep_x_m, _, sweep_z_m = drive.compute_offset("left_ankle", "right_ankle").T
-    stance_m = (power.compute_offset("right_ankle", "left_ankle") @ TOWARD_SECTOR)[0]
+    shoulder_lead_m = (power.compute_offset("right_ankle", "shoulder") @ TOWARD_SECTOR)[0]
     drifts_m = _compute_hip_offsets(recovery, "ankle") @ RIGHTWARD
     lengths_m = {
         # The mean of the reach to the back and to the side.
         "shot.rotational_narrow_sweep": (sweep_z_m.max() - sweep_x_m.min()) / 2,
         "shot.rotational_short_drive": sweep_x_m.max(),
+        "shot.early_weight_transfer": shoulder_lead_m,
         "shot.forward_imbalance": _compute_hip_offsets(recovery, "toe")[..., 0].min(axis=0).max(),
         "shot.lateral_imbalance": max(drifts_m.min(axis=0).max(), -drifts_m.max(axis=0).min(), 0),
     }
@@ -93,10 +94,8 @@ def _compute_true_percentages(motion: BodyMotion) -> dict[str, float]:
     )
     right_z_m, left_z_m = (start.get_point(toe)[0, 2] for toe in ("right_toe", "left_toe"))
     shift_m = start.get_point("hip")[:, 2].max() - right_z_m
-    shoulder_lead_m = (power.compute_offset("right_ankle", "shoulder") @ TOWARD_SECTOR)[0]
     return {key: 100 * length_m / leg_length_m for key, length_m in lengths_m.items()} | {
         "shot.rotational_incomplete_weight_shift": 100 * shift_m / (left_z_m - right_z_m),
-        "shot.early_weight_transfer": 100 * shoulder_lead_m / stance_m,
     }
 
 

@@ -30,6 +30,8 @@ LEFT_ANKLE = (Landmark.LEFT_ANKLE,)
 RIGHT_ANKLE = (Landmark.RIGHT_ANKLE,)
 LEFT_TOE = (Landmark.LEFT_TOE,)
 RIGHT_TOE = (Landmark.RIGHT_TOE,)
+LEFT_FOOT = LEFT_ANKLE + LEFT_TOE
+RIGHT_FOOT = RIGHT_ANKLE + RIGHT_TOE
 
 LEFT_ARM = (Landmark.LEFT_SHOULDER, Landmark.LEFT_ELBOW, Landmark.LEFT_WRIST)
 RIGHT_ARM = (Landmark.RIGHT_SHOULDER, Landmark.RIGHT_ELBOW, Landmark.RIGHT_WRIST)
@@ -41,8 +43,8 @@ RELEASE_UNCERTAINTY_SEC = 0.06
 UPPER_ARM_SHARE = 0.52
 MIN_PROJECTED_SHARE = 0.6
 MIN_PROFILE_ARM_LEGS = 0.54
-MIN_STANCE_LEGS = 0.35
-"""A stance that looks narrower than this is too short a ruler for a position between the feet."""
+MIN_ARM_CONFIDENCE = 0.3
+"""A wrist with a lower heatmap confidence is hidden, and its position is a guess."""
 WORLD_LEG_LENGTH_M = 0.8
 """The pose model gives every body about this leg length in its world coordinates."""
 
@@ -98,12 +100,14 @@ class Body:
         x_px, y_px = self.compute_offset_px(HIPS, SHOULDERS).T
         return self.create_signal(np.degrees(np.arctan2(x_factor * x_px, y_px)), SHOULDERS + HIPS)
 
+    def compute_visible_lead_share(self) -> float:
+        """Return the share of a length along the throwing direction that the image shows."""
+        return abs(math.sin(math.radians(self.throw.throw_yaw_deg)))
+
     def trace_forward_lean(self) -> Signal:
         """Trace the lean towards the sector, which an oblique camera sees only a share of."""
-        visible_share = abs(math.sin(math.radians(self.throw.throw_yaw_deg)))
-        return self.trace_trunk_lean(
-            self.throw.forward_sign / max(visible_share, MIN_PROJECTED_SHARE)
-        )
+        visible_share = max(self.compute_visible_lead_share(), MIN_PROJECTED_SHARE)
+        return self.trace_trunk_lean(self.throw.forward_sign / visible_share)
 
     def trace_backward_lean(self) -> Signal:
         signal = self.trace_forward_lean()
@@ -129,7 +133,8 @@ class Body:
         return self.create_signal(np.degrees(np.arccos(cosines)), origin + point)
 
     def trace_arm_lift(self) -> Signal:
-        return self.trace_lift_angle(RIGHT_SHOULDER, RIGHT_WRIST, self.scale.arm_length_px)
+        signal = self.trace_lift_angle(RIGHT_SHOULDER, RIGHT_WRIST, self.scale.arm_length_px)
+        return signal.select_confident_samples(MIN_ARM_CONFIDENCE)
 
     def trace_upper_arm_lift(self) -> Signal:
         upper_arm_length_px = UPPER_ARM_SHARE * self.scale.arm_length_px

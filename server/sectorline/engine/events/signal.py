@@ -29,6 +29,11 @@ class Signal:
     def select_samples(self, is_reliable: NDArray[np.bool_]) -> "Signal":
         return replace(self, values=np.where(is_reliable, self.values, np.nan))
 
+    def select_confident_samples(self, min_confidence: float) -> "Signal":
+        """Test each landmark, because in their mean a clear shoulder hides a guessed wrist."""
+        confidence = self.motion.confidence[:, self.landmarks].min(axis=1)
+        return self.select_samples(confidence >= min_confidence)
+
     def observe_at(self, index: int) -> Observation:
         radius = self.motion.count_samples(MOMENT_RADIUS_SEC)
         indices = self._list_seen_indices(index - radius, index + radius)

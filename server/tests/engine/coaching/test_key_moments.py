@@ -6,6 +6,7 @@ import pytest
 from evaluation.synthetic.motion import Technique
 from evaluation.synthetic.throws import create_throw
 from sectorline.engine.enums import CameraView, ThrowType
+from sectorline.engine.events.body import LEFT_FOOT
 from sectorline.engine.events.phases import find_timeline
 from sectorline.engine.events.series import find_reversal_indices
 from sectorline.engine.events.timeline import KeyMoment
@@ -41,6 +42,18 @@ def test_rear_foot_contact_is_found_between_a_walk_in_and_a_walk_out(technique):
     assert touchdown_sec == pytest.approx(
         motion.key_moments_sec["right_touchdown"], abs=TOLERANCE_SEC
     )
+
+
+def test_front_foot_that_hovers_over_its_landing_point_has_not_landed():
+    motion = create_throw(Technique.DISCUS)
+    throw = create_recognised_throw(motion)
+    arrival_sec = motion.key_moments_sec["left_touchdown"]
+    grounded_sec = find_moment_sec(throw, KeyMoment.LEFT_TOUCHDOWN)
+    is_hovering = np.abs(throw.motion.times_sec - arrival_sec) < 0.06
+    height_px = 0.4 * throw.motion.scale.leg_length_px.mean()
+    throw.motion.xy_px[np.ix_(is_hovering, LEFT_FOOT, [1])] += height_px
+
+    assert find_moment_sec(throw, KeyMoment.LEFT_TOUCHDOWN) >= grounded_sec + 0.05
 
 
 def test_front_foot_contact_is_found_in_slow_motion():

@@ -142,6 +142,6 @@ def test_standing_throw_scores_only_the_phases_that_it_has():
 
 
 def test_fewer_than_three_measurable_checks_is_a_refusal(throw):
-    hidden = [Landmark.LEFT_HIP, Landmark.LEFT_ANKLE, Landmark.RIGHT_WRIST]
+    hidden = [Landmark.LEFT_HIP, Landmark.RIGHT_ANKLE, Landmark.RIGHT_WRIST]
 
     assert create_report(hide_landmarks(throw, hidden)).verdict == "no_throw"

@@ -73,7 +73,7 @@ def test_focused_phase_without_a_fault_says_so():
 def test_target_across_zero_is_worded_in_directions():
     target = wording.describe_target(find_check("discus.release_trunk_lean"))
 
-    assert target == "22° back to 10° forwards"
+    assert target == "20° back to 10° forwards"
 
 
 @pytest.mark.parametrize(

@@ -23,9 +23,6 @@ CLEAN_CASES = [
     for technique in Technique
     for azimuth_deg in (0, 45, 90, 270)
 ]
-KNOWN_MISS_REASONS = {
-    "javelin.open_shoulders": "from the rear, a true chest turn of 28 degrees reads 48",
-}
 
 
 @cache
@@ -54,10 +51,7 @@ def test_every_check_has_a_planted_fault(technique):
 
 
 @pytest.mark.parametrize("case", SINGLE_FAULT_CASES, ids=str)
-def test_planted_fault_is_ranked(case, request):
-    if reason := KNOWN_MISS_REASONS.get(case.fault_keys[0]):
-        request.applymarker(pytest.mark.xfail(reason=reason))
-
+def test_planted_fault_is_ranked(case):
     assert case.fault_keys[0] in list_ranked_faults(case)
 
 

@@ -90,7 +90,7 @@
   label: Leg sweep
   phase: entry
   focus_areas: [entry, footwork]
-  views: [side, rear, oblique]
+  views: [side, rear]
   weight: 3
   cause: narrow_sweep
   unit: percent
@@ -106,7 +106,7 @@
   too_low:
     elite_limit: 76
     school_limit: 54
-    fault_value: 22
+    fault_value: 29
     title: Sweep your $throw leg wider
     remark: too tight to build much turn
     explanation: >-
@@ -211,7 +211,7 @@
   cause: upper_body_leads
   unit: degrees
   unit_description: of arm swing remaining when your $block foot lands
-  noise: 20
+  noise: 25
   plausible_range: [40, 360]
   cue: Leave it behind
   observation: The discus had $value still to travel when your $block foot landed
@@ -222,7 +222,7 @@
   too_low:
     elite_limit: 210
     school_limit: 170
-    fault_value: 100
+    fault_value: 120
     title: Keep the discus back longer
     remark: so your arm had already caught up
     explanation: >-
@@ -268,20 +268,20 @@
   weight: 4
   cause: upper_body_leads
   unit: percent
-  unit_description: of your stance, from your back foot; minus is behind it
-  noise: 9
+  unit_description: of leg length, from your back foot; minus is behind it
+  noise: 8
   plausible_range: [-70, 120]
   cue: Chest over $throw knee
-  observation: Your shoulders were $direction your back foot by $value of your stance
+  observation: Your shoulders were $direction your back foot by $value of a leg length
   direction_words: [behind, ahead of]
   pass_remark: so your weight stayed back
   strength: Your weight stays back in the power position
   refinement_title: Keep your weight back
   refinement_advice: Land with your chin, $throw knee and $throw toe in one line.
   too_high:
-    elite_limit: 5
-    school_limit: 28
-    fault_value: 55
+    elite_limit: 4
+    school_limit: 24
+    fault_value: 47
     title: Stay over your $throw leg
     remark: so your weight had already gone forwards
     explanation: >-
@@ -335,7 +335,7 @@
   label: Block knee
   phase: release
   focus_areas: [block, release]
-  views: [side, oblique]
+  views: [side]
   weight: 4
   cause: soft_block
   unit: degrees
@@ -380,8 +380,8 @@
   refinement_advice: Lift your chest to the sky and keep your eyes up until the discus has gone.
   too_low:
     elite_limit: -15
-    school_limit: -22
-    fault_value: -35
+    school_limit: -20
+    fault_value: -30
     title: Get up over your front leg
     cue: Chase it out
     remark: falling away from the throw
@@ -452,7 +452,7 @@
   too_low:
     elite_limit: 87
     school_limit: 75
-    fault_value: 52
+    fault_value: 55
     title: Bring your arm up to shoulder height
     cue: Sling, don't bowl
     remark: more of a bowl than a sling
@@ -462,8 +462,8 @@
     drills: [kneeling_throw, standing_throw, half_turn_throw]
   too_high:
     elite_limit: 102
-    school_limit: 112
-    fault_value: 135
+    school_limit: 110
+    fault_value: 130
     title: Throw round, not over
     cue: Reach out wide
     remark: well above your shoulder

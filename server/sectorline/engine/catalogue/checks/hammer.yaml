@@ -114,36 +114,6 @@
       pulls you about, and it gets worse with every turn.
     drills: [wind_and_turn, counter_sit, multiple_turns]
 
-- key: hammer.entry_trunk_flexion
-  metric: entry_trunk_bend
-  label: Trunk at entry
-  phase: entry
-  focus_areas: [entry, posture]
-  views: [side, rear, oblique]
-  weight: 3
-  cause: bent_waist
-  unit: degrees
-  unit_description: from upright, towards the ball
-  noise: 6
-  plausible_range: [-40, 80]
-  cue: Chest tall
-  observation: You leaned $value $direction the ball as you entered
-  direction_words: [away from, towards]
-  pass_remark: with your back in a strong position
-  strength: Strong posture into the first turn
-  refinement_title: Keep your back tall at entry
-  refinement_advice: Reach for the ball with your arms, and leave your chest over your hips.
-  too_high:
-    elite_limit: 26
-    school_limit: 38
-    fault_value: 55
-    title: Bend your knees, not your waist
-    remark: folding at the waist
-    explanation: >-
-      You bow towards the ball as you enter. Your shoulders end up outside your feet, and the
-      hammer leads you round instead of you leading it.
-    drills: [counter_sit, stick_turns, one_arm_turns]
-
 - key: hammer.bent_arms
   metric: turn_elbow_angle
   label: Arms in the turns
@@ -223,7 +193,7 @@
   too_high:
     elite_limit: 78
     school_limit: 92
-    fault_value: 106
+    fault_value: 104
     title: Make each turn faster
     remark: so the turns added no speed
     explanation: >-
@@ -252,7 +222,7 @@
   too_high:
     elite_limit: 23
     school_limit: 32
-    fault_value: 48
+    fault_value: 46
     title: Carry your $throw foot lower
     remark: taking the long way round
     explanation: >-
@@ -310,7 +280,7 @@
   too_low:
     elite_limit: 26
     school_limit: 15
-    fault_value: 2
+    fault_value: 3
     title: Lift with your legs
     remark: so your legs added little
     explanation: >-
@@ -339,7 +309,7 @@
   too_low:
     elite_limit: 135
     school_limit: 115
-    fault_value: 92
+    fault_value: 96
     title: Finish with your hands high
     remark: cutting the delivery short
     explanation: >-
@@ -361,8 +331,8 @@
   plausible_range: [0, 100]
   cue: Stick the finish
   observation: Your hips strayed $value of a leg length outside your feet after the release
-  pass_remark: so you finished in balance
-  strength: You stay balanced after the release
+  pass_remark: so you looked balanced from this angle
+  strength: Your finish looks balanced from this angle
   refinement_title: Keep holding your finish
   refinement_advice: Stay tall over your $block leg until you have seen the hammer climb.
   too_high:

@@ -78,7 +78,7 @@
   too_low:
     elite_limit: 162
     school_limit: 145
-    fault_value: 112
+    fault_value: 120
     title: Straighten your throwing arm
     remark: which cut your pull short
     explanation: >-
@@ -107,42 +107,13 @@
   too_low:
     elite_limit: 87
     school_limit: 75
-    fault_value: 54
+    fault_value: 60
     title: Keep your hand at shoulder height
     remark: so your hand had sagged below your shoulder
     explanation: >-
       Your hand sinks behind you before the throw. That tips the point up, so you pull across the
       shaft instead of along it.
     drills: [walking_withdrawal, continuous_crossovers, approach_run_through, five_step_throw]
-
-- key: javelin.open_shoulders
-  metric: crossover_shoulder_turn
-  label: Shoulder turn
-  phase: crossovers
-  focus_areas: [crossovers, arm]
-  views: [rear]
-  weight: 3
-  cause: short_pull
-  unit: degrees
-  unit_description: from the sector; 90° is side-on
-  noise: 15
-  plausible_range: [0, 170]
-  cue: Stay side-on
-  observation: Your chest was turned $value from the sector before the plant
-  pass_remark: side-on, with the javelin behind you
-  strength: Your shoulders stay side-on in the crossovers
-  refinement_title: Keep your shoulders side-on
-  refinement_advice: Point your $block shoulder down the runway and look over it.
-  too_low:
-    elite_limit: 80
-    school_limit: 60
-    fault_value: 25
-    title: Turn your shoulders side-on
-    remark: so you were still facing the front
-    explanation: >-
-      Your chest stays facing down the runway. Your hand can't get far behind you from there, and
-      your trunk has no twist to release into the throw.
-    drills: [walking_withdrawal, continuous_crossovers, approach_run_through]
 
 - key: javelin.short_impulse_step
   metric: drive_step_length
@@ -195,7 +166,7 @@
   too_low:
     elite_limit: -27
     school_limit: -33
-    fault_value: -45
+    fault_value: -42
     title: Lean back less
     cue: Hips keep moving
     remark: so far that you stalled
@@ -206,7 +177,7 @@
   too_high:
     elite_limit: -16
     school_limit: -8
-    fault_value: 6
+    fault_value: 3
     title: Let your legs run ahead of you
     cue: Stay back
     remark: so your shoulders had caught up with your feet
@@ -265,7 +236,7 @@
   too_low:
     elite_limit: 138
     school_limit: 120
-    fault_value: 86
+    fault_value: 90
     title: Plant further out in front
     remark: too short to stop you
     explanation: >-
@@ -295,7 +266,7 @@
   too_low:
     elite_limit: 80
     school_limit: 55
-    fault_value: 15
+    fault_value: 25
     title: Plant first, then throw
     remark: so your arm had already started
     explanation: >-
@@ -324,7 +295,7 @@
   too_low:
     elite_limit: 125
     school_limit: 105
-    fault_value: 82
+    fault_value: 87
     title: Bring your elbow through high
     remark: a low, round-arm throw
     explanation: >-
@@ -396,7 +367,7 @@
   too_high:
     elite_limit: 29
     school_limit: 38
-    fault_value: 52
+    fault_value: 50
     title: Stop falling away to the $block
     remark: collapsing to the side
     explanation: >-

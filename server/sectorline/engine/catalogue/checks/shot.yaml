@@ -184,7 +184,7 @@
   label: Leg sweep
   phase: drive
   focus_areas: [drive, footwork]
-  views: [side, rear, oblique]
+  views: [side, rear]
   weight: 4
   cause: narrow_sweep
   unit: percent
@@ -200,7 +200,7 @@
   too_low:
     elite_limit: 72
     school_limit: 52
-    fault_value: 22
+    fault_value: 29
     title: Sweep your $throw leg wider
     remark: too tight to build much turn
     explanation: >-
@@ -259,7 +259,7 @@
   too_high:
     elite_limit: 116
     school_limit: 132
-    fault_value: 157
+    fault_value: 155
     title: Land on a bent $throw leg
     remark: too tall for your legs to lift
     explanation: >-
@@ -277,7 +277,7 @@
   cause: upper_body_leads
   unit: degrees
   unit_description: from the sector; 180° faces the back
-  noise: 18
+  noise: 20
   plausible_range: [0, 290]
   cue: Eyes back
   observation: Your chest was turned $value from the sector when your $block foot landed
@@ -287,8 +287,8 @@
   refinement_advice: Leave your $block arm pointing at the back of the circle as your feet land.
   too_low:
     elite_limit: 170
-    school_limit: 140
-    fault_value: 90
+    school_limit: 142
+    fault_value: 115
     title: Open your shoulders later
     remark: so you had opened early
     explanation: >-
@@ -305,20 +305,20 @@
   weight: 4
   cause: high_chest
   unit: percent
-  unit_description: of your stance, from your back foot; minus is behind it
-  noise: 9
+  unit_description: of leg length, from your back foot; minus is behind it
+  noise: 8
   plausible_range: [-70, 120]
   cue: Chest over $throw knee
-  observation: Your shoulders were $direction your back foot by $value of your stance
+  observation: Your shoulders were $direction your back foot by $value of a leg length
   direction_words: [behind, ahead of]
   pass_remark: so the shot stayed back
   strength: Your weight stays back in the power position
   refinement_title: Keep your weight back
   refinement_advice: If you dropped the shot as you land, it should fall outside your $throw foot.
   too_high:
-    elite_limit: 5
-    school_limit: 28
-    fault_value: 55
+    elite_limit: 4
+    school_limit: 24
+    fault_value: 47
     title: Stay over your $throw leg
     remark: so your weight had already gone forwards
     explanation: >-
@@ -373,7 +373,7 @@
   label: Block knee
   phase: release
   focus_areas: [block, release]
-  views: [side, oblique]
+  views: [side]
   weight: 4
   cause: soft_block
   unit: degrees
@@ -418,7 +418,7 @@
   too_low:
     elite_limit: 75
     school_limit: 57
-    fault_value: 33
+    fault_value: 37
     title: Keep your elbow up behind the shot
     remark: so it had dropped under the shot
     explanation: >-
@@ -518,7 +518,7 @@
   too_high:
     elite_limit: 0
     school_limit: 15
-    fault_value: 36
+    fault_value: 32
     title: Catch your balance at the board
     remark: so you were toppling forwards
     explanation: >-

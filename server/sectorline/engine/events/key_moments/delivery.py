@@ -3,7 +3,7 @@
 import numpy as np
 
 from sectorline.engine.enums import ThrowType
-from sectorline.engine.events.body import HIPS, LEFT_ANKLE, LEFT_TOE, RIGHT_ANKLE, RIGHT_TOE, Body
+from sectorline.engine.events.body import HIPS, LEFT_FOOT, RIGHT_FOOT, Body
 from sectorline.engine.events.observation import UnmeasuredReason
 from sectorline.engine.events.series import (
     find_first_index,
@@ -29,7 +29,7 @@ MIN_LEAD_IN_SEC = 0.4
 
 def trace_stride_legs(body: Body) -> FloatArray:
     """Return how far the left foot is ahead of the right. An ankle alone moves in a pivot."""
-    stride_legs = body.estimate_lead_legs(RIGHT_ANKLE + RIGHT_TOE, LEFT_ANKLE + LEFT_TOE)
+    stride_legs = body.estimate_lead_legs(RIGHT_FOOT, LEFT_FOOT)
     return smooth_series(body.motion, stride_legs)
 
 

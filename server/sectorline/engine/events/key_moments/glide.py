@@ -5,6 +5,7 @@ import numpy as np
 from sectorline.engine.enums import CameraView, ThrowType
 from sectorline.engine.events.body import LEFT_ANKLE, RIGHT_ANKLE, Body
 from sectorline.engine.events.key_moments.delivery import (
+    estimate_left_touchdown_index,
     find_finish_indices,
     find_standing_timeline,
     find_stride_fraction_index,
@@ -28,6 +29,7 @@ MIN_KICK_LEGS = 0.3
 GATHERED_TOLERANCE_LEGS = 0.1
 TOE_OFF_STRIDE_FRACTION = 0.9
 LANDED_LIFT_FRACTION = 0.14
+DESCENT_SEC = 0.02
 RIGHT_TOUCHDOWN_FRACTION = 0.65
 """The right foot skims the ground, so its landing is timed between toe-off and left touchdown."""
 START_SEC = 0.8
@@ -47,7 +49,8 @@ def find_glide_timeline(body: Body) -> Timeline:
     # A pan is sideways, so the ankle's own height is steadier than its height above the other.
     height_px = smooth_series(body.motion, body.motion.get_point_px(*LEFT_ANKLE)[:, 1])
     top_index = find_max_index(height_px, crouch_index, planted_index)
-    left_touchdown_index = _find_left_touchdown_index(height_px, top_index, planted_index)
+    lowered_index = _find_lowered_index(height_px, top_index, planted_index)
+    left_touchdown_index = estimate_left_touchdown_index(body, lowered_index, DESCENT_SEC)
     toe_off_index = min(
         find_stride_fraction_index(stride_legs, crouch_index, split_index, TOE_OFF_STRIDE_FRACTION),
         top_index,
@@ -80,8 +83,8 @@ def _find_largest_rise(values: FloatArray, first_index: int, last_index: int) ->
     return find_min_index(values, first_index, top_index), top_index
 
 
-def _find_left_touchdown_index(height_px: FloatArray, top_index: int, planted_index: int) -> int:
-    """Return when the left ankle has dropped from the top of the kick to the ground."""
+def _find_lowered_index(height_px: FloatArray, top_index: int, planted_index: int) -> int:
+    """Return when the left ankle has dropped from the top of the kick nearly to the ground."""
     ground_index = find_min_index(height_px, top_index, planted_index)
     threshold_px = np.interp(LANDED_LIFT_FRACTION, (0, 1), height_px[[ground_index, top_index]])
     return find_first_index(height_px <= threshold_px, top_index, ground_index)

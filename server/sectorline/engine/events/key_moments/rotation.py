@@ -6,8 +6,8 @@ left foot goes to the front. So the stride has a maximum, a minimum and a final 
 
 import numpy as np
 
-from sectorline.engine.enums import CameraView, ThrowType
-from sectorline.engine.events.body import LEFT_TOE, RIGHT_TOE, Body
+from sectorline.engine.enums import ThrowType
+from sectorline.engine.events.body import LEFT_FOOT, RIGHT_FOOT, Body
 from sectorline.engine.events.key_moments.delivery import (
     estimate_left_touchdown_index,
     explain_missing_start,
@@ -39,7 +39,7 @@ MIN_WIND_UP_SEC = 0.1
 PLANTED_FRACTION = 0.75
 """Of the time from the step to the release. Later, the pivot of the right foot moves its ankle."""
 SETTLED_RADIUS_LEGS = 0.17
-DESCENT_SEC = 0.055
+DESCENT_SEC = 0.04
 MIN_FULL_TURN_DEG = 490.0
 """The chest turns 540 degrees from the back of the circle, plus its backswing."""
 RIGHT_TOUCHDOWN_STRIDE_FRACTION = 0.15
@@ -55,7 +55,7 @@ def find_rotation_timeline(body: Body) -> Timeline:
     if step_index is None:
         return find_standing_timeline(body)
 
-    left_touchdown_index = _find_left_touchdown_index(body, stride_legs, step_index)
+    left_touchdown_index = _find_left_touchdown_index(body, step_index)
     indices = {
         KeyMoment.RIGHT_TOUCHDOWN: find_stride_fraction_index(
             stride_legs, step_index, left_touchdown_index, RIGHT_TOUCHDOWN_STRIDE_FRACTION
@@ -87,16 +87,12 @@ def _find_step_index(body: Body, stride_legs: FloatArray) -> int | None:
     return find_min_index(stride_legs, level_index, crossed_index)
 
 
-def _find_left_touchdown_index(body: Body, stride_legs: FloatArray, step_index: int) -> int:
+def _find_left_touchdown_index(body: Body, step_index: int) -> int:
+    """Watch the foot settle in both image axes: it can reach the front while still knee-high."""
     planted_index = interpolate_index(step_index, body.throw.release_index, PLANTED_FRACTION)
-    if body.throw.camera_view is CameraView.REAR:
-        # The model's depth lags the foot, so watch the toe settle in the image instead.
-        offsets_legs = body.compute_offset_legs(RIGHT_TOE, LEFT_TOE).T
-        path_legs = np.column_stack([smooth_series(body.motion, axis) for axis in offsets_legs])
-        remaining_legs = compute_length(path_legs - path_legs[planted_index])
-    else:
-        planted_index = find_max_index(stride_legs, step_index, planted_index)
-        remaining_legs = stride_legs[planted_index] - stride_legs
+    offsets_legs = body.compute_offset_legs(RIGHT_FOOT, LEFT_FOOT).T
+    path_legs = np.column_stack([smooth_series(body.motion, axis) for axis in offsets_legs])
+    remaining_legs = compute_length(path_legs - path_legs[planted_index])
     open_index = find_last_index(remaining_legs > SETTLED_RADIUS_LEGS, step_index, planted_index)
     return estimate_left_touchdown_index(body, open_index, DESCENT_SEC)
 

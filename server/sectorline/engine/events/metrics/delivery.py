@@ -10,7 +10,7 @@ from sectorline.engine.events.body import (
     HIPS,
     LEFT_ANKLE,
     LEFT_LEG,
-    MIN_STANCE_LEGS,
+    MIN_PROJECTED_SHARE,
     RIGHT_ANKLE,
     RIGHT_LEG,
     SHOULDERS,
@@ -24,6 +24,8 @@ from sectorline.engine.events.timeline import KeyMoment, Timeline, interpolate_i
 
 LANDING_FRACTION = 0.4
 """The share of the delivery in which both feet are still where they landed."""
+STANDING_LOAD_FRACTION = 0.6
+"""A standing delivery starts from rest, so the right knee stays bent for this share of it."""
 IMAGE_LEFT_SIGN = -1.0
 RELEASE_LAG_SEC = 0.03
 FINAL_PULL_SEC = 0.1
@@ -39,8 +41,10 @@ def measure_drive_step_length(body: Body, timeline: Timeline) -> Observation:
 
 def measure_power_knee_angle(body: Body, timeline: Timeline) -> Observation:
     """The deepest bend of the right knee from its landing into the delivery."""
-    landing = (timeline.get_index(KeyMoment.RIGHT_TOUCHDOWN), _get_landing_range(timeline)[1])
-    return observe_knee_bend(body, [RIGHT_LEG], *landing)
+    delivery = timeline.get_range(KeyMoment.LEFT_TOUCHDOWN, KeyMoment.RELEASE)
+    fraction = STANDING_LOAD_FRACTION if timeline.has_fixed_feet else LANDING_FRACTION
+    first_index = timeline.get_index(KeyMoment.RIGHT_TOUCHDOWN)
+    return observe_knee_bend(body, [RIGHT_LEG], first_index, interpolate_index(*delivery, fraction))
 
 
 def measure_stance_length(body: Body, timeline: Timeline) -> Observation:
@@ -50,12 +54,12 @@ def measure_stance_length(body: Body, timeline: Timeline) -> Observation:
 
 
 def measure_shoulder_position(body: Body, timeline: Timeline) -> Observation:
-    """Where the shoulders are between the right ankle and the left, as the left foot lands."""
-    stance_legs = measure_stance_length(body, timeline).value / PERCENT
-    if stance_legs < MIN_STANCE_LEGS:
+    """How far the shoulders are ahead of the right ankle as the left foot lands."""
+    visible_share = body.compute_visible_lead_share()
+    if visible_share < MIN_PROJECTED_SHARE:
         raise UnmeasurableError(UnmeasuredReason.FORESHORTENED)
-    position = body.compute_lead_legs(RIGHT_ANKLE, SHOULDERS) / stance_legs
-    signal = body.create_signal(PERCENT * position, SHOULDERS + ANKLES)
+    lead_legs = body.compute_lead_legs(RIGHT_ANKLE, SHOULDERS) / visible_share
+    signal = body.create_signal(PERCENT * lead_legs, SHOULDERS + RIGHT_ANKLE)
     return signal.observe_moment(timeline.get_index(KeyMoment.LEFT_TOUCHDOWN))
 
 

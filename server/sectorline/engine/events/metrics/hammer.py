@@ -26,10 +26,12 @@ from sectorline.engine.events.knee_bend import observe_knee_bend
 from sectorline.engine.events.observation import Observation, UnmeasurableError, UnmeasuredReason
 from sectorline.engine.events.series import find_max_index, smooth_series
 from sectorline.engine.events.signal import PERCENT
-from sectorline.engine.events.timeline import KeyMoment, Timeline, interpolate_index
+from sectorline.engine.events.timeline import KeyMoment, Timeline
 
 PROFILE_RADIUS_SEC = 0.08
 LIFT_MARGIN_SEC = 0.12
+MIN_ELBOW_ANGLE_CONFIDENCE = 0.5
+"""Below this heatmap confidence, a straight arm behind netting reads up to 40 degrees bent."""
 MAX_TURN_TIME_CHANGE = 1.6
 """A larger factor between consecutive turns means that tracking lost or invented a turn."""
 
@@ -63,14 +65,6 @@ def measure_hammer_entry_knee_angle(body: Body, timeline: Timeline) -> Observati
     """The deepest bend of the straighter knee in the entry."""
     entry = timeline.get_range(KeyMoment.ENTRY_START, KeyMoment.RIGHT_TOE_OFF)
     return observe_knee_bend(body, LEGS, *entry)
-
-
-def measure_entry_trunk_bend(body: Body, timeline: Timeline) -> Observation:
-    """The trunk's lean towards the hands when the second half of the entry is most in profile."""
-    entry = timeline.get_range(KeyMoment.ENTRY_START, KeyMoment.RIGHT_TOE_OFF)
-    index = _find_profile_index(body, interpolate_index(*entry, 0.5), entry[1])
-    hands_sign = np.sign(body.compute_offset_px(SHOULDERS, WRISTS)[index, 0])
-    return body.trace_trunk_lean(hands_sign).observe_at(index)
 
 
 def measure_turn_elbow_angle(body: Body, timeline: Timeline) -> Observation:
@@ -134,13 +128,10 @@ def measure_finish_arm_angle(body: Body, timeline: Timeline) -> Observation:
     return signal.observe_max(*timeline.get_range(KeyMoment.RELEASE, KeyMoment.RECOVERY_END))
 
 
-def _find_profile_index(body: Body, first_index: int, last_index: int) -> int:
-    hands_px = smooth_series(body.motion, body.compute_offset_px(SHOULDERS, WRISTS)[:, 0])
-    return find_max_index(np.abs(hands_px), first_index, last_index)
-
-
 def _observe_profile_elbow(body: Body, first_index: int, last_index: int) -> Observation:
-    return _observe_straighter_elbow(body, _find_profile_index(body, first_index, last_index))
+    hands_px = smooth_series(body.motion, body.compute_offset_px(SHOULDERS, WRISTS)[:, 0])
+    profile_index = find_max_index(np.abs(hands_px), first_index, last_index)
+    return _observe_straighter_elbow(body, profile_index)
 
 
 def _observe_straighter_elbow(body: Body, index: int) -> Observation:
@@ -149,6 +140,7 @@ def _observe_straighter_elbow(body: Body, index: int) -> Observation:
     observations = []
     for arm in (LEFT_ARM, RIGHT_ARM):
         signal = body.trace_joint_angle(arm).select_samples(body.is_arm_in_profile(arm))
+        signal = signal.select_confident_samples(MIN_ELBOW_ANGLE_CONFIDENCE)
         with suppress(UnmeasurableError):
             observations.append(signal.observe_max(index - radius, index))
         with suppress(UnmeasurableError):

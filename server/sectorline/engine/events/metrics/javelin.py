@@ -3,7 +3,7 @@
 import numpy as np
 from numpy.typing import NDArray
 
-from sectorline.engine.events.body import RIGHT_ARM, RIGHT_SHOULDER, RIGHT_WRIST, SHOULDERS, Body
+from sectorline.engine.events.body import RIGHT_ARM, RIGHT_SHOULDER, RIGHT_WRIST, Body
 from sectorline.engine.events.metrics import delivery
 from sectorline.engine.events.observation import Observation, UnmeasurableError, UnmeasuredReason
 from sectorline.engine.events.series import smooth_series
@@ -44,13 +44,6 @@ def measure_withdrawn_elbow_angle(body: Body, timeline: Timeline) -> Observation
 def measure_withdrawn_arm_angle(body: Body, timeline: Timeline) -> Observation:
     """The usual lift of the throwing arm in the last crossover."""
     return body.trace_arm_lift().observe_median(*_get_crossover_range(timeline))
-
-
-def measure_crossover_shoulder_turn(body: Body, timeline: Timeline) -> Observation:
-    """How far the chest faces from the sector in the last crossover. It uses the model's depth."""
-    crossover = _get_crossover_range(timeline)
-    signal = body.create_signal(body.compute_chest_turn_deg(crossover[1]), SHOULDERS)
-    return signal.observe_median(*crossover)
 
 
 def measure_landing_trunk_lean(body: Body, timeline: Timeline) -> Observation:

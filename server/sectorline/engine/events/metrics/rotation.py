@@ -9,7 +9,6 @@ from sectorline.engine.events.body import (
     LEFT_ANKLE,
     LEFT_LEG,
     LEFT_TOE,
-    MIN_STANCE_LEGS,
     RIGHT_ANKLE,
     RIGHT_SHOULDER,
     RIGHT_TOE,
@@ -32,6 +31,8 @@ from sectorline.engine.motion.geometry import compute_length
 
 MIN_ARM_SWING_LEGS = 0.3
 BACKSWING_RADIUS_SEC = 0.15
+MIN_STANCE_LEGS = 0.35
+"""A narrower projected stance is too small a denominator for a position between the feet."""
 PIVOT_START_FRACTION = -0.5
 """The left foot starts to pivot before the right lifts, by this share of single support."""
 
