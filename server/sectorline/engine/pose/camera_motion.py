@@ -1,7 +1,5 @@
 """Measures the camera's pan from the motion of the background."""
 
-from dataclasses import replace
-
 import cv2
 import numpy as np
 
@@ -16,16 +14,15 @@ MIN_FEATURE_COUNT = 8
 MIN_FEATURE_QUALITY = 0.002
 MIN_FEATURE_DISTANCE_PX = 12
 FLOW_WINDOW_PX = (11, 11)
-MAX_FLOW_ERROR = 12
+MAX_FLOW_ERROR = 10
 MAX_STATIC_SHIFT_PX = 0.1
 MIN_PANNING_FRACTION = 0.35
 BODY_RADIUS_PER_REGION_SIDE = 0.4
 
 
 def create_thumbnail(frame: Frame) -> Frame:
-    """Return a small greyscale copy, the same for a full-size frame as for its reduced one."""
-    small = shrink_frame(shrink_frame(frame, REDUCED_PIXEL_COUNT), THUMBNAIL_PIXEL_COUNT)
-    return replace(small, image=cv2.cvtColor(small.image, cv2.COLOR_BGR2GRAY))
+    """Return a small copy, the same for a full-size frame as for its reduced one."""
+    return shrink_frame(shrink_frame(frame, REDUCED_PIXEL_COUNT), THUMBNAIL_PIXEL_COUNT)
 
 
 def estimate_camera_shift_px(
@@ -49,18 +46,18 @@ def estimate_camera_shift_px(
 def _compute_background_flow_px(
     previous: Frame, current: Frame, athlete: Region | None
 ) -> FloatArray:
-    mask = np.full_like(previous.image, 255)
+    mask = np.full_like(previous.luma, 255)
     if athlete is not None:
         centre_px = np.rint(athlete.centre_px * previous.scale).astype(int).tolist()
         radius_px = round(BODY_RADIUS_PER_REGION_SIDE * athlete.side_px * previous.scale)
         cv2.circle(mask, centre_px, radius_px, 0, cv2.FILLED)
     features = cv2.goodFeaturesToTrack(
-        previous.image, MAX_FEATURE_COUNT, MIN_FEATURE_QUALITY, MIN_FEATURE_DISTANCE_PX, mask=mask
+        previous.luma, MAX_FEATURE_COUNT, MIN_FEATURE_QUALITY, MIN_FEATURE_DISTANCE_PX, mask=mask
     )
     if features is None:
         return np.empty((0, 2))
     matches, is_found, errors = cv2.calcOpticalFlowPyrLK(
-        previous.image, current.image, features, np.empty_like(features), winSize=FLOW_WINDOW_PX
+        previous.luma, current.luma, features, np.empty_like(features), winSize=FLOW_WINDOW_PX
     )
     is_reliable = (is_found.ravel() == 1) & (errors.ravel() < MAX_FLOW_ERROR)
     return np.asarray((matches - features).reshape(-1, 2)[is_reliable], dtype=float)

@@ -1,13 +1,18 @@
 """Serves both passes over a clip, from one decode where memory allows."""
 
-from collections.abc import Iterator, Sequence, Sized
+from collections.abc import Iterator, Sequence
+from dataclasses import replace
 from pathlib import Path
 
-from sectorline.engine.pose.frames import Frame, read_clip_format, read_frames, shrink_frame
+import numpy as np
+from numpy.typing import NDArray
+
+from sectorline.engine.pose.decoding import read_clip_format, read_frames
+from sectorline.engine.pose.frames import Frame, shrink_frame
 
 REDUCED_PIXEL_COUNT = 960 * 540
 MAX_CACHE_BYTES = 380_000_000
-BYTES_PER_PIXEL = 3
+BYTES_PER_PIXEL = 1.5
 
 
 class ClipReader:
@@ -17,30 +22,26 @@ class ClipReader:
         self._max_cache_bytes = max_cache_bytes
         self._cached_frames: dict[int, Frame] = {}
 
-    def scan_frames(self, frame_step: int, retained_frames: Sized = ()) -> Iterator[Frame]:
+    def scan_frames(self, frame_step: int) -> Iterator[Frame]:
         """Yield every frame_step-th frame and the last, reduced to REDUCED_PIXEL_COUNT.
 
-        Meanwhile, cache as much as fits of the end of the clip, where a throw usually is. The
-        caller adds the frames that it keeps to retained_frames, which share the memory limit.
+        The memory that these leave caches the end of the clip, where a throw usually is.
         """
-        frame_count, capacity = self.clip_format.frame_count, self._compute_frame_capacity()
+        frame_count, frame_bytes = self.clip_format.frame_count, self._compute_frame_bytes()
+        scanned_indices = {*range(0, frame_count, frame_step), frame_count - 1}
+        stored_indices, first_cached_index = set(scanned_indices), frame_count
+        while first_cached_index > 0 and len(stored_indices) < self._max_cache_bytes // frame_bytes:
+            first_cached_index -= 1
+            stored_indices.add(first_cached_index)
 
-        def is_scanned(index: int) -> bool:
-            return index % frame_step == 0 or index == frame_count - 1
-
-        def is_cacheable(index: int) -> bool:
-            return (
-                bool(self._cached_frames) or len(retained_frames) + frame_count - index <= capacity
-            )
-
-        indices = (
-            index for index in range(frame_count) if is_scanned(index) or is_cacheable(index)
-        )
-        for full_frame in read_frames(self._clip_path, indices):
-            frame = shrink_frame(full_frame, REDUCED_PIXEL_COUNT)
-            if is_cacheable(frame.index):
+        # The allocator returns one large block to the system, but would keep many small ones.
+        buffers = np.empty((len(stored_indices), frame_bytes), np.uint8)
+        full_frames = read_frames(self._clip_path, sorted(stored_indices))
+        for full_frame, buffer in zip(full_frames, buffers, strict=False):
+            frame = _copy_to_buffer(shrink_frame(full_frame, REDUCED_PIXEL_COUNT), buffer)
+            if frame.index >= first_cached_index:
                 self._cached_frames[frame.index] = frame
-            if is_scanned(frame.index):
+            if frame.index in scanned_indices:
                 yield frame
 
     def require_scale(self, min_scale: float) -> None:
@@ -55,6 +56,15 @@ class ClipReader:
             yield from read_frames(self._clip_path, uncached_indices)
         yield from (cache[index] for index in frame_indices if index in cache)
 
-    def _compute_frame_capacity(self) -> int:
+    def _compute_frame_bytes(self) -> int:
         pixel_count = self.clip_format.width_px * self.clip_format.height_px
-        return self._max_cache_bytes // (BYTES_PER_PIXEL * min(pixel_count, REDUCED_PIXEL_COUNT))
+        return int(BYTES_PER_PIXEL * min(pixel_count, REDUCED_PIXEL_COUNT))
+
+
+def _copy_to_buffer(frame: Frame, buffer: NDArray[np.uint8]) -> Frame:
+    copies = []
+    for plane in (frame.luma, *frame.chroma):
+        copies.append(buffer[: plane.size].reshape(plane.shape))
+        copies[-1][:] = plane
+        buffer = buffer[plane.size :]
+    return replace(frame, luma=copies[0], chroma=copies[1:])

@@ -7,8 +7,9 @@ from pathlib import Path
 import numpy as np
 from scipy.special import expit
 
+from sectorline.engine.pose.cropping import crop_rgb
 from sectorline.engine.pose.frames import Frame
-from sectorline.engine.pose.region import Region, crop_region
+from sectorline.engine.pose.region import Region
 from sectorline.engine.pose.runtime import TfliteModel
 from sectorline.engine.pose.sequence import FloatArray
 
@@ -39,7 +40,7 @@ class PersonDetector:
         return merge_detections(detections)
 
     def _detect_in_tile(self, frame: Frame, tile: Region) -> Iterator[Detection]:
-        crop = crop_region(frame, tile, INPUT_SIDE_PX)
+        crop = crop_rgb(frame, tile, INPUT_SIDE_PX)
         boxes, logits = self._model.run_inference(crop.astype(np.float32) / 127.5 - 1)
         scores = expit(logits[:, 0])
         for index in np.flatnonzero(scores >= MIN_DETECTION_SCORE):

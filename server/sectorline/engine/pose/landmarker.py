@@ -8,10 +8,11 @@ import numpy as np
 from cv2.typing import MatLike
 from scipy.special import expit
 
+from sectorline.engine.pose.cropping import crop_rgb
 from sectorline.engine.pose.frames import Frame
 from sectorline.engine.pose.netting import NettingFilter, apply_netting_filter
 from sectorline.engine.pose.pose import Pose, PosePair
-from sectorline.engine.pose.region import Region, crop_region
+from sectorline.engine.pose.region import Region
 from sectorline.engine.pose.runtime import Tensor, TfliteModel
 from sectorline.engine.pose.sequence import LANDMARK_COUNT, OPPOSITE_INDICES, FloatArray
 
@@ -73,7 +74,7 @@ class Landmarker:
 
 
 def _prepare_crop(frame: Frame, region: Region, netting_filter: NettingFilter) -> MatLike:
-    return apply_netting_filter(crop_region(frame, region, INPUT_SIDE_PX), netting_filter)
+    return apply_netting_filter(crop_rgb(frame, region, INPUT_SIDE_PX), netting_filter)
 
 
 def _refine_with_heatmaps(points: FloatArray, heatmaps: Tensor) -> tuple[FloatArray, FloatArray]:

@@ -3,11 +3,8 @@
 import math
 from dataclasses import dataclass, replace
 
-import cv2
 import numpy as np
-from cv2.typing import MatLike
 
-from sectorline.engine.pose.frames import Frame, halve_image
 from sectorline.engine.pose.sequence import FloatArray
 
 # BlazePose expects a square 1.25 times as wide as the circle that encloses the body.
@@ -15,8 +12,6 @@ REGION_SIDE_PER_BODY_RADIUS = 2.5
 TOLERATED_DISTANCE = 0.09
 TOLERATED_SIDE_RATIO = 1.2
 TOLERATED_ANGLE_RAD = math.radians(22)
-MAX_UNFILTERED_STEP_PX = 1.8
-UNIT_SQUARE = np.array([[0.0, 0.0], [0.0, 1.0], [1.0, 0.0], [1.0, 1.0]])
 
 
 @dataclass(frozen=True)
@@ -68,33 +63,3 @@ class Region:
 
 def compute_size_similarity(first_side_px: float, second_side_px: float) -> float:
     return min(first_side_px, second_side_px) / max(first_side_px, second_side_px)
-
-
-def crop_region(frame: Frame, region: Region, crop_side_px: int) -> MatLike:
-    """Return region as an upright RGB square, black where it leaves the frame."""
-    corners_px = region.map_to_frame(UNIT_SQUARE) * frame.scale
-    left, top = np.floor(corners_px.min(axis=0)).clip(0).astype(int)
-    right, bottom = np.ceil(corners_px.max(axis=0)).clip(0).astype(int)
-    window = frame.image[top:bottom, left:right]
-    if window.size == 0:
-        return np.zeros((crop_side_px, crop_side_px, 3), np.uint8)
-
-    # warpAffine does not filter, so a large reduction would alias netting into broad stripes.
-    step_px = region.side_px * frame.scale / crop_side_px
-    reduction = 1
-    while step_px / reduction > MAX_UNFILTERED_STEP_PX and min(window.shape[:2]) > 1:
-        window = halve_image(window)
-        reduction *= 2
-
-    # OpenCV puts pixel centres on integer coordinates; ours are half a pixel further on.
-    first_pixel_px = region.map_to_frame(np.full(2, 0.5 / crop_side_px)) * frame.scale - (left, top)
-    crop_to_window = np.column_stack(
-        [region.rotation * step_px / reduction, first_pixel_px / reduction - 0.5]
-    )
-    crop = cv2.warpAffine(
-        window,
-        crop_to_window,
-        (crop_side_px, crop_side_px),
-        flags=cv2.INTER_LINEAR | cv2.WARP_INVERSE_MAP,
-    )
-    return cv2.cvtColor(crop, cv2.COLOR_BGR2RGB)

@@ -5,8 +5,9 @@ from collections.abc import Callable, Iterable, Iterator
 import cv2
 import numpy as np
 
+from sectorline.engine.pose.cropping import crop_luma
 from sectorline.engine.pose.frames import Frame
-from sectorline.engine.pose.region import Region, crop_region
+from sectorline.engine.pose.region import Region
 from sectorline.engine.pose.search_frames import MAX_UNCHANGED_INTERVAL_SEC
 
 RegionLookup = Callable[[int], Region]
@@ -14,7 +15,7 @@ RegionLookup = Callable[[int], Region]
 
 CROP_SIDE_PX = 32
 CHANGE_PERCENTILE = 99.3
-MIN_CHANGE_GREY_LEVELS = 5.0
+MIN_CHANGE_GREY_LEVELS = 4.5
 # An encoder keeps refining a repeated picture, by more if that picture was a large change.
 MIN_CHANGE_RATIO = 0.2
 
@@ -37,8 +38,5 @@ def pair_with_originals(
 
 
 def _measure_change(first: Frame, second: Frame, region: Region) -> float:
-    first_crop, second_crop = (
-        cv2.cvtColor(crop_region(frame, region, CROP_SIDE_PX), cv2.COLOR_RGB2GRAY)
-        for frame in (first, second)
-    )
+    first_crop, second_crop = (crop_luma(frame, region, CROP_SIDE_PX) for frame in (first, second))
     return float(np.percentile(cv2.absdiff(first_crop, second_crop).astype(int), CHANGE_PERCENTILE))

@@ -7,7 +7,8 @@ from dataclasses import dataclass
 import numpy as np
 
 from sectorline.engine.pose.camera_motion import estimate_camera_shift_px
-from sectorline.engine.pose.frames import ClipFormat, Frame
+from sectorline.engine.pose.decoding import ClipFormat
+from sectorline.engine.pose.frames import Frame
 from sectorline.engine.pose.pose import Pose
 from sectorline.engine.pose.sequence import LANDMARK_COUNT, PoseSequence
 

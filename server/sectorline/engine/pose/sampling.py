@@ -12,7 +12,7 @@ from sectorline.engine.pose.sequence import FloatArray
 from sectorline.engine.pose.track import Track
 
 # Frames for each second that is relevant to a release, so that waiting adds nothing.
-BUDGET_BY_FRAME_RATE = {30.0: 16.0, 50.0: 25.0}
+BUDGET_BY_FRAME_RATE = {30.0: 16.0, 50.0: 21.0}
 BUDGET_DURATION_RANGE_SEC = (7.5, 20)
 MAX_DENSE_FRAME_STEP = 4
 MIN_FRAME_PRIORITY = 0.4

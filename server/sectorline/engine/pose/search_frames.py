@@ -14,7 +14,7 @@ from sectorline.engine.pose.region import Region
 from sectorline.engine.pose.sequence import FloatArray
 
 MAX_SEARCH_RATE_HZ = 11
-MIN_CHANGE_GREY_LEVELS = 16
+MIN_CHANGE_GREY_LEVELS = 14
 MIN_CHANGED_PIXEL_COUNT = 8
 MAX_UNCHANGED_INTERVAL_SEC = 0.39
 BODY_HALF_SIZE_PER_REGION_SIDE = np.array([0.2, 0.35])
@@ -42,10 +42,10 @@ def read_search_frames(reader: ClipReader) -> list[SearchFrame]:
     """Sample the clip at up to MAX_SEARCH_RATE_HZ, and more sparsely while nothing changes."""
     frame_step = math.ceil(reader.clip_format.frame_rate / MAX_SEARCH_RATE_HZ)
     search_frames: list[SearchFrame] = []
-    for frame in reader.scan_frames(frame_step, retained_frames=search_frames):
+    for frame in reader.scan_frames(frame_step):
         thumbnail = create_thumbnail(frame)
         if not search_frames:
-            motion_mask = np.zeros_like(thumbnail.image)
+            motion_mask = np.zeros_like(thumbnail.luma)
             search_frames.append(SearchFrame(frame, thumbnail, np.zeros(2), motion_mask))
         elif not _is_redundant(search_frames[-1].thumbnail, thumbnail):
             search_frames.append(_build_next_search_frame(search_frames[-1], frame, thumbnail))
@@ -55,22 +55,22 @@ def read_search_frames(reader: ClipReader) -> list[SearchFrame]:
 def _is_redundant(previous: Frame, current: Frame) -> bool:
     return (
         current.time_sec - previous.time_sec < MAX_UNCHANGED_INTERVAL_SEC
-        and cv2.countNonZero(_find_changes(previous.image, current.image)) < MIN_CHANGED_PIXEL_COUNT
+        and cv2.countNonZero(_find_changes(previous.luma, current.luma)) < MIN_CHANGED_PIXEL_COUNT
     )
 
 
 def _build_next_search_frame(previous: SearchFrame, frame: Frame, thumbnail: Frame) -> SearchFrame:
     shift_px = estimate_camera_shift_px(previous.thumbnail, thumbnail)
     panned_image = cv2.warpAffine(
-        previous.thumbnail.image,
+        previous.thumbnail.luma,
         np.column_stack([np.eye(2), -shift_px * thumbnail.scale]),
-        thumbnail.image.shape[::-1],
+        thumbnail.luma.shape[::-1],
         borderMode=cv2.BORDER_REPLICATE,
     )
     # The background matches the panned image, and a caption matches the original.
     motion_mask = cv2.bitwise_and(
-        _find_changes(panned_image, thumbnail.image),
-        _find_changes(previous.thumbnail.image, thumbnail.image),
+        _find_changes(panned_image, thumbnail.luma),
+        _find_changes(previous.thumbnail.luma, thumbnail.luma),
     )
     return SearchFrame(frame, thumbnail, previous.camera_offset_px + shift_px, motion_mask)
 

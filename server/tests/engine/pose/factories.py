@@ -57,7 +57,8 @@ def create_texture(seed=0):
 
 
 def create_frame(image, index=0):
-    return Frame(index, index / FRAME_RATE, image)
+    luma = cv2.convertScaleAbs(cv2.cvtColor(image, cv2.COLOR_BGR2GRAY), alpha=219 / 255, beta=16)
+    return Frame(index, index / FRAME_RATE, luma, [np.full_like(luma[::2, ::2], 128)] * 2)
 
 
 def create_search_frames(frame_count, pan_px_per_frame=0):
@@ -69,7 +70,7 @@ def create_search_frames(frame_count, pan_px_per_frame=0):
             create_frame(image, index),
             thumbnail,
             camera_offset_px=np.array([pan_px_per_frame * index, 0.0]),
-            motion_mask=np.ones_like(thumbnail.image),
+            motion_mask=np.ones_like(thumbnail.luma),
         )
         for index in range(frame_count)
     ]

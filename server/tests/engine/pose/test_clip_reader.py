@@ -6,7 +6,7 @@ from evaluation.synthetic.video import encode_video
 from sectorline.engine.pose.clip_reader import ClipReader
 from tests.engine.pose.factories import write_numbered_clip
 
-FRAME_BYTES = 160 * 16 * 3
+FRAME_BYTES = 160 * 16 * 3 // 2
 
 
 @pytest.fixture
@@ -15,7 +15,7 @@ def clip_path(tmp_path):
 
 
 def list_frame_numbers(frames):
-    return [frame.image[8, :, 1].argmax() for frame in frames]
+    return [frame.luma[8].argmax() for frame in frames]
 
 
 def test_scan_yields_every_nth_frame_and_the_last(clip_path):
@@ -49,11 +49,11 @@ def test_reduced_frames_are_used_only_at_a_sufficient_scale(tmp_path, min_scale,
     assert [frame.scale for frame in reader.read_frames([1])] == [expected_scale]
 
 
-def test_frames_that_the_caller_retains_leave_less_room_in_the_cache(clip_path):
-    reader = ClipReader(clip_path, max_cache_bytes=160 * FRAME_BYTES)
-    list(reader.scan_frames(3, retained_frames=range(100)))
+def test_scanned_frames_leave_less_room_in_the_cache(clip_path):
+    reader = ClipReader(clip_path, max_cache_bytes=80 * FRAME_BYTES)
+    list(reader.scan_frames(5))
     clip_path.unlink()
 
-    assert list_frame_numbers(reader.read_frames([100])) == [100]
+    assert list_frame_numbers(reader.read_frames([101])) == [101]
     with pytest.raises(ValueError, match="not a readable video"):
         list(reader.read_frames([99]))

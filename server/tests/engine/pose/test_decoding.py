@@ -1,6 +1,11 @@
+import numpy as np
 import pytest
 
-from sectorline.engine.pose.frames import ClipFormat, read_clip_format, read_frames
+from evaluation.synthetic.camera import CameraSetup
+from evaluation.synthetic.video import encode_video
+from sectorline.engine.pose.cropping import crop_rgb
+from sectorline.engine.pose.decoding import ClipFormat, read_clip_format, read_frames
+from sectorline.engine.pose.region import Region
 from tests.engine.pose.factories import write_numbered_clip
 
 
@@ -16,7 +21,7 @@ def test_exact_frames_are_read_across_short_and_long_gaps(tmp_path, frame_rate):
 
     frames = read_frames(clip_path, [0, 1, 7, 100, 101, 159])
 
-    assert [frame.image[8, :, 1].argmax() for frame in frames] == [0, 1, 7, 100, 101, 159]
+    assert [frame.luma[8].argmax() for frame in frames] == [0, 1, 7, 100, 101, 159]
 
 
 def test_reading_stops_at_the_end_of_the_clip(tmp_path):
@@ -28,3 +33,13 @@ def test_reading_stops_at_the_end_of_the_clip(tmp_path):
 def test_unreadable_clip_is_named_in_the_error(tmp_path):
     with pytest.raises(ValueError, match=r"clip_path=.*absent\.mp4"):
         read_clip_format(tmp_path / "absent.mp4")
+
+
+def test_crop_of_a_decoded_frame_has_the_encoded_colour(tmp_path):
+    images = np.full((2, 64, 64, 3), (200, 120, 40), np.uint8)
+    encode_video(images, CameraSetup(width_px=64, height_px=64), tmp_path / "clip.mp4")
+
+    [frame] = read_frames(tmp_path / "clip.mp4", [0])
+
+    crop = crop_rgb(frame, Region(np.array([32.0, 32.0]), 32), 16)
+    assert crop[8, 8].tolist() == pytest.approx([200, 120, 40], abs=3)
