@@ -12,6 +12,8 @@ DELIVERY_SEC = (-0.45, 0.25)
 RELEASE_SEC = (-0.06, 0.11)
 """Ranges of template time."""
 TWO_TURNS_DEG = 720.0
+MIN_WRIST_WEIGHT = 1e-3
+"""Keeps a fit defined when neither wrist was seen."""
 
 # Each sign of a throw is graded from 0 at the first value to 1 at the second.
 EVIDENCE_RANGE = (15.0, 35.0)
@@ -73,8 +75,10 @@ def _measure_base_width_m(match: Match) -> float:
 def _measure_orbit_tilt_share(match: Match) -> float:
     """Return how much of the template's rise and fall the hands make. A skater's stay level."""
     steps = match.select_steps(-np.inf, np.inf)
-    tracks = match.posture.parts
-    heights = (tracks[BodyPart.LEFT_WRIST].y + tracks[BodyPart.RIGHT_WRIST].y) / 2
+    samples = match.sample_indices[steps]
+    wrists = [match.posture.parts[part] for part in (BodyPart.LEFT_WRIST, BodyPart.RIGHT_WRIST)]
+    heights = np.concatenate([wrist.y[samples] for wrist in wrists])
+    weights = np.concatenate([wrist.reliability[samples] for wrist in wrists]) + MIN_WRIST_WEIGHT
     template_heights = match.template.positions[BodyPart.RIGHT_WRIST][steps, 2]
-    slope, _ = np.polyfit(template_heights, heights[match.sample_indices[steps]], deg=1)
+    slope, _ = np.polyfit(np.tile(template_heights, len(wrists)), heights, deg=1, w=weights)
     return float(slope)
