@@ -46,7 +46,11 @@ async function main(): Promise<void> {
       name: 'app',
       command: `expo start --port ${ports.app}`,
       cwd: 'dev',
-      env: { EXPO_PUBLIC_API_PORT: ports.api, EXPO_NO_TELEMETRY: 1 },
+      env: {
+        EXPO_PUBLIC_API_PORT: ports.api,
+        EXPO_NO_TELEMETRY: 1,
+        EXPO_OFFLINE: process.env.EXPO_OFFLINE ?? 1,
+      },
       // Expo prints its QR code only when it has the terminal itself.
       raw: true,
     },

@@ -1,5 +1,7 @@
 """Limits on user input. openapi.json carries them to the app, which checks the same values."""
 
+from collections.abc import Mapping
+
 from sectorline.engine.enums import ThrowEvent
 from sectorline.schema import CamelCaseModel
 
@@ -18,13 +20,13 @@ class InputLimits(CamelCaseModel):
     max_video_side_px: int = 8192
     max_video_frame_rate: int = 1000
     clip_duration_sec: Range = Range(minimum=2, maximum=20)
-    distance_m: dict[ThrowEvent, Range] = {
+    distance_m: Mapping[ThrowEvent, Range] = {
         ThrowEvent.DISCUS: Range(minimum=2, maximum=82),
         ThrowEvent.SHOT: Range(minimum=1, maximum=26),
         ThrowEvent.HAMMER: Range(minimum=2, maximum=92),
         ThrowEvent.JAVELIN: Range(minimum=2, maximum=105),
     }
-    implement_weight_kg: dict[ThrowEvent, Range] = {
+    implement_weight_kg: Mapping[ThrowEvent, Range] = {
         ThrowEvent.DISCUS: Range(minimum=0.3, maximum=4),
         ThrowEvent.SHOT: Range(minimum=1, maximum=12),
         ThrowEvent.HAMMER: Range(minimum=1, maximum=16),
