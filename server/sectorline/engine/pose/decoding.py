@@ -55,8 +55,7 @@ def _advance_to_time(pictures: Iterator[av.VideoFrame], time_sec: float) -> av.V
 
 def _view_plane(plane: VideoPlane) -> MatLike:
     """Return the decoder's own buffer, without the padding at the end of each row."""
-    buffer = memoryview(plane)  # type: ignore[arg-type]
-    return np.frombuffer(buffer, np.uint8).reshape(plane.height, -1)[:, : plane.width]
+    return np.frombuffer(memoryview(plane), np.uint8).reshape(plane.height, -1)[:, : plane.width]
 
 
 def _get_clip_format(container: InputContainer) -> ClipFormat:
