@@ -28,6 +28,7 @@ DETECTABLE_CHANGE_FACTOR = 2.8
 def compute_score_change(analysis: Analysis) -> ScoreChange | None:
     """Compare with the athlete's previous like throw. Return None if there is none."""
     earlier_throws = _select_earlier_throws(analysis)
+    last_throw = db.session.scalar(earlier_throws.limit(1))
     previous = db.session.scalar(earlier_throws.filter_by(**_get_conditions(analysis)).limit(1))
     if previous is None or previous.score is None or analysis.score is None:
         return None
@@ -36,7 +37,7 @@ def compute_score_change(analysis: Analysis) -> ScoreChange | None:
         previous_analysis_id=previous.id,
         difference=difference,
         is_within_noise=abs(difference) <= SCORE_NOISE,
-        has_skipped_throws=previous is not db.session.scalar(earlier_throws.limit(1)),
+        has_skipped_throws=previous is not last_throw,
     )
 
 
