@@ -2,13 +2,13 @@
 
 import json
 import math
-import os
 import subprocess
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
 import click
 
+from evaluation.options import model_directory_option
 from evaluation.phone_formats import write_phone_formats
 from sectorline.engine.enums import Handedness, ShotStyle, ThrowEvent
 from sectorline.engine.interface import AnalysisRequest
@@ -62,11 +62,16 @@ def evaluate_files(directory: Path, output_directory: Path) -> None:
 @click.option("--event", type=ThrowEvent, required=True)
 @click.option("--handedness", type=Handedness, default="right")
 @click.option("--shot-style", type=ShotStyle)
+@model_directory_option
 def evaluate_formats(
-    throw_path: Path, event: ThrowEvent, handedness: Handedness, shot_style: ShotStyle | None
+    throw_path: Path,
+    event: ThrowEvent,
+    handedness: Handedness,
+    shot_style: ShotStyle | None,
+    model_directory: Path,
 ) -> None:
     """Save the throw at THROW_PATH in each phone format, and compare the scores."""
-    engine = PoseAnalysisEngine(Path(os.environ["POSE_MODEL_DIRECTORY"]))
+    engine = PoseAnalysisEngine(model_directory)
     scores: dict[str, float | None] = {}
     with TemporaryDirectory() as directory:
         source_paths = {"original": throw_path} | write_phone_formats(throw_path, Path(directory))

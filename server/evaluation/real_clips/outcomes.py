@@ -9,9 +9,8 @@ import numpy as np
 from evaluation.contact_sheet import get_joint_positions
 from evaluation.real_clips.clip_cache import Variant, get_clip_poses
 from evaluation.real_clips.labels import ClipLabel
-from sectorline.engine.enums import Joint, ThrowEvent
+from sectorline.engine.enums import OPPOSITE_HANDEDNESS, Joint, ThrowEvent
 from sectorline.engine.interface import AnalysisRequest
-from sectorline.engine.motion.mirroring import OPPOSITE_HANDEDNESS
 from sectorline.engine.pose.sequence import PoseSequence
 from sectorline.engine.pose_engine import analyse_poses
 from sectorline.engine.report import Report, ThrowReport

@@ -15,6 +15,9 @@ class Handedness(StrEnum):
     RIGHT = auto()
 
 
+OPPOSITE_HANDEDNESS = {Handedness.LEFT: Handedness.RIGHT, Handedness.RIGHT: Handedness.LEFT}
+
+
 class ShotStyle(StrEnum):
     GLIDE = auto()
     ROTATIONAL = auto()

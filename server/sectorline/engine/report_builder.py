@@ -9,6 +9,7 @@ from sectorline.engine.enums import PHASE_NAMES_BY_EVENT, Handedness, Joint, NoT
 from sectorline.engine.events.phases import find_phase_ranges, find_timeline
 from sectorline.engine.interface import AnalysisRequest
 from sectorline.engine.measuring import SkippedCheck, run_checks
+from sectorline.engine.motion.pose_track import TIME_DECIMALS
 from sectorline.engine.pose.sequence import OPPOSITE_INDICES, Landmark
 from sectorline.engine.recognition.recognised_throw import RecognisedThrow
 from sectorline.engine.report import (
@@ -25,8 +26,6 @@ from sectorline.engine.report import (
 )
 from sectorline.engine.scoring import ScoredCheck, compute_mean_score
 from sectorline.engine.unmeasured_wording import describe_unmeasured_phase, explain_skipped_check
-
-TIME_DECIMALS = 3
 
 
 def build_throw_report(

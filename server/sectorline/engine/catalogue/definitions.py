@@ -12,6 +12,7 @@ from pydantic import AfterValidator, BaseModel, ConfigDict, Field, model_validat
 
 from sectorline.engine.enums import (
     FOCUS_AREAS_BY_EVENT,
+    OPPOSITE_HANDEDNESS,
     PHASE_NAMES_BY_EVENT,
     CameraView,
     Handedness,
@@ -25,7 +26,7 @@ CUE_WORD_COUNTS = range(2, 5)
 
 
 def substitute_sides(template: str, handedness: Handedness, **values: str) -> str:
-    block_side = Handedness.LEFT if handedness is Handedness.RIGHT else Handedness.RIGHT
+    block_side = OPPOSITE_HANDEDNESS[handedness]
     return Template(template).substitute(throw=handedness, block=block_side, **values)
 
 

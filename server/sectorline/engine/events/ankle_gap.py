@@ -22,7 +22,7 @@ def observe_widest_gap(
     shanks_legs = [
         compute_length(body.compute_offset_legs((knee,), (ankle,))) for _, knee, ankle in LEGS
     ]
-    is_in_sight = np.min(shanks_legs, axis=0) >= MIN_SHANK_LEGS
-    signal = body.create_signal(PERCENT * gap_legs, ANKLES).select_samples(is_in_sight)
+    is_visible = np.min(shanks_legs, axis=0) >= MIN_SHANK_LEGS
+    signal = body.create_signal(PERCENT * gap_legs, ANKLES).select_samples(is_visible)
     peak_index = find_max_index(smooth_series(body.motion, gap_legs), first_index, last_index)
     return signal.observe_at(peak_index)

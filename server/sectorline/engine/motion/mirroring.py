@@ -1,11 +1,9 @@
-"""Left and right: which landmarks pair up, and the mirror image of a pose sequence."""
+"""The mirror image of a pose sequence, which makes a left-hander right-handed."""
 
 from dataclasses import replace
 
 from sectorline.engine.enums import Handedness
 from sectorline.engine.pose.sequence import OPPOSITE_INDICES, PoseSequence
-
-OPPOSITE_HANDEDNESS = {Handedness.LEFT: Handedness.RIGHT, Handedness.RIGHT: Handedness.LEFT}
 
 
 def mirror_poses(poses: PoseSequence) -> PoseSequence:

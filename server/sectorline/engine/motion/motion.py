@@ -1,4 +1,4 @@
-"""The thrower's cleaned movement: the input of recognition and of every measurement."""
+"""The thrower's cleaned movement: the input of every measurement."""
 
 from dataclasses import dataclass
 

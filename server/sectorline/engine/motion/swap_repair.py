@@ -1,7 +1,7 @@
 """Repair of the samples in which the model exchanged left and right.
 
 Exchanging the sides negates every left-to-right vector. The Viterbi algorithm chooses the sign of
-each sample so that those vectors accelerate least, at a price for overruling the model.
+each sample so that those vectors accelerate least, at a cost for overruling the model.
 """
 
 from dataclasses import replace

@@ -1,4 +1,4 @@
-"""Stores a clip's poses, so that a re-analysis and the player's overlay need no inference."""
+"""Stores a clip's poses, so that a re-analysis needs no inference."""
 
 from dataclasses import asdict
 from pathlib import Path

@@ -25,7 +25,7 @@ class ClipReader:
     def scan_frames(self, frame_step: int) -> Iterator[Frame]:
         """Yield every frame_step-th frame and the last, reduced to REDUCED_PIXEL_COUNT.
 
-        The memory that these leave caches the end of the clip, where a throw usually is.
+        The rest of max_cache_bytes caches the end of the clip, where a throw usually is.
         """
         frame_count, frame_bytes = self.clip_format.frame_count, self._compute_frame_bytes()
         scanned_indices = {*range(0, frame_count, frame_step), frame_count - 1}

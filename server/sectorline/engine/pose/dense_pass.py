@@ -20,7 +20,7 @@ from sectorline.engine.pose.track import Track
 FrameEstimate = tuple[Frame, PosePair]
 """A frame's thumbnail and its two poses."""
 
-# Decoding outruns inference, and a queued frame holds several megabytes.
+# Decoding outruns inference, and every queued frame stays in memory.
 MAX_QUEUED_FRAME_COUNT = 8
 # The region is also interpolated across frames in which the thrower is hidden or out of view.
 MIN_VISIBLE_CONFIDENCE = 0.22

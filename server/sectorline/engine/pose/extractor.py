@@ -54,7 +54,7 @@ class PoseExtractor:
     ) -> list[Sample]:
         """Return precise samples around each likely release, and track's own elsewhere."""
         # A small athlete needs full-size frames to fill the model's input.
-        reader.require_scale(INPUT_SIDE_PX / track.usual_side_px)
+        reader.require_scale(INPUT_SIDE_PX / track.median_side_px)
         landmarker, executor = self._models.full, self._executor
         netting_filter = select_track_netting_filter(landmarker, executor, track, search_frames)
         dense_pass = DensePass(landmarker, netting_filter, track, executor)

@@ -35,7 +35,7 @@ def _reconcile_sides(
     """Where a pair disagrees on left and right, side with the nearest pairs that agree."""
     if not pairs:
         return []
-    vectors = np.array([[_get_side_vectors(pose, joints) for pose in pair] for pair in pairs])
+    vectors = np.array([[_compute_side_vectors(pose, joints) for pose in pair] for pair in pairs])
     is_agreed = (vectors[:, 0] * vectors[:, 1]).sum(axis=1) >= 0
     agreed_indices = np.array(frame_indices)[is_agreed]
     agreed_vectors = vectors[is_agreed].mean(axis=1)
@@ -49,7 +49,7 @@ def _reconcile_sides(
     return reconciled_pairs
 
 
-def _get_side_vectors(pose: Pose, joints: list[int]) -> FloatArray:
+def _compute_side_vectors(pose: Pose, joints: list[int]) -> FloatArray:
     """Return the offsets between opposite joints, which change sign if the sides are swapped."""
     return np.asarray(pose.xy_px[joints] - pose.xy_px[OPPOSITE_INDICES][joints]).ravel()
 

@@ -15,7 +15,7 @@ RegionLookup = Callable[[int], Region]
 
 CROP_SIDE_PX = 32
 CHANGE_PERCENTILE = 99.3
-MIN_CHANGE_GREY_LEVELS = 4.5
+MIN_CHANGE_LUMA_LEVELS = 4.5
 # An encoder keeps refining a repeated picture, by more if that picture was a large change.
 MIN_CHANGE_RATIO = 0.2
 
@@ -28,12 +28,12 @@ def pair_with_originals(
     Only the athlete's region is compared, so a changing caption does not hide a repeat.
     """
     original: Frame | None = None
-    min_change = MIN_CHANGE_GREY_LEVELS
+    min_change = MIN_CHANGE_LUMA_LEVELS
     for frame in frames:
         if original is None or frame.time_sec - original.time_sec >= MAX_UNCHANGED_INTERVAL_SEC:
-            original, min_change = frame, MIN_CHANGE_GREY_LEVELS
+            original, min_change = frame, MIN_CHANGE_LUMA_LEVELS
         elif (change := _measure_change(original, frame, get_region(frame.index))) >= min_change:
-            original, min_change = frame, max(MIN_CHANGE_GREY_LEVELS, MIN_CHANGE_RATIO * change)
+            original, min_change = frame, max(MIN_CHANGE_LUMA_LEVELS, MIN_CHANGE_RATIO * change)
         yield frame.index, original
 
 

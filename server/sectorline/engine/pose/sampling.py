@@ -55,10 +55,10 @@ def select_dense_frames(
     A repeat_length above 1 stretches the throw, and the budget too, since a repeat costs nothing.
     """
     offsets_sec = (frame_span[:, None] - frame_span[None, :]) / (frame_rate * repeat_length)
-    relevance = (_interpolate(offsets_sec, RELEVANCE_BY_OFFSET_SEC) * likelihood).max(axis=1)
+    relevance = (_interpolate_curve(offsets_sec, RELEVANCE_BY_OFFSET_SEC) * likelihood).max(axis=1)
     # Every fourth frame is taken first, then the even frames between them, then the odd frames.
     rates_hz = frame_rate / np.gcd(frame_span, MAX_DENSE_FRAME_STEP)
-    priorities = relevance * _interpolate(rates_hz, BENEFIT_BY_RATE_HZ)
+    priorities = relevance * _interpolate_curve(rates_hz, BENEFIT_BY_RATE_HZ)
 
     relevant_duration_sec = np.count_nonzero(relevance >= MIN_FRAME_PRIORITY) / frame_rate
     frame_budget = repeat_length * compute_frame_budget(float(relevant_duration_sec), frame_rate)
@@ -78,7 +78,7 @@ def infer_repeat_length(
 
 
 def compute_frame_budget(duration_sec: float, frame_rate: float) -> int:
-    frames_per_sec = _interpolate(frame_rate, BUDGET_BY_FRAME_RATE)
+    frames_per_sec = _interpolate_curve(frame_rate, BUDGET_BY_FRAME_RATE)
     return round(float(frames_per_sec * np.clip(duration_sec, *BUDGET_DURATION_RANGE_SEC)))
 
 
@@ -87,5 +87,5 @@ def _measure_step_before(release_index: int, frame_indices: Sequence[int]) -> in
     return int(median_low(steps[-MEASURED_STEP_COUNT:].tolist() or [1]))
 
 
-def _interpolate(values: FloatArray | float, curve: dict[float, float]) -> FloatArray:
+def _interpolate_curve(values: FloatArray | float, curve: dict[float, float]) -> FloatArray:
     return np.asarray(np.interp(values, list(curve), list(curve.values())))

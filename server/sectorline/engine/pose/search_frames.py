@@ -14,7 +14,7 @@ from sectorline.engine.pose.region import Region
 from sectorline.engine.pose.sequence import FloatArray
 
 MAX_SEARCH_RATE_HZ = 11
-MIN_CHANGE_GREY_LEVELS = 14
+MIN_CHANGE_LUMA_LEVELS = 14
 MIN_CHANGED_PIXEL_COUNT = 8
 MAX_UNCHANGED_INTERVAL_SEC = 0.39
 BODY_HALF_SIZE_PER_REGION_SIDE = np.array([0.2, 0.35])
@@ -77,4 +77,4 @@ def _build_next_search_frame(previous: SearchFrame, frame: Frame, thumbnail: Fra
 
 def _find_changes(first_image: MatLike, second_image: MatLike) -> MatLike:
     difference = cv2.absdiff(first_image, second_image)
-    return cv2.threshold(difference, MIN_CHANGE_GREY_LEVELS, 1, cv2.THRESH_BINARY)[1]
+    return cv2.threshold(difference, MIN_CHANGE_LUMA_LEVELS, 1, cv2.THRESH_BINARY)[1]

@@ -59,7 +59,7 @@ def _score_track(track: Track, search_frames: Sequence[SearchFrame]) -> float:
         measure_throw_likeness(track)
         * np.sqrt(average_highest_values(measure_pixel_motion(track, search_frames)))
         * (1 - EDGE_SCORE_PENALTY * edge_proximity)
-        * track.usual_side_px**SIZE_SCORE_EXPONENT
+        * track.median_side_px**SIZE_SCORE_EXPONENT
     )
 
 
@@ -73,7 +73,7 @@ def _join_fragment(thrower: Track, other: Track, search_frames: Sequence[SearchF
 
     def score_fragment(fragment: Track) -> float:
         similarity = compute_size_similarity(
-            fragment.usual_side_px, Track(kept_poses).usual_side_px
+            fragment.median_side_px, Track(kept_poses).median_side_px
         )
         return _score_track(fragment, search_frames) * similarity**SIZE_SIMILARITY_EXPONENT
 

@@ -46,10 +46,10 @@ class Track:
     def region_sides_px(self) -> FloatArray:
         sides_px = np.array([pose.region.side_px for pose in self.poses])
         sides_px = median_filter(sides_px, SIDE_MEDIAN_SAMPLE_COUNT, mode="mirror")
-        return _smooth(sides_px, SIDE_SIGMA_SAMPLES)
+        return _smooth_values(sides_px, SIDE_SIGMA_SAMPLES)
 
     @property
-    def usual_side_px(self) -> float:
+    def median_side_px(self) -> float:
         return float(np.median(self.region_sides_px))
 
     def pair_with_frames(
@@ -85,11 +85,11 @@ class Track:
         centres_px = np.array([pose.region.centre_px for pose in self.poses])
         angles_rad = np.unwrap([pose.region.angle_rad for pose in self.poses])
         return [
-            *_smooth(centres_px, CENTRE_SIGMA_SAMPLES).T,
+            *_smooth_values(centres_px, CENTRE_SIGMA_SAMPLES).T,
             self.region_sides_px,
-            _smooth(angles_rad, ANGLE_SIGMA_SAMPLES),
+            _smooth_values(angles_rad, ANGLE_SIGMA_SAMPLES),
         ]
 
 
-def _smooth(values: FloatArray, sigma_samples: float) -> FloatArray:
+def _smooth_values(values: FloatArray, sigma_samples: float) -> FloatArray:
     return np.asarray(gaussian_filter1d(values, sigma_samples, axis=0, mode="nearest"))

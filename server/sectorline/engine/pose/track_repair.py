@@ -12,7 +12,7 @@ from sectorline.engine.pose.track import Track
 from sectorline.engine.pose.tracker import Tracker
 
 PROBE_INTERVAL_SAMPLES = 8
-MAX_DOUBTFUL_CONFIDENCE = 0.48
+MAX_PROBED_CONFIDENCE = 0.48
 PROBE_ROTATION_RAD = math.radians(50)
 MIN_PROBE_CONFIDENCE_GAIN = 0.05
 MAX_HIP_SHIFT = 0.25
@@ -52,7 +52,7 @@ def repair_track(tracker: Tracker, search_frames: Sequence[SearchFrame], track: 
 
 
 def _find_better_trunk_angle(tracker: Tracker, frame: Frame, pose: Pose) -> Pose | None:
-    if pose.limb_confidence > MAX_DOUBTFUL_CONFIDENCE:
+    if pose.limb_confidence > MAX_PROBED_CONFIDENCE:
         return None
     rotated_regions = [
         replace(pose.region, angle_rad=pose.region.angle_rad + rotation_rad)

@@ -44,14 +44,14 @@ class Tracker:
         search_frames may run backwards in time.
         """
         previous, region = search_frames[0], first_pose.region
-        usual_confidence = first_pose.limb_confidence
+        smoothed_confidence = first_pose.limb_confidence
         step_px = np.zeros(2)
         missed_frame_count = 0
         for current in search_frames[1:]:
             camera_shift_px = current.camera_offset_px - previous.camera_offset_px
             previous, region = current, region.translate_by(step_px - camera_shift_px)
             clear_confidence = min(
-                MIN_CLEAR_CONFIDENCE, MIN_CLEAR_CONFIDENCE_RATIO * usual_confidence
+                MIN_CLEAR_CONFIDENCE, MIN_CLEAR_CONFIDENCE_RATIO * smoothed_confidence
             )
             pose = self._find_pose_near(current.frame, region, clear_confidence)
             if pose is None:
@@ -67,7 +67,9 @@ class Tracker:
             step_px += gain * VELOCITY_SMOOTHING * (pose.region.centre_px - region.centre_px)
             side_px = region.move_towards(pose.region, gain * SIDE_SMOOTHING).side_px
             region = replace(region.move_towards(pose.region, gain), side_px=side_px)
-            usual_confidence += CONFIDENCE_SMOOTHING * (pose.limb_confidence - usual_confidence)
+            smoothed_confidence += CONFIDENCE_SMOOTHING * (
+                pose.limb_confidence - smoothed_confidence
+            )
 
     def estimate_first_pose(self, frame: Frame, detected: Region) -> Pose:
         """Estimate twice, because the detector's region is only approximate."""

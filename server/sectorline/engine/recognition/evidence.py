@@ -1,4 +1,4 @@
-"""How much more each sample resembles each step of a template than everyday movement.
+"""How much more each sample resembles each step of a template than background movement.
 
 Evidence is a log-likelihood ratio. A joint that was not seen gives 0. An unusual position that
 the template predicts, such as a hand overhead, gives more than a common one. A joint that the
@@ -28,12 +28,12 @@ LEG_SWAP_PROBABILITY = 0.25
 
 
 class PartSpread(NamedTuple):
-    """Where a body part is, in torso lengths: around a template, and in everyday movement."""
+    """Where a body part is, in torso lengths: around a template, and in background movement."""
 
-    around_template: float
-    everyday_height: float
-    everyday_x: float
-    everyday_y: float
+    template_spread: float
+    background_mean_y: float
+    background_spread_x: float
+    background_spread_y: float
 
 
 PART_SPREADS = {
@@ -76,12 +76,12 @@ def compute_parts_ratio(
         yaws_rad = throw_yaws_rad.astype(np.float32)
         expected_x = forward * np.sin(yaws_rad) - right * np.cos(yaws_rad)
 
-        tolerance = spread.around_template
+        tolerance = spread.template_spread
         density = _compute_density(x - expected_x, y - up, tolerance, tolerance)
-        everyday_density = 1 / (MAX_PART_RATIO * tolerance**2) + _compute_density(
-            x, y - spread.everyday_height, spread.everyday_x, spread.everyday_y
+        background_density = 1 / (MAX_PART_RATIO * tolerance**2) + _compute_density(
+            x, y - spread.background_mean_y, spread.background_spread_x, spread.background_spread_y
         )
-        ratio = (1 - reliability) + density * (reliability / everyday_density)
+        ratio = (1 - reliability) + density * (reliability / background_density)
         ratio[np.isnan(up.ravel())] = 1
         ratios.append(ratio)
     return np.asarray(np.prod(ratios, axis=0))

@@ -24,7 +24,7 @@ def select_throw(matches: Sequence[Match]) -> Match:
     candidates.sort(key=lambda candidate: -candidate.evidence)
     swings: list[Match] = []
     for candidate in candidates:
-        if all(abs(_get_interval_sec(swing, candidate)) > SAME_RELEASE_SEC for swing in swings):
+        if all(abs(_compute_interval_sec(swing, candidate)) > SAME_RELEASE_SEC for swing in swings):
             swings.append(candidate)
     throws = [
         swing for swing in swings if not any(_is_preliminary(swing, other) for other in swings)
@@ -44,7 +44,7 @@ def _iterate_repeats(
         yield from _iterate_repeats(repeat, min_evidence, *range_sec)
 
 
-def _get_interval_sec(first: Match, second: Match) -> float:
+def _compute_interval_sec(first: Match, second: Match) -> float:
     return (second.release_sec - first.release_sec) * first.playback_speed
 
 

@@ -78,7 +78,7 @@ def measure_turn_elbow_angle(body: Body, timeline: Timeline) -> Observation:
 
 def measure_turn_knee_angle(body: Body, timeline: Timeline) -> Observation:
     """The deepest bend of the straighter knee in a typical turn."""
-    return _observe_typical_turn(timeline, partial(observe_knee_bend, body, LEGS))
+    return _observe_median_turn(timeline, partial(observe_knee_bend, body, LEGS))
 
 
 def measure_turn_tempo(body: Body, timeline: Timeline) -> Observation:
@@ -96,7 +96,7 @@ def measure_turn_tempo(body: Body, timeline: Timeline) -> Observation:
 def measure_free_foot_height(body: Body, timeline: Timeline) -> Observation:
     """The largest difference in height between the ankles in a typical turn."""
     height_legs = np.abs(body.compute_offset_legs(LEFT_ANKLE, RIGHT_ANKLE)[:, 1])
-    return _observe_typical_turn(
+    return _observe_median_turn(
         timeline, body.create_signal(PERCENT * height_legs, ANKLES).observe_max
     )
 
@@ -104,7 +104,7 @@ def measure_free_foot_height(body: Body, timeline: Timeline) -> Observation:
 def measure_turn_foot_gap(body: Body, timeline: Timeline) -> Observation:
     """The widest gap between the ankles in a typical turn."""
     gap_legs = np.abs(body.compute_offset_legs(LEFT_ANKLE, RIGHT_ANKLE)[:, 0])
-    return _observe_typical_turn(
+    return _observe_median_turn(
         timeline, body.create_signal(PERCENT * gap_legs, ANKLES).observe_max
     )
 
@@ -169,7 +169,7 @@ def _observe_turns(timeline: Timeline, observe_turn: TurnObserver) -> list[Obser
     return observations
 
 
-def _observe_typical_turn(timeline: Timeline, observe_turn: TurnObserver) -> Observation:
+def _observe_median_turn(timeline: Timeline, observe_turn: TurnObserver) -> Observation:
     """Return the median over the tracked turns, on the turn that is closest to it."""
     observations = _observe_turns(timeline, observe_turn)
     value = median(observation.value for observation in observations)
