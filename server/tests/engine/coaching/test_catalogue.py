@@ -53,11 +53,16 @@ def test_side_view_covers_every_focus_area(technique):
 
 @pytest.mark.parametrize("view", CameraView)
 @pytest.mark.parametrize("technique", Technique)
-def test_every_view_has_causes_for_three_fixes_and_a_spare_check(technique, view):
+def test_every_view_has_causes_for_three_fixes(technique, view):
     checks = list_view_checks(technique, view)
 
     assert len({check.cause for check in checks}) >= 3
-    assert len(checks) >= 4
+
+
+@pytest.mark.parametrize("view", CameraView)
+@pytest.mark.parametrize("technique", Technique)
+def test_every_view_has_at_least_four_checks(technique, view):
+    assert len(list_view_checks(technique, view)) >= 4
 
 
 def test_keys_are_unique():

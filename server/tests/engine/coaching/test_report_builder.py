@@ -100,7 +100,7 @@ def test_hidden_joint_is_not_measured(throw):
     assert "could not see" in find_by_key(report.unmeasured_checks, BLOCK_KEY).reason
 
 
-def test_unmeasured_fault_leaves_the_score(throw):
+def test_unmeasured_fault_is_excluded_from_the_score(throw):
     report = create_report(hide_landmarks(throw, [Landmark.LEFT_KNEE]))
 
     assert report.score > create_report(throw).score

@@ -57,7 +57,7 @@ def create_texture(seed=0):
 
 
 def create_frame(image, index=0):
-    luma = cv2.convertScaleAbs(cv2.cvtColor(image, cv2.COLOR_BGR2GRAY), alpha=219 / 255, beta=16)
+    luma = cv2.convertScaleAbs(cv2.cvtColor(image, cv2.COLOR_RGB2GRAY), alpha=219 / 255, beta=16)
     return Frame(index, index / FRAME_RATE, luma, [np.full_like(luma[::2, ::2], 128)] * 2)
 
 
