@@ -41,6 +41,7 @@ export async function runProcesses(processes: ConcurrentlyCommandInput[]): Promi
     prefixColors: 'auto',
     killOthersOn: ['success', 'failure'],
     killTimeout: 3000,
+    successCondition: 'first',
   });
   await result.catch(() => {
     process.exitCode = 1;
