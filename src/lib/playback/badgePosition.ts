@@ -7,6 +7,9 @@ import type { Highlight } from './skeleton';
 export const BADGE_SIZE = { width: 84, height: 68 };
 export const BADGE_VALUE_HEIGHT = 30;
 
+/** The strip at the top of a picture that holds "Show me" or a caption. */
+const TOP_CONTROLS_HEIGHT = 48;
+
 export interface BadgePosition extends Point {
   /** The side of the athlete on which the badge lies. */
   side: 'left' | 'right';
@@ -19,11 +22,8 @@ export function computeBadgePosition(
   viewport: Size,
 ): BadgePosition {
   const anchor = highlight.angle?.[1] ?? getCentre(getBoundingRect(highlight.points));
-  const y = clamp(
-    anchor.y - BADGE_VALUE_HEIGHT / 2,
-    spacing.xs,
-    viewport.height - BADGE_SIZE.height,
-  );
+  const maxY = viewport.height - BADGE_SIZE.height;
+  const y = clamp(anchor.y - BADGE_VALUE_HEIGHT / 2, Math.min(TOP_CONTROLS_HEIGHT, maxY), maxY);
   const levelPoints = jointPoints.filter(
     (point) => point.y > y - spacing.lg && point.y < y + BADGE_SIZE.height,
   );

@@ -13,3 +13,11 @@ it.each([
 
   expect(computeBadgePosition(highlight, knees, VIEWPORT).side).toBe(expectedSide);
 });
+
+it('keeps the badge of a raised hand below the controls at the top', () => {
+  const points = [{ x: 200, y: 10 }];
+
+  const position = computeBadgePosition({ points, lines: [], angle: null }, points, VIEWPORT);
+
+  expect(position.y).toBeGreaterThanOrEqual(44);
+});
