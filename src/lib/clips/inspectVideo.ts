@@ -4,12 +4,12 @@ import { INPUT_LIMITS } from '@/lib/api/limits';
 import { getVideoExtension } from '@/services/contentType';
 import type { VideoFile, VideoMetadata } from '@/services/types';
 
-import type { ClipInspection, ClipSource } from './types';
+import type { ClipInspection, CaptureSource } from './types';
 
 /** Checks video against the limits that trimming cannot satisfy, and describes it if it passes. */
 export async function inspectVideo(
   { uri, contentType }: VideoFile,
-  source: ClipSource,
+  source: CaptureSource,
   videoMetadata: VideoMetadata,
 ): Promise<ClipInspection> {
   if (!INPUT_LIMITS.videoContentTypes.some((acceptedType) => acceptedType === contentType)) {

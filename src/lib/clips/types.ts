@@ -1,9 +1,9 @@
-export type ClipSource = 'camera' | 'gallery';
+export type CaptureSource = 'camera' | 'gallery';
 
 /** A video in the documents directory. */
 export interface StoredClip {
   fileName: string;
-  source: ClipSource;
+  source: CaptureSource;
   contentType: string;
   sizeBytes: number;
   durationSec: number;

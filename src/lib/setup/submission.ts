@@ -1,5 +1,6 @@
 import type { AnalysisDetail } from '@/lib/api/types';
 import type { EditedClip } from '@/lib/clips/types';
+import { isItemUploaded } from '@/lib/uploadQueue/selectors';
 import type { QueueItem } from '@/lib/uploadQueue/types';
 import type { Submission } from '@/lib/uploadQueue/UploadQueue';
 
@@ -19,7 +20,7 @@ export function buildSubmission(
   { editedClip, analysis, item }: SetupSource,
 ): Submission {
   const earlierDetails = analysis ?? item?.details;
-  const isUploaded = analysis || (item?.state.status === 'held' && item.state.isUploaded);
+  const isUploaded = analysis || (item && isItemUploaded(item));
   const needsUpload = editedClip || (!isUploaded && item?.editedClip);
   return {
     details: {

@@ -5,11 +5,11 @@ import { ignoreNotFound } from '@/lib/api/ApiError';
 import type { AnalysisSummary } from '@/lib/api/types';
 import { deleteVideo } from '@/lib/api/videos';
 import { inspectVideo } from '@/lib/clips/inspectVideo';
-import type { ClipInspection, ClipSource, EditedClip } from '@/lib/clips/types';
+import type { ClipInspection, CaptureSource, EditedClip } from '@/lib/clips/types';
 import type { ClipFiles, VideoFile } from '@/services/types';
 
 import { QueueStore } from './QueueStore';
-import { selectUnsentItem } from './selectors';
+import { selectServerAnalysisId, selectUnsentItem } from './selectors';
 import { StepRunner } from './StepRunner';
 import { checkAnalysis, submitAnalysis, uploadVideo, type QueueDependencies } from './steps';
 import type { QueueItem, ThrowDetails } from './types';
@@ -19,7 +19,7 @@ export interface Submission {
   editedClip: EditedClip | null;
   /** A video that the server already has, so that nothing is uploaded. */
   uploadedVideoId?: string;
-  /** A failed or cancelled item or analysis of the same throw. */
+  /** An item or an incomplete analysis of the same throw. */
   replacedId?: string;
 }
 
@@ -55,7 +55,7 @@ export class UploadQueue {
   }
 
   /** Moves video to the documents directory as a draft, or deletes it if it is outside the limits. */
-  async importVideo(video: VideoFile, source: ClipSource): Promise<ClipInspection> {
+  async importVideo(video: VideoFile, source: CaptureSource): Promise<ClipInspection> {
     const { clipFiles, videoMetadata } = this.dependencies.services;
     const inspection = await inspectVideo(video, source, videoMetadata);
     if ('clip' in inspection) await this.store.addDraft(inspection.clip, video.uri);
@@ -72,12 +72,12 @@ export class UploadQueue {
     const { details, editedClip, uploadedVideoId, replacedId } = submission;
     const unsentItem = selectUnsentItem(this.findItem(replacedId));
     const item: QueueItem = {
-      // The server may already have an uploaded item's analysis, and it charges each id once.
-      id: unsentItem?.state.status === 'uploaded' ? unsentItem.id : randomUUID(),
+      // The server answers a repeated id with the analysis that it has, so an edit needs a new id.
+      id: randomUUID(),
       videoId: uploadedVideoId ?? randomUUID(),
       details,
       editedClip,
-      replacedAnalysisId: unsentItem ? unsentItem.replacedAnalysisId : (replacedId ?? null),
+      replacedAnalysisId: unsentItem ? selectServerAnalysisId(unsentItem) : (replacedId ?? null),
       state: { status: uploadedVideoId ? 'uploaded' : 'waiting' },
       nextAttemptAtMs: 0,
       failureCount: 0,

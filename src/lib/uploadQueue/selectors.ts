@@ -18,6 +18,20 @@ export function selectUnsentItem(item: QueueItem | undefined): QueueItem | undef
   return item?.state.status === 'submitted' ? undefined : item;
 }
 
+/** Whether the object store has the video of item, although the server has not confirmed item. */
+export function isItemUploaded({ state }: QueueItem): boolean {
+  return state.status === 'uploaded' || (state.status === 'held' && state.isUploaded);
+}
+
+/**
+ * Returns the id of the analysis that the server may have for the throw of unsentItem. The server
+ * can have accepted an uploaded item without its response arriving.
+ */
+export function selectServerAnalysisId(unsentItem: QueueItem): string | null {
+  const { id, replacedAnalysisId, state } = unsentItem;
+  return replacedAnalysisId ?? (state.status === 'uploaded' ? id : null);
+}
+
 /** Counts the throws that exist only on this phone. */
 export function countUnsentClips({ drafts, items }: QueueState): number {
   return drafts.length + items.filter(selectUnsentItem).length;

@@ -39,7 +39,7 @@ export interface QueueItem {
   details: ThrowDetails;
   /** Null for a re-analysis of a video that only the server has. */
   editedClip: EditedClip | null;
-  /** A failed analysis of the same throw, deleted once the server accepts this one. */
+  /** An earlier analysis of the same throw, deleted once the server accepts this one. */
   replacedAnalysisId: string | null;
   state: ItemState;
   /** Epoch milliseconds, or null when the runner has no step to run. */

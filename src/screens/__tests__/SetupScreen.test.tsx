@@ -42,7 +42,7 @@ beforeEach(() => {
   apiMock.onGet('/athlete-labels').reply(200, { athletes: ATHLETES });
 });
 
-/** In the app, Analyse loads the athletes before Setup opens. */
+/** In the app, BackgroundSync loads the athletes before Setup opens. */
 function SetupAfterAthletes(props) {
   return useAthletes().length > 0 && <SetupScreen {...props} />;
 }
@@ -277,5 +277,16 @@ describe('a throw that is held for the quota', () => {
     await renderHeldThrow(true);
 
     expect(await submitForm()).toMatchObject({ videoId: 'video-1' });
+  });
+
+  it('is replaced by the edit, on the same upload, if the server has just accepted it', async () => {
+    const item = createItemWithClip({ state: { status: 'uploaded' } });
+    server.addAnalysis({ id: item.id, videoId: item.videoId, status: 'queued' });
+    await renderSetup({ items: [item], params: { analysisId: item.id } });
+    await selectOption('Hammer');
+
+    await submitForm();
+
+    expect([...server.analyses.values()]).toMatchObject([{ event: 'hammer', videoId: 'video-1' }]);
   });
 });
