@@ -8,7 +8,14 @@ export function subscribeToAnalysisStatus(
   token: string,
   onStatus: (event: AnalysisStatusEvent) => void,
 ): () => void {
-  const socket = io(apiUrl, { auth: { token }, transports: ['websocket'], forceNew: true });
+  // Socket.IO reads the path of its URL as a namespace, so a path prefix goes in the path option.
+  const { origin, pathname } = new URL(apiUrl);
+  const socket = io(origin, {
+    path: `${pathname.replace(/\/$/, '')}/socket.io`,
+    auth: { token },
+    transports: ['websocket'],
+    forceNew: true,
+  });
   socket.on('analysis_status', onStatus);
   return () => {
     socket.disconnect();
