@@ -38,7 +38,7 @@ export function isSameAthlete(firstLabel: string | null, secondLabel: string | n
 }
 
 function normaliseAthleteLabel(label: string | null): string {
-  return (label ?? '').trim().toLowerCase();
+  return (label ?? '').normalize().trim().replace(/\s+/g, ' ').replaceAll('’', "'").toLowerCase();
 }
 
 /** Formats a count with its noun: "1 clip", "2 clips". */
