@@ -41,7 +41,7 @@ export function AnalysisStatus({ analysis, item }: AnalysisStatusProps) {
     return <ProgressStatus progress={getAnalysisProgress(status, isOnline)} details={analysis} />;
   }
   return noThrow ? (
-    <NoThrowStatus analysis={analysis} noThrow={noThrow} editedClip={item?.editedClip} />
+    <NoThrowStatus analysis={analysis} noThrow={noThrow} item={item} />
   ) : (
     <FailedAnalysisStatus analysis={analysis} item={item} />
   );

@@ -5,42 +5,66 @@ import { PermissionDialog } from '@/components/capture/PermissionDialog';
 import { Banner, Button, Card } from '@/components/ui';
 import { useOpenCamera } from '@/hooks/useOpenCamera';
 import { useProfile } from '@/hooks/useProfile';
+import { useSubmitThrow } from '@/hooks/useSubmitThrow';
 import { ERROR_WORDING } from '@/lib/api/errorWording';
 import type { AnalysisDetail, NoThrowDetails } from '@/lib/api/types';
-import type { EditedClip } from '@/lib/clips/types';
 import { getNoThrowTip, isSetupMismatch } from '@/lib/processing/noThrowWording';
 import { describeRefund } from '@/lib/processing/quotaWording';
+import { applyDetectedSetup, describeDetectedSetup } from '@/lib/setup/detectedSetup';
+import { buildSubmission } from '@/lib/setup/submission';
+import type { QueueItem } from '@/lib/uploadQueue/types';
 
 import { StoppedStatus } from './StoppedStatus';
+
+interface Action {
+  label: string;
+  isLoading?: boolean;
+  onPress: () => void;
+}
 
 interface NoThrowStatusProps {
   analysis: AnalysisDetail;
   noThrow: NoThrowDetails;
-  /** The phone's own file: the throw may be in a part that was trimmed off, or need rotating. */
-  editedClip: EditedClip | null | undefined;
+  item: QueueItem | undefined;
 }
 
-export function NoThrowStatus({ analysis, noThrow, editedClip }: NoThrowStatusProps) {
-  const { id, event, handedness } = analysis;
+export function NoThrowStatus({ analysis, noThrow, item }: NoThrowStatusProps) {
+  const { id, event } = analysis;
   const navigation = useNavigation();
   const { quota } = useProfile();
   const { cameraGate, openCamera } = useOpenCamera();
+  const submitMutation = useSubmitThrow();
+  const detectedSetup = applyDetectedSetup(analysis, noThrow);
 
-  const filmAction = { label: 'Film again', onPress: openCamera };
-  const setupAction = {
-    label: event === 'shot' ? 'Change event, hand or style' : 'Change event or hand',
-    onPress: () => navigation.navigate('Setup', { analysisId: id }),
-  };
-  const isClipUsable = isSetupMismatch(noThrow.reason);
-  const [primaryAction, secondaryAction] = isClipUsable
-    ? [setupAction, filmAction]
-    : [filmAction, setupAction];
+  /** Returns the primary action, the secondary one and the tip's, if it has one. */
+  function getActions(): [Action, Action, Action?] {
+    const filmAction = { label: 'Film again', onPress: openCamera };
+    const setupAction = {
+      label: event === 'shot' ? 'Change event, hand or style' : 'Change event or hand',
+      onPress: () => navigation.navigate('Setup', { analysisId: id }),
+    };
+    const detectedName = describeDetectedSetup(noThrow);
+    if (detectedName) {
+      const submitAction = {
+        label: `Analyse as ${detectedName}`,
+        isLoading: submitMutation.isPending || submitMutation.isSuccess,
+        onPress: () => submitMutation.mutate(buildSubmission(detectedSetup, { analysis, item })),
+      };
+      return [submitAction, setupAction, filmAction];
+    }
+    if (isSetupMismatch(noThrow.reason)) return [setupAction, filmAction];
 
-  function openTrimAboveSetup() {
-    setupAction.onPress();
-    if (editedClip) navigation.navigate('Trim', editedClip);
+    // The throw may be in a part of the phone's file that was trimmed off, or need rotating.
+    const editedClip = item?.editedClip;
+    if (!editedClip) return [filmAction, setupAction];
+    const openTrimAboveSetup = () => {
+      setupAction.onPress();
+      navigation.navigate('Trim', editedClip);
+    };
+    return [filmAction, setupAction, { label: 'Edit clip', onPress: openTrimAboveSetup }];
   }
 
+  const [primaryAction, secondaryAction, tipAction] = getActions();
   return (
     <StoppedStatus
       analysisId={id}
@@ -60,14 +84,11 @@ export function NoThrowStatus({ analysis, noThrow, editedClip }: NoThrowStatusPr
         tone="action"
         icon="bulb"
         message={getNoThrowTip(noThrow)}
-        actionLabel={editedClip && !isClipUsable ? 'Edit clip' : undefined}
-        onAction={openTrimAboveSetup}
+        actionLabel={tipAction?.label}
+        onAction={tipAction?.onPress}
       />
       <Card>
-        <FilmingTips
-          event={noThrow.detectedEvent ?? event}
-          handedness={noThrow.detectedHandedness ?? handedness}
-        />
+        <FilmingTips event={detectedSetup.event} handedness={detectedSetup.handedness} />
       </Card>
       <PermissionDialog gate={cameraGate} />
     </StoppedStatus>

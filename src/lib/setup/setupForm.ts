@@ -12,7 +12,8 @@ import type { ThrowDetails } from '@/lib/uploadQueue/types';
 import { formatDistanceInput } from '@/utils/distance';
 import { formatImplementWeight } from '@/utils/implementWeight';
 
-import { filterFocusAreas, OVERALL_FOCUS_AREA } from './focusAreas';
+import { applyDetectedSetup } from './detectedSetup';
+import { OVERALL_FOCUS_AREA } from './focusAreas';
 
 export function createSetupSchema(event: ThrowEvent, units: DistanceUnit) {
   return z.object({
@@ -71,16 +72,13 @@ export function getResubmissionValues(
   noThrow: NoThrowDetails | null | undefined,
   units: DistanceUnit,
 ): SetupValues {
-  const event = noThrow?.detectedEvent ?? details.event;
-  const weightKg = event === details.event ? details.implementWeightKg : null;
+  const values = applyDetectedSetup(details, noThrow);
+  const { athleteLabel, distance, implementWeightKg: weightKg, note } = values;
   return {
-    event,
-    shotStyle: noThrow?.detectedShotStyle ?? details.shotStyle,
-    focusAreas: filterFocusAreas(details.focusAreas, event),
-    athleteLabel: details.athleteLabel ?? '',
-    handedness: noThrow?.detectedHandedness ?? details.handedness,
-    distance: details.distance === null ? '' : formatDistanceInput(details.distance, units),
+    ...values,
+    athleteLabel: athleteLabel ?? '',
+    distance: distance === null ? '' : formatDistanceInput(distance, units),
     implementWeightKg: weightKg === null ? '' : formatImplementWeight(weightKg),
-    note: details.note ?? '',
+    note: note ?? '',
   };
 }

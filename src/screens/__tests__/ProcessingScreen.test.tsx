@@ -268,3 +268,31 @@ describe('a clip without a throw', () => {
     expect(getCurrentRoute()).toMatchObject(expectedRoute);
   });
 });
+
+describe('a throw with the wrong set-up', () => {
+  it.each([
+    ['hammer', { reason: 'wrong_event', detectedEvent: 'hammer' }, { event: 'hammer' }],
+    [
+      'left-handed',
+      { reason: 'wrong_handedness', detectedHandedness: 'left' },
+      { handedness: 'left' },
+    ],
+    ['glide', { reason: 'wrong_shot_style', detectedShotStyle: 'glide' }, { shotStyle: 'glide' }],
+  ])('is analysed as %s with one tap, on the same upload', async (name, noThrow, expectedSetup) => {
+    await renderFailure('no_throw_detected', { event: 'shot', shotStyle: 'rotational', noThrow });
+
+    await pressButton(`Analyse as ${name}`);
+
+    expect([...server.analyses.values()]).toMatchObject([
+      { ...expectedSetup, videoId: 'video-1', status: 'queued' },
+    ]);
+  });
+
+  it('is not analysed as shot put before its style is chosen', async () => {
+    const noThrow = { reason: 'wrong_event', detectedEvent: 'shot' };
+
+    await renderFailure('no_throw_detected', { noThrow });
+
+    expect(screen.queryByRole('button', { name: /^Analyse as/ })).toBeNull();
+  });
+});
