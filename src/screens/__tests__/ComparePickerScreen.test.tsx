@@ -4,6 +4,8 @@ import { apiMock, createAnalysisPage, createAnalysisSummary, renderScreen } from
 
 import { ComparePickerScreen } from '../ComparePickerScreen';
 
+jest.useFakeTimers();
+
 const [CURRENT, PREVIOUS, OTHER] = ['current', 'previous', 'other'].map((id) =>
   createAnalysisSummary({ id, videoId: `${id}-video`, title: `Throw ${id}` }),
 );
