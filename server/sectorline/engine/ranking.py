@@ -26,9 +26,10 @@ def rank_fixes(
         (scored for scored in scored_checks if not scored.is_failed),
         key=lambda scored: (scored.check.key in tracked_fix_keys, -scored.severity),
     )
-    candidates = [*_sort_faults(scored_checks, focus_areas), *refinements]
-    distinct = _drop_repeated_causes(candidates)
-    repeated = [scored for scored in candidates if scored not in distinct]
+    faults = _sort_faults(scored_checks, focus_areas)
+    distinct = _drop_repeated_causes([*faults, *refinements])
+    # With too few causes, a refinement fills a rank before a second symptom of a fault does.
+    repeated = [scored for scored in [*refinements, *faults] if scored not in distinct]
     chosen = [*distinct, *repeated][:FIX_COUNT]
     chosen_refinements = sorted(
         (scored for scored in refinements if scored in chosen),
@@ -69,19 +70,19 @@ def classify_impact(scored: ScoredCheck) -> FixImpact:
 def select_strengths(
     scored_checks: Sequence[ScoredCheck], fixes: Sequence[ScoredCheck]
 ) -> list[ScoredCheck]:
-    """Return the best passed checks that no fix contradicts, or else the one best check."""
+    """Return the best passed checks whose cause is not criticised.
+
+    If there is none, return the best passed check that is not in fixes, or else the best check.
+    """
     best_first = sorted(
         scored_checks, key=lambda scored: (-scored.score, -scored.check.weight, scored.severity)
     )
     criticised_causes = {
         scored.check.cause for scored in scored_checks if scored.is_failed or scored in fixes
     }
-    strengths = [
-        scored
-        for scored in best_first
-        if scored.is_passed and scored.check.cause not in criticised_causes
-    ]
-    return _drop_repeated_causes(strengths)[:MAX_STRENGTH_COUNT] or best_first[:1]
+    unranked = [scored for scored in best_first if scored.is_passed and scored not in fixes]
+    strengths = [scored for scored in unranked if scored.check.cause not in criticised_causes]
+    return _drop_repeated_causes(strengths)[:MAX_STRENGTH_COUNT] or unranked[:1] or best_first[:1]
 
 
 def _sort_faults(

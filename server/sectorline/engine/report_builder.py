@@ -5,13 +5,14 @@ from collections.abc import Sequence
 from sectorline.engine import ranking, wording
 from sectorline.engine.catalogue.definitions import substitute_sides
 from sectorline.engine.drill_selection import select_drills
-from sectorline.engine.enums import PHASE_NAMES_BY_EVENT, Handedness, Joint, NoThrowReason
+from sectorline.engine.enums import PHASE_NAMES_BY_EVENT, Handedness, Joint
 from sectorline.engine.events.phases import find_phase_ranges, find_timeline
 from sectorline.engine.interface import AnalysisRequest
 from sectorline.engine.measuring import SkippedCheck, run_checks
 from sectorline.engine.motion.pose_track import TIME_DECIMALS
 from sectorline.engine.pose.sequence import OPPOSITE_INDICES, Landmark
 from sectorline.engine.recognition.recognised_throw import RecognisedThrow
+from sectorline.engine.refusal_reason import select_refusal_reason
 from sectorline.engine.report import (
     FIX_COUNT,
     FixKind,
@@ -35,7 +36,8 @@ def build_throw_report(
     timeline = find_timeline(throw)
     scored_checks, skipped_checks = run_checks(throw, timeline)
     if len(scored_checks) < FIX_COUNT:
-        return NoThrowReport(model_version=model_version, reason=NoThrowReason.CAMERA_ANGLE)
+        reason = select_refusal_reason(skipped_checks)
+        return NoThrowReport(model_version=model_version, reason=reason)
 
     handedness, focus_areas = request.handedness, request.focus_areas
     fixes = ranking.rank_fixes(scored_checks, focus_areas, request.athlete_history.tracked_fix_keys)

@@ -118,3 +118,25 @@ def test_best_check_is_the_strength_when_none_passed(faults):
     scored_checks = [*faults, create_scored_check("best", value=150)]
 
     assert list_names(select_strengths(scored_checks, rank_fixes(scored_checks))) == ["best"]
+
+
+def test_refinement_fills_a_rank_before_a_second_symptom():
+    scored_checks = [
+        create_scored_check("first", weight=5),
+        create_scored_check("symptom", weight=4, cause="first"),
+        create_scored_check("second"),
+        create_scored_check("refinement", value=165, cause="second"),
+    ]
+
+    assert list_names(rank_fixes(scored_checks)) == ["first", "second", "refinement"]
+
+
+def test_fallback_strength_is_a_passed_check_that_is_not_a_fix():
+    scored_checks = [
+        create_scored_check("fault"),
+        create_scored_check("close", value=161),
+        create_scored_check("unranked", value=165, cause="close"),
+        create_scored_check("best", value=180),
+    ]
+
+    assert list_names(select_strengths(scored_checks, rank_fixes(scored_checks))) == ["unranked"]
