@@ -14,16 +14,19 @@ RELEASE_SEC = (-0.06, 0.11)
 TWO_TURNS_DEG = 720.0
 MIN_WRIST_WEIGHT = 1e-3
 """Keeps a fit defined when neither wrist was seen."""
+MIN_ORBIT_WRIST_RELIABILITY = 0.4
+"""Below this mean, the model puts many wrists at the hips, which flattens any orbit."""
+WRIST_PARTS = (BodyPart.LEFT_WRIST, BodyPart.RIGHT_WRIST)
 
 # Each sign of a throw is graded from 0 at the first value to 1 at the second.
-EVIDENCE_RANGE = (15.0, 35.0)
-ORDER_EVIDENCE_RANGE = (1.5, 4.0)
+EVIDENCE_RANGE = (15.0, 32.0)
+ORDER_EVIDENCE_RANGE = (1.0, 3.5)
 RELEASE_EVIDENCE_RANGE = (-2.5, 0.5)
 CHEST_TURN_RANGE = (0.15, 0.55)
-BASE_WIDTH_RANGE_M = (0.2, 0.4)
+BASE_WIDTH_RANGE_M = (0.25, 0.42)
 ORBIT_TILT_RANGE = (0.1, 0.35)
-SEVERAL_TURNS_EVIDENCE_RANGE = (5.0, 25.0)
-SEVERAL_TURNS_CHEST_TURN_RANGE = (0.5, 0.85)
+SEVERAL_TURNS_EVIDENCE_RANGE = (5.0, 20.0)
+CHEST_SWING_RANGE = (0.4, 0.7)
 MIN_GRADE = 0.3
 """Of the product of the grades: one weak sign is tolerated, but not an absent one or several."""
 
@@ -35,11 +38,12 @@ def is_convincing(match: Match) -> bool:
 def grade_match(match: Match) -> float:
     """Return the product of the grades of every sign of a throw, from 0 to 1."""
     signs = [(_measure_release_evidence(match), RELEASE_EVIDENCE_RANGE)]
-    if -match.template.yaw_deg[0] >= TWO_TURNS_DEG:
+    has_several_turns = -match.template.yaw_deg[0] >= TWO_TURNS_DEG
+    if has_several_turns:
         # Several turns identify a hammer throw even where netting leaves little other evidence.
         signs += [
             (match.evidence, SEVERAL_TURNS_EVIDENCE_RANGE),
-            (match.measure_chest_turn_share(-np.inf, 0), SEVERAL_TURNS_CHEST_TURN_RANGE),
+            (_measure_chest_swing_share(match), CHEST_SWING_RANGE),
         ]
     else:
         signs += [
@@ -47,10 +51,10 @@ def grade_match(match: Match) -> float:
             (match.measure_chest_turn_share(*DELIVERY_SEC), CHEST_TURN_RANGE),
             (_measure_order_evidence(match), ORDER_EVIDENCE_RANGE),
         ]
-    if match.template.event is ThrowEvent.HAMMER:
-        signs.append((_measure_orbit_tilt_share(match), ORBIT_TILT_RANGE))
-    else:
+    if match.template.event is not ThrowEvent.HAMMER:
         signs.append((_measure_base_width_m(match), BASE_WIDTH_RANGE_M))
+    elif not has_several_turns or _has_reliable_wrists(match):
+        signs.append((_measure_orbit_tilt_share(match), ORBIT_TILT_RANGE))
     return math.prod(float(np.interp(value, limits, (0, 1))) for value, limits in signs)
 
 
@@ -72,11 +76,29 @@ def _measure_base_width_m(match: Match) -> float:
     return float(np.quantile(match.posture.ankle_gap_m[samples], 0.75))
 
 
+def _measure_chest_swing_share(match: Match) -> float:
+    """Return how much of the template's swing from profile to profile the chest makes.
+
+    Behind netting the model can take every back for a front. That leaves the yaw's sine unchanged.
+    """
+    steps = match.select_steps(-np.inf, 0)
+    template_yaw_rad = np.radians(match.template.yaw_deg[steps] + match.throw_yaw_deg)
+    yaw_rad = match.posture.chest_yaw_rad[match.sample_indices[steps]]
+    slope, _ = np.polyfit(np.sin(template_yaw_rad), np.sin(yaw_rad), deg=1)
+    return float(slope)
+
+
+def _has_reliable_wrists(match: Match) -> bool:
+    wrists = [match.posture.parts[part] for part in WRIST_PARTS]
+    reliability = np.mean([wrist.reliability[match.sample_indices] for wrist in wrists])
+    return bool(reliability >= MIN_ORBIT_WRIST_RELIABILITY)
+
+
 def _measure_orbit_tilt_share(match: Match) -> float:
     """Return how much of the template's rise and fall the hands make. A skater's stay level."""
     steps = match.select_steps(-np.inf, np.inf)
     samples = match.sample_indices[steps]
-    wrists = [match.posture.parts[part] for part in (BodyPart.LEFT_WRIST, BodyPart.RIGHT_WRIST)]
+    wrists = [match.posture.parts[part] for part in WRIST_PARTS]
     heights = np.concatenate([wrist.y[samples] for wrist in wrists])
     weights = np.concatenate([wrist.reliability[samples] for wrist in wrists]) + MIN_WRIST_WEIGHT
     template_heights = match.template.positions[BodyPart.RIGHT_WRIST][steps, 2]

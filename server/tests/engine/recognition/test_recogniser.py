@@ -8,6 +8,7 @@ from evaluation.synthetic.motion import Technique
 from evaluation.synthetic.projection import project_poses
 from evaluation.synthetic.throws import create_throw
 from sectorline.engine.enums import CameraView, Handedness, ThrowEvent
+from sectorline.engine.motion.chest_yaw import measure_shoulder_yaw_rad
 from sectorline.engine.pose.sequence import LANDMARK_COUNT, Landmark
 from sectorline.engine.recognition.recogniser import recognise_throw
 from tests.support.poses import (
@@ -178,3 +179,14 @@ def test_javelin_is_not_released_behind_the_shoulder_when_the_trunk_folds_early(
 
     x_px = throw.motion.xy_px[throw.release_index, :, 0]
     assert x_px[Landmark.RIGHT_WRIST] > x_px[Landmark.RIGHT_SHOULDER]
+
+
+def test_finds_a_hammer_throw_although_the_model_takes_every_back_for_a_front():
+    poses, release_sec = project_throw(Technique.HAMMER, azimuth_deg=0)
+    faces_away = np.cos(measure_shoulder_yaw_rad(poses)) < 0
+
+    throw = recognise_technique(
+        swap_sides(poses, faces_away, range(LANDMARK_COUNT)), Technique.HAMMER
+    )
+
+    assert throw.release_sec == pytest.approx(release_sec, abs=RELEASE_TOLERANCE_SEC)

@@ -20,6 +20,8 @@ from sectorline.engine.pose.sequence import FloatArray
 
 ORBIT_SIGMA_SEC = 0.04
 MIN_ORBIT_SWING_LEGS = 0.3
+CHEST_RADIUS_LEGS = 0.2
+"""Gives the direction of the chest about the weight of the knees in the orbit."""
 LOW_POINT_SWEEP_DEG = 90.0
 TOUCHDOWN_SWEEP_DEG = 200.0
 """The right foot lands about this far before the point of the orbit at which it lifts."""
@@ -62,11 +64,15 @@ def find_hammer_timeline(body: Body) -> Timeline:
 
 
 def _trace_sweeps_deg(body: Body) -> FloatArray:
-    """The knees point the same way as the hands, and stay in sight when the trunk hides those."""
-    offsets_legs = body.compute_offset_legs(SHOULDERS, WRISTS) + body.compute_offset_legs(
-        HIPS, KNEES
+    """The knees and the chest point the same way as the hands, and are seen when those are not."""
+    offsets_legs = (
+        body.compute_offset_legs(SHOULDERS, WRISTS)[:, 0],
+        body.compute_offset_legs(HIPS, KNEES)[:, 0],
+        CHEST_RADIUS_LEGS * np.sin(np.radians(body.motion.chest_yaw_deg)),
     )
-    swing_legs = smooth_series(body.motion, offsets_legs[:, 0], ORBIT_SIGMA_SEC)
+    swing_legs = np.sum(
+        [smooth_series(body.motion, offsets, ORBIT_SIGMA_SEC) for offsets in offsets_legs], axis=0
+    )
     return trace_remaining_sweep_deg(body.throw, swing_legs, MIN_ORBIT_SWING_LEGS)
 
 
