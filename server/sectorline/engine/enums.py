@@ -39,6 +39,7 @@ class NoThrowReason(StrEnum):
     TOO_SMALL = auto()
     BODY_CUT_OFF = auto()
     CAMERA_ANGLE = auto()
+    POOR_VISIBILITY = auto()
     NO_THROW = auto()
     WRONG_EVENT = auto()
     WRONG_HANDEDNESS = auto()

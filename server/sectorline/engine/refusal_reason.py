@@ -10,7 +10,7 @@ from sectorline.engine.measuring import SkippedCheck
 REFUSAL_REASONS = {
     UnmeasuredReason.UNSUPPORTED_VIEW: NoThrowReason.CAMERA_ANGLE,
     UnmeasuredReason.FORESHORTENED: NoThrowReason.CAMERA_ANGLE,
-    UnmeasuredReason.NOT_TRACKED: NoThrowReason.TOO_SMALL,
+    UnmeasuredReason.NOT_TRACKED: NoThrowReason.POOR_VISIBILITY,
     UnmeasuredReason.BEFORE_CLIP: NoThrowReason.BODY_CUT_OFF,
     UnmeasuredReason.AFTER_CLIP: NoThrowReason.BODY_CUT_OFF,
 }

@@ -7,13 +7,14 @@ from dataclasses import dataclass
 import numpy as np
 
 from sectorline.engine.catalogue.definitions import Check, Fault
-from sectorline.engine.events.observation import Observation
+from sectorline.engine.events.observation import MIN_CONFIDENCE, Observation
 from sectorline.engine.report import MAX_SCORE, CheckStatus
 
 SCHOOL_LIMIT_SCORE = 7.0
 FAULT_VALUE_SCORE = 3.0
 MAX_SEVERITY = 1.5
 """Caps an impact, so that an extreme value of a minor check cannot outrank every major fault."""
+FULL_WEIGHT_CONFIDENCE = 0.85
 SCORE_NOISE = 0.5
 """Two overall scores that differ by no more than this are the same within measurement noise."""
 
@@ -36,6 +37,12 @@ class ScoredCheck:
     @property
     def score(self) -> float:
         return min(compute_score(fault, self.observation.value) for fault in self.check.faults)
+
+    @property
+    def score_weight(self) -> float:
+        """It falls to 0 at MIN_CONFIDENCE, so that a mean does not jump when a check drops out."""
+        limits = (MIN_CONFIDENCE, FULL_WEIGHT_CONFIDENCE)
+        return self.check.weight * float(np.interp(self.observation.confidence, limits, (0, 1)))
 
     @property
     def noise(self) -> float:
@@ -83,7 +90,7 @@ def compute_score(fault: Fault, value: float) -> float:
 
 
 def compute_mean_score(scored_checks: Sequence[ScoredCheck]) -> float:
-    """Return the mean score by catalogue weight. scored_checks must not be empty."""
+    """Return the mean score by score_weight. scored_checks must not be empty."""
     scores = [scored.score for scored in scored_checks]
-    weights = [scored.check.weight for scored in scored_checks]
+    weights = [scored.score_weight for scored in scored_checks]
     return float(np.average(scores, weights=weights))

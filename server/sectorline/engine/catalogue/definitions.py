@@ -103,6 +103,8 @@ class Check(CatalogueModel):
     phase: str
     focus_areas: frozenset[str] = Field(min_length=1)
     views: tuple[CameraView, ...] = Field(min_length=1)
+    max_side_offset_deg: float | None = Field(default=None, gt=0, lt=90)
+    """How far from side-on the camera may be, for a check that supports only some oblique views."""
     weight: int = Field(ge=1, le=5)
     cause: str
     """Checks with an equal cause are symptoms of one mistake."""

@@ -24,7 +24,6 @@ KNEES = (Landmark.LEFT_KNEE, Landmark.RIGHT_KNEE)
 ANKLES = (Landmark.LEFT_ANKLE, Landmark.RIGHT_ANKLE)
 TOES = (Landmark.LEFT_TOE, Landmark.RIGHT_TOE)
 RIGHT_SHOULDER = (Landmark.RIGHT_SHOULDER,)
-RIGHT_ELBOW = (Landmark.RIGHT_ELBOW,)
 RIGHT_WRIST = (Landmark.RIGHT_WRIST,)
 LEFT_ANKLE = (Landmark.LEFT_ANKLE,)
 RIGHT_ANKLE = (Landmark.RIGHT_ANKLE,)
@@ -75,9 +74,21 @@ class Body:
         """Return the image offset of point from origin, in leg lengths."""
         return self.compute_offset_px(origin, point) / self.scale.leg_length_px[:, None]
 
-    def compute_lead_legs(self, origin: Point, point: Point) -> FloatArray:
-        """Return how far point is towards the sector from origin, in the image of a side view."""
-        return self.throw.forward_sign * self.compute_offset_legs(origin, point)[:, 0]
+    def convert_to_lead(self, x: FloatArray, rightward: FloatArray | float = 0.0) -> FloatArray:
+        """Return the length towards the sector of an offset that spans x in the image.
+
+        A camera that is not square to the throw sees only a share of that length, plus a share of
+        the offset to the thrower's right. rightward is that offset's usual size, in the unit of x.
+        """
+        yaw_rad = math.radians(self.throw.throw_yaw_deg)
+        visible_share = max(abs(math.sin(yaw_rad)), MIN_PROJECTED_SHARE)
+        return self.throw.forward_sign * (x + rightward * math.cos(yaw_rad)) / visible_share
+
+    def compute_lead_legs(
+        self, origin: Point, point: Point, rightward_legs: float = 0.0
+    ) -> FloatArray:
+        """Return how far point is towards the sector from origin. It is invalid in a rear view."""
+        return self.convert_to_lead(self.compute_offset_legs(origin, point)[:, 0], rightward_legs)
 
     def compute_world_offset_m(self, origin: Point, point: Point) -> FloatArray:
         world_xyz_m = self.motion.world_xyz_m
@@ -95,33 +106,36 @@ class Body:
         full_turn_count = (turn_deg[index] + QUARTER_TURN_DEG) // FULL_TURN_DEG
         return np.asarray(turn_deg - FULL_TURN_DEG * full_turn_count)
 
-    def trace_trunk_lean(self, x_factor: float) -> Signal:
-        """Trace the trunk's angle from vertical. x_factor gives the x axis its sign and scale."""
+    def trace_side_lean(self) -> Signal:
+        """Trace the trunk's lean to the left of the image."""
         x_px, y_px = self.compute_offset_px(HIPS, SHOULDERS).T
-        return self.create_signal(np.degrees(np.arctan2(x_factor * x_px, y_px)), SHOULDERS + HIPS)
+        return self.create_signal(np.degrees(np.arctan2(-x_px, y_px)), SHOULDERS + HIPS)
 
-    def compute_visible_lead_share(self) -> float:
-        """Return the share of a length along the throwing direction that the image shows."""
-        return abs(math.sin(math.radians(self.throw.throw_yaw_deg)))
-
-    def trace_forward_lean(self) -> Signal:
-        """Trace the lean towards the sector, which an oblique camera sees only a share of."""
-        visible_share = max(self.compute_visible_lead_share(), MIN_PROJECTED_SHARE)
-        return self.trace_trunk_lean(self.throw.forward_sign / visible_share)
+    def trace_forward_lean(self, side_lean_deg: float = 0.0) -> Signal:
+        """Trace the trunk's lean towards the sector. side_lean_deg is its usual lean leftwards."""
+        x_px, y_px = self.compute_offset_px(HIPS, SHOULDERS).T
+        lead_px = self.convert_to_lead(x_px, -y_px * math.tan(math.radians(side_lean_deg)))
+        return self.create_signal(np.degrees(np.arctan2(lead_px, y_px)), SHOULDERS + HIPS)
 
     def trace_backward_lean(self) -> Signal:
         signal = self.trace_forward_lean()
         return replace(signal, values=-signal.values)
 
-    def trace_joint_angle(self, limb: Limb) -> Signal:
-        """Trace the angle of a knee or an elbow, except where a segment points at the camera."""
+    def is_in_image_plane(
+        self, limb: Limb, min_share: float = MIN_PROJECTED_SHARE
+    ) -> NDArray[np.bool_]:
+        """Return where each segment of limb projects to at least min_share of its length."""
         points_px = self.motion.xy_px[:, limb]
         is_leg = limb in LEGS
         half_length_px = (self.scale.leg_length_px if is_leg else self.scale.arm_length_px) / 2
         shorter_segment_px = compute_length(np.diff(points_px, axis=1)).min(axis=1)
-        is_in_plane = shorter_segment_px >= MIN_PROJECTED_SHARE * half_length_px
-        angle_deg = compute_joint_angle_deg(*points_px.swapaxes(0, 1))
-        return self.create_signal(angle_deg, limb).select_samples(is_in_plane)
+        return np.asarray(shorter_segment_px >= min_share * half_length_px)
+
+    def trace_joint_angle(self, limb: Limb, min_share: float = MIN_PROJECTED_SHARE) -> Signal:
+        """Trace the angle of a knee or an elbow, except where a segment points at the camera."""
+        angle_deg = compute_joint_angle_deg(*self.motion.xy_px[:, limb].swapaxes(0, 1))
+        signal = self.create_signal(angle_deg, limb)
+        return signal.select_samples(self.is_in_image_plane(limb, min_share))
 
     def trace_lift_angle(self, origin: Point, point: Point, length_px: FloatArray) -> Signal:
         """Trace a segment's angle from hanging down.
@@ -136,9 +150,10 @@ class Body:
         signal = self.trace_lift_angle(RIGHT_SHOULDER, RIGHT_WRIST, self.scale.arm_length_px)
         return signal.select_confident_samples(MIN_ARM_CONFIDENCE)
 
-    def trace_upper_arm_lift(self) -> Signal:
+    def trace_upper_arm_lift(self, arm: Limb) -> Signal:
+        shoulder, elbow, _ = arm
         upper_arm_length_px = UPPER_ARM_SHARE * self.scale.arm_length_px
-        return self.trace_lift_angle(RIGHT_SHOULDER, RIGHT_ELBOW, upper_arm_length_px)
+        return self.trace_lift_angle((shoulder,), (elbow,), upper_arm_length_px)
 
     def compute_limb_length_legs(self, limb: Limb) -> FloatArray:
         length_px = compute_length(np.diff(self.motion.xy_px[:, limb], axis=1)).sum(axis=1)

@@ -5,6 +5,9 @@ from enum import Enum, auto
 
 from sectorline.engine.pose.sequence import Landmark
 
+MIN_CONFIDENCE = 0.5
+"""Hidden joints read below it, and joints behind cage netting above it."""
+
 
 @dataclass(frozen=True)
 class Observation:

@@ -26,6 +26,8 @@ class KeyMoment(StrEnum):
     RIGHT_TOE_OFF = auto()
     LEFT_TOE_OFF = auto()
     RIGHT_TOUCHDOWN = auto()
+    LEFT_MID_SWING = auto()
+    """In a turning throw, the left foot is halfway from the back of the circle to the front."""
     LEFT_TOUCHDOWN = auto()
     ARM_STRIKE = auto()
     RELEASE = auto()

@@ -59,9 +59,16 @@ def clean_poses(
         world_xyz_m=world_xyz_m * (1, -1, -1),
         confidence=confidence,
         chest_yaw_deg=estimate_chest_yaw_deg(poses, grid_sec, prior),
+        pan_px=_interpolate_pan_px(poses, grid_sec),
         scale=scale,
         playback_speed=prior.playback_speed,
     )
+
+
+def _interpolate_pan_px(poses: PoseSequence, grid_sec: FloatArray) -> FloatArray:
+    if poses.camera_offset_px is None:
+        return np.zeros_like(grid_sec)
+    return np.asarray(np.interp(grid_sec, poses.times_sec, poses.camera_offset_px[:, 0]))
 
 
 def _filter_landmark(

@@ -40,6 +40,8 @@ class Motion:
     """Shape (samples, LANDMARK_COUNT), from 0 to 1. It is 0 where xy_px is NaN."""
     chest_yaw_deg: FloatArray
     """Shape (samples,), unwrapped: 0 faces the camera, 90 image right, 180 away, 270 image left."""
+    pan_px: FloatArray
+    """Shape (samples,). Added to an x of xy_px, it gives the position in a fixed view."""
     scale: BodyScale
     playback_speed: float
     """Estimated real seconds for each second of clip time: 1 in real time, 0.1 at a tenth."""

@@ -29,3 +29,8 @@ class RecognisedThrow:
     def forward_sign(self) -> float:
         """1 if the throw goes towards +x of the motion, else -1. It is arbitrary in a rear view."""
         return math.copysign(1.0, math.sin(math.radians(self.throw_yaw_deg)))
+
+    @property
+    def side_offset_deg(self) -> float:
+        """How far the camera is from square to the throwing direction, from 0 to 90."""
+        return abs(self.throw_yaw_deg % 180 - 90)

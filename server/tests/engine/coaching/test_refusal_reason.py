@@ -14,7 +14,7 @@ REAR_CHECK = find_check("discus.side_lean")
     ("reason", "expected_reason"),
     [
         (UnmeasuredReason.UNSUPPORTED_VIEW, NoThrowReason.CAMERA_ANGLE),
-        (UnmeasuredReason.NOT_TRACKED, NoThrowReason.TOO_SMALL),
+        (UnmeasuredReason.NOT_TRACKED, NoThrowReason.POOR_VISIBILITY),
         (UnmeasuredReason.BEFORE_CLIP, NoThrowReason.BODY_CUT_OFF),
     ],
 )
@@ -30,4 +30,4 @@ def test_checks_of_the_rear_view_do_not_count_against_the_camera_angle():
     rear_checks = [SkippedCheck(REAR_CHECK, UnmeasuredReason.UNSUPPORTED_VIEW)] * 2
     skipped_checks = [*rear_checks, SkippedCheck(SIDE_CHECK, UnmeasuredReason.NOT_TRACKED)]
 
-    assert select_refusal_reason(skipped_checks) is NoThrowReason.TOO_SMALL
+    assert select_refusal_reason(skipped_checks) is NoThrowReason.POOR_VISIBILITY

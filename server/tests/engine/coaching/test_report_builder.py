@@ -4,7 +4,7 @@ import pytest
 
 from evaluation.synthetic.motion import Technique
 from evaluation.synthetic.throws import create_throw
-from sectorline.engine.enums import Handedness, Joint
+from sectorline.engine.enums import Handedness, Joint, NoThrowReason
 from sectorline.engine.interface import AthleteHistory
 from sectorline.engine.pose.sequence import Landmark
 from sectorline.engine.report import FixKind
@@ -142,6 +142,6 @@ def test_standing_throw_scores_only_the_phases_that_it_has():
 
 
 def test_fewer_than_three_measurable_checks_is_a_refusal(throw):
-    hidden = [Landmark.LEFT_HIP, Landmark.RIGHT_ANKLE, Landmark.RIGHT_WRIST]
+    hidden = [Landmark.LEFT_HIP, Landmark.RIGHT_ANKLE, Landmark.RIGHT_WRIST, Landmark.LEFT_ELBOW]
 
-    assert create_report(hide_landmarks(throw, hidden)).verdict == "no_throw"
+    assert create_report(hide_landmarks(throw, hidden)).reason is NoThrowReason.POOR_VISIBILITY

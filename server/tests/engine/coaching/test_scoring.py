@@ -4,6 +4,7 @@ import numpy as np
 import pytest
 
 from sectorline.engine.catalogue.lookup import find_check
+from sectorline.engine.events.observation import MIN_CONFIDENCE
 from sectorline.engine.report import CheckStatus
 from sectorline.engine.scoring import compute_mean_score
 from tests.engine.coaching.factories import (
@@ -80,3 +81,12 @@ def test_mean_score_is_weighted():
     ]
 
     assert compute_mean_score(scored_checks) == pytest.approx(4.4)
+
+
+def test_check_at_the_edge_of_being_measured_hardly_moves_the_mean():
+    scored_checks = [
+        create_scored_check(value=ELITE_LIMIT),
+        create_scored_check(value=FAULT_VALUE, confidence=MIN_CONFIDENCE + 0.001),
+    ]
+
+    assert compute_mean_score(scored_checks) == pytest.approx(10, abs=0.05)

@@ -90,7 +90,8 @@
   label: Leg sweep
   phase: entry
   focus_areas: [entry, footwork]
-  views: [side, rear]
+  views: [side, rear, oblique]
+  max_side_offset_deg: 35
   weight: 3
   cause: narrow_sweep
   unit: percent
@@ -143,12 +144,42 @@
       you spin round when you should be sprinting to the middle.
     drills: [quarter_turn, cone_sweep, pivot_360, south_african]
 
+- key: discus.low_free_arm
+  metric: entry_free_arm_angle
+  label: Free arm at entry
+  phase: entry
+  focus_areas: [entry]
+  views: [side, rear, oblique]
+  weight: 2
+  cause: idle_free_arm
+  unit: degrees
+  unit_description: from hanging down; 90° is shoulder height
+  noise: 9
+  plausible_range: [0, 150]
+  cue: Long $block arm
+  observation: You turned out of the back with your $block arm lifted $value
+  pass_remark: wide enough to balance the discus
+  strength: A long $block arm balances your turn
+  refinement_title: Keep your $block arm wide
+  refinement_advice: Carry it round over your $block knee, as if it were resting on a shelf.
+  too_low:
+    elite_limit: 78
+    school_limit: 58
+    fault_value: 28
+    title: Lift your $block arm in the turn
+    remark: too low to balance the discus
+    explanation: >-
+      Your $block arm hangs as you turn out of the back. Held out long, it balances the discus and
+      keeps your shoulders level and slow, so that your legs can get ahead of them.
+    drills: [quarter_turn, wind_and_hold, pivot_360, wind_and_go]
+
 - key: discus.short_drive
   metric: drive_step_length
   label: Step to the middle
   phase: flight
   focus_areas: [entry, footwork]
-  views: [side]
+  views: [side, oblique]
+  max_side_offset_deg: 45
   weight: 3
   cause: weak_drive
   unit: percent
@@ -203,31 +234,32 @@
 
 - key: discus.early_arm
   metric: remaining_arm_sweep
-  label: Length of pull
+  label: Discus delay
   phase: power position
   focus_areas: [power_position, release]
   views: [side, rear, oblique]
   weight: 5
   cause: upper_body_leads
   unit: degrees
-  unit_description: of arm swing remaining when your $block foot lands
-  noise: 25
-  plausible_range: [40, 360]
+  unit_description: of arm swing remaining as your $block foot comes through
+  noise: 20
+  plausible_range: [90, 400]
   cue: Leave it behind
-  observation: The discus had $value still to travel when your $block foot landed
+  observation: The discus had $value still to travel as your $block foot came through
   pass_remark: which gave you a long pull
   strength: Your hips lead and the discus waits
   refinement_title: Keep your pull long
   refinement_advice: Look at the back of the circle for a moment longer as your feet land.
   too_low:
-    elite_limit: 210
-    school_limit: 170
-    fault_value: 120
+    elite_limit: 280
+    school_limit: 250
+    fault_value: 200
     title: Keep the discus back longer
-    remark: so your arm had already caught up
+    remark: so it was running ahead of your feet
     explanation: >-
-      Your arm is already swinging through when your $block foot lands. The discus gains most of its
-      speed with both feet down, so much of your pull is gone before it starts.
+      The discus should still point at the sector as your $block foot comes through, and yours has
+      swung past. It gains most of its speed with both feet down, so much of your pull is gone before
+      it starts.
     drills: [hip_lead, half_turn, standing_throw, turn_and_hold, half_turn_throw]
 
 - key: discus.upright_power_position
@@ -265,6 +297,7 @@
   phase: power position
   focus_areas: [power_position]
   views: [side, oblique]
+  max_side_offset_deg: 60
   weight: 4
   cause: upper_body_leads
   unit: percent
@@ -279,7 +312,7 @@
   refinement_title: Keep your weight back
   refinement_advice: Land with your chin, $throw knee and $throw toe in one line.
   too_high:
-    elite_limit: 4
+    elite_limit: -5
     school_limit: 24
     fault_value: 47
     title: Stay over your $throw leg
@@ -294,13 +327,14 @@
   label: Throwing stance
   phase: power position
   focus_areas: [power_position, footwork, block]
-  views: [side]
+  views: [side, oblique]
+  max_side_offset_deg: 45
   weight: 3
   cause: foot_placement
   unit: percent
   unit_description: of leg length, between your ankles
   noise: 7
-  plausible_range: [15, 180]
+  plausible_range: [25, 180]
   cue: Solid stance
   observation: Your feet landed $value of a leg length apart
   pass_remark: a solid base to throw from
@@ -330,12 +364,42 @@
       $block leg, so the throw ends behind it.
     drills: [line_step_through, half_turn, turn_and_hold, south_african]
 
+- key: discus.low_block_arm
+  metric: block_arm_angle
+  label: Block arm
+  phase: release
+  focus_areas: [block, release]
+  views: [side, rear, oblique]
+  weight: 2
+  cause: idle_free_arm
+  unit: degrees
+  unit_description: from hanging down; 90° is shoulder height
+  noise: 10
+  plausible_range: [0, 160]
+  cue: Reach, then block
+  observation: Your $block arm opened to the sector lifted $value
+  pass_remark: high enough to stretch your chest
+  strength: Your $block arm opens long and high
+  refinement_title: Keep reaching with your $block arm
+  refinement_advice: Sweep it out at shoulder height, and only then pull the elbow to your ribs.
+  too_low:
+    elite_limit: 88
+    school_limit: 70
+    fault_value: 40
+    title: Open with a higher $block arm
+    remark: too low to stretch your chest
+    explanation: >-
+      Your $block arm stays low as you turn to the front. Reaching out at shoulder height stretches
+      your chest, and pulling that arm in is what stops your $block side for the discus to whip past.
+    drills: [standing_throw, kneeling_throw, half_turn_throw]
+
 - key: discus.bent_block_leg
   metric: block_knee_extension
   label: Block knee
   phase: release
   focus_areas: [block, release]
-  views: [side]
+  views: [side, oblique]
+  max_side_offset_deg: 35
   weight: 4
   cause: soft_block
   unit: degrees
@@ -364,7 +428,8 @@
   label: Trunk at release
   phase: release
   focus_areas: [block, release]
-  views: [side]
+  views: [side, oblique]
+  max_side_offset_deg: 55
   weight: 3
   cause: release_posture
   unit: degrees

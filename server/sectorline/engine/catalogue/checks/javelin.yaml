@@ -115,12 +115,42 @@
       shaft instead of along it.
     drills: [walking_withdrawal, continuous_crossovers, approach_run_through, five_step_throw]
 
+- key: javelin.low_free_arm
+  metric: crossover_free_arm_angle
+  label: Free arm
+  phase: crossovers
+  focus_areas: [crossovers, arm]
+  views: [side, rear, oblique]
+  weight: 1
+  cause: idle_free_arm
+  unit: degrees
+  unit_description: from hanging down; 90° is shoulder height
+  noise: 9
+  plausible_range: [0, 170]
+  cue: Point the way
+  observation: Your $block arm was lifted $value before the plant
+  pass_remark: holding your shoulders side-on
+  strength: Your $block arm stays up until the plant
+  refinement_title: Keep your $block arm up
+  refinement_advice: Look at the sector over that arm until your $block foot lands.
+  too_low:
+    elite_limit: 95
+    school_limit: 75
+    fault_value: 45
+    title: Lift your $block arm before you throw
+    remark: too low to hold your shoulders back
+    explanation: >-
+      Your $block arm hangs as you step into the throw. Held out at shoulder height, it keeps your
+      chest side-on until the plant and gives you something to pull against.
+    drills: [walking_withdrawal, continuous_crossovers, three_step_throw, five_step_throw]
+
 - key: javelin.short_impulse_step
   metric: drive_step_length
   label: Last crossover
   phase: crossovers
   focus_areas: [crossovers, footwork]
-  views: [side]
+  views: [side, oblique]
+  max_side_offset_deg: 55
   weight: 3
   cause: weak_crossover
   unit: percent
@@ -220,7 +250,8 @@
   label: Throwing stride
   phase: block
   focus_areas: [block, footwork]
-  views: [side]
+  views: [side, oblique]
+  max_side_offset_deg: 35
   weight: 3
   cause: soft_block
   unit: percent
@@ -249,7 +280,8 @@
   label: Reach at the plant
   phase: block
   focus_areas: [block, arm]
-  views: [side]
+  views: [side, oblique]
+  max_side_offset_deg: 35
   weight: 4
   cause: short_pull
   unit: percent
@@ -303,12 +335,42 @@
       javelin sideways, which is also hard on the joint.
     drills: [target_throws, overhead_throw, three_step_throw, five_step_throw]
 
+- key: javelin.loose_block_arm
+  metric: release_free_arm_angle
+  label: Block arm
+  phase: release
+  focus_areas: [release, block]
+  views: [rear]
+  weight: 2
+  cause: idle_free_arm
+  unit: degrees
+  unit_description: from hanging down; 90° is shoulder height
+  noise: 12
+  plausible_range: [0, 150]
+  cue: Elbow to ribs
+  observation: Your $block arm was lifted $value as the javelin left
+  pass_remark: tucked in to stop that side
+  strength: Your $block arm pulls in tight as you throw
+  refinement_title: Keep your $block elbow tucked
+  refinement_advice: Pull that elbow to your ribs and stop it there as your chest comes through.
+  too_high:
+    elite_limit: 35
+    school_limit: 55
+    fault_value: 85
+    title: Pull your $block elbow in
+    remark: so it was swinging out wide
+    explanation: >-
+      Your $block arm swings out to the side as you throw. Your shoulders keep spinning after it,
+      when stopping that side would whip your throwing shoulder through.
+    drills: [standing_throw, band_hip_drive, three_step_throw]
+
 - key: javelin.forward_fold
-  metric: release_trunk_lean
+  metric: strike_trunk_lean
   label: Trunk at release
   phase: release
   focus_areas: [release, block]
-  views: [side]
+  views: [side, oblique]
+  max_side_offset_deg: 45
   weight: 3
   cause: release_posture
   unit: degrees

@@ -94,7 +94,8 @@
   label: Leg split
   phase: drive
   focus_areas: [drive, footwork]
-  views: [side]
+  views: [side, oblique]
+  max_side_offset_deg: 55
   weight: 3
   cause: weak_drive
   unit: percent
@@ -116,6 +117,37 @@
     explanation: >-
       Your $block leg makes only a short reach for the board. That kick is what pulls your hips
       across the circle, so you reach the front with little speed.
+    drills: [a_drill, kick_to_target, repeated_glides, cross_and_hold]
+
+- key: shot.glide_short_drive
+  shot_style: glide
+  metric: glide_length
+  label: Glide length
+  phase: drive
+  focus_areas: [drive, footwork]
+  views: [side, oblique]
+  max_side_offset_deg: 45
+  weight: 4
+  cause: weak_drive
+  unit: percent
+  unit_description: of leg length, covered by your $throw foot
+  noise: 9
+  plausible_range: [5, 170]
+  cue: Push to the middle
+  observation: Your $throw foot travelled $value of a leg length in the glide
+  pass_remark: far enough to land under you
+  strength: A full glide to the middle of the circle
+  refinement_title: Keep gliding to the middle
+  refinement_advice: Leave the back from your $throw heel, then snap that foot in under your hips.
+  too_low:
+    elite_limit: 90
+    school_limit: 68
+    fault_value: 42
+    title: Glide further across the circle
+    remark: more of a hop than a glide
+    explanation: >-
+      Your $throw foot lands well short of the middle of the circle. So short a glide adds little
+      speed to a standing put, and leaves you a long way from the board.
     drills: [a_drill, kick_to_target, repeated_glides, cross_and_hold]
 
 - key: shot.glide_early_rise
@@ -184,7 +216,8 @@
   label: Leg sweep
   phase: drive
   focus_areas: [drive, footwork]
-  views: [side, rear]
+  views: [side, rear, oblique]
+  max_side_offset_deg: 35
   weight: 4
   cause: narrow_sweep
   unit: percent
@@ -214,7 +247,8 @@
   label: Step to the middle
   phase: drive
   focus_areas: [drive, footwork]
-  views: [side]
+  views: [side, oblique]
+  max_side_offset_deg: 45
   weight: 3
   cause: weak_drive
   unit: percent
@@ -302,6 +336,7 @@
   phase: power position
   focus_areas: [power_position]
   views: [side, oblique]
+  max_side_offset_deg: 60
   weight: 4
   cause: high_chest
   unit: percent
@@ -316,7 +351,7 @@
   refinement_title: Keep your weight back
   refinement_advice: If you dropped the shot as you land, it should fall outside your $throw foot.
   too_high:
-    elite_limit: 4
+    elite_limit: -12
     school_limit: 24
     fault_value: 47
     title: Stay over your $throw leg
@@ -332,13 +367,14 @@
   label: Putting stance
   phase: power position
   focus_areas: [power_position, footwork]
-  views: [side]
+  views: [side, oblique]
+  max_side_offset_deg: 45
   weight: 3
   cause: foot_placement
   unit: percent
   unit_description: of leg length, between your ankles
   noise: 7
-  plausible_range: [15, 190]
+  plausible_range: [25, 190]
   cue: Solid stance
   observation: Your feet landed $value of a leg length apart
   pass_remark: a solid base to put from
@@ -373,7 +409,8 @@
   label: Block knee
   phase: release
   focus_areas: [block, release]
-  views: [side]
+  views: [side, oblique]
+  max_side_offset_deg: 35
   weight: 4
   cause: soft_block
   unit: degrees
@@ -431,7 +468,8 @@
   label: Arm at release
   phase: release
   focus_areas: [release]
-  views: [side]
+  views: [side, oblique]
+  max_side_offset_deg: 35
   weight: 3
   cause: release_direction
   unit: degrees

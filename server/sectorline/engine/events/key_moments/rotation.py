@@ -60,6 +60,9 @@ def find_rotation_timeline(body: Body) -> Timeline:
         KeyMoment.RIGHT_TOUCHDOWN: find_stride_fraction_index(
             stride_legs, step_index, left_touchdown_index, RIGHT_TOUCHDOWN_STRIDE_FRACTION
         ),
+        KeyMoment.LEFT_MID_SWING: find_stride_fraction_index(
+            stride_legs, step_index, left_touchdown_index, 0.5
+        ),
         KeyMoment.LEFT_TOUCHDOWN: left_touchdown_index,
         **find_finish_indices(body),
     }

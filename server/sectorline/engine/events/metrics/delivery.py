@@ -1,7 +1,5 @@
 """Metrics of the last step, the release and the recovery, which several events share."""
 
-from dataclasses import replace
-
 import numpy as np
 
 from sectorline.engine.events.ankle_gap import observe_widest_gap
@@ -10,7 +8,6 @@ from sectorline.engine.events.body import (
     HIPS,
     LEFT_ANKLE,
     LEFT_LEG,
-    MIN_PROJECTED_SHARE,
     RIGHT_ANKLE,
     RIGHT_LEG,
     SHOULDERS,
@@ -18,7 +15,7 @@ from sectorline.engine.events.body import (
     Body,
 )
 from sectorline.engine.events.knee_bend import observe_knee_bend
-from sectorline.engine.events.observation import Observation, UnmeasurableError, UnmeasuredReason
+from sectorline.engine.events.observation import Observation
 from sectorline.engine.events.signal import HIGH_QUANTILE, PERCENT, Signal
 from sectorline.engine.events.timeline import KeyMoment, Timeline, interpolate_index
 
@@ -26,17 +23,23 @@ LANDING_FRACTION = 0.4
 """The share of the delivery in which both feet are still where they landed."""
 STANDING_LOAD_FRACTION = 0.6
 """A standing delivery starts from rest, so the right knee stays bent for this share of it."""
-IMAGE_LEFT_SIGN = -1.0
+STEP_CLEARANCE_LEGS = 0.2
+"""The right foot passes about this far to the right of the left."""
+CIRCLE_STAGGER_LEGS = 0.25
+"""In a circle, the left foot lands about this far to the left of the right."""
+CIRCLE_SIDE_LEAN_DEG = 5.0
+"""In a circle, the trunk leans about this far to the left at the release."""
 RELEASE_LAG_SEC = 0.03
 FINAL_PULL_SEC = 0.1
 STRAIGHT_DEG = 180.0
-MIN_REVERSED_KNEE_DEG = 140.0
+MAX_REVERSED_BEND_DEG = 40.0
 
 
 def measure_drive_step_length(body: Body, timeline: Timeline) -> Observation:
     """The furthest that the right ankle gets ahead of the left in the step before the delivery."""
     step = timeline.get_range(KeyMoment.RIGHT_TOE_OFF, KeyMoment.RIGHT_TOUCHDOWN)
-    return observe_widest_gap(body, body.compute_lead_legs(LEFT_ANKLE, RIGHT_ANKLE), *step)
+    gap_legs = body.compute_lead_legs(LEFT_ANKLE, RIGHT_ANKLE, STEP_CLEARANCE_LEGS)
+    return observe_widest_gap(body, gap_legs, *step)
 
 
 def measure_power_knee_angle(body: Body, timeline: Timeline) -> Observation:
@@ -47,18 +50,17 @@ def measure_power_knee_angle(body: Body, timeline: Timeline) -> Observation:
     return observe_knee_bend(body, [RIGHT_LEG], first_index, interpolate_index(*delivery, fraction))
 
 
-def measure_stance_length(body: Body, timeline: Timeline) -> Observation:
+def measure_stance_length(
+    body: Body, timeline: Timeline, stagger_legs: float = CIRCLE_STAGGER_LEGS
+) -> Observation:
     """How far the left ankle lands ahead of the right."""
-    gap_legs = body.compute_lead_legs(RIGHT_ANKLE, LEFT_ANKLE)
+    gap_legs = body.compute_lead_legs(RIGHT_ANKLE, LEFT_ANKLE, -stagger_legs)
     return observe_widest_gap(body, gap_legs, *_get_landing_range(timeline))
 
 
 def measure_shoulder_position(body: Body, timeline: Timeline) -> Observation:
     """How far the shoulders are ahead of the right ankle as the left foot lands."""
-    visible_share = body.compute_visible_lead_share()
-    if visible_share < MIN_PROJECTED_SHARE:
-        raise UnmeasurableError(UnmeasuredReason.FORESHORTENED)
-    lead_legs = body.compute_lead_legs(RIGHT_ANKLE, SHOULDERS) / visible_share
+    lead_legs = body.compute_lead_legs(RIGHT_ANKLE, SHOULDERS)
     signal = body.create_signal(PERCENT * lead_legs, SHOULDERS + RIGHT_ANKLE)
     return signal.observe_moment(timeline.get_index(KeyMoment.LEFT_TOUCHDOWN))
 
@@ -75,14 +77,16 @@ def measure_block_knee_extension(body: Body, timeline: Timeline) -> Observation:
     return _trace_block_knee(body).observe_max(*body.get_release_range())
 
 
-def measure_release_trunk_lean(body: Body, timeline: Timeline) -> Observation:
+def measure_release_trunk_lean(
+    body: Body, timeline: Timeline, side_lean_deg: float = CIRCLE_SIDE_LEAN_DEG
+) -> Observation:
     """The trunk's lean towards the sector at the release."""
-    return body.trace_forward_lean().observe_moment(_get_released_index(body))
+    return body.trace_forward_lean(side_lean_deg).observe_moment(_get_released_index(body))
 
 
 def measure_release_side_lean(body: Body, timeline: Timeline) -> Observation:
     """The trunk's lean away from the throwing arm at the release, seen from behind."""
-    return body.trace_trunk_lean(IMAGE_LEFT_SIGN).observe_moment(_get_released_index(body))
+    return body.trace_side_lean().observe_moment(_get_released_index(body))
 
 
 def measure_recovery_overshoot(body: Body, timeline: Timeline) -> Observation:
@@ -114,9 +118,10 @@ def _get_landing_range(timeline: Timeline) -> tuple[int, int]:
 
 def _trace_block_knee(body: Body) -> Signal:
     """A knee that seems to bend a little backwards is straight. Much more is a tracking error."""
-    signal = body.trace_joint_angle(LEFT_LEG)
-    thigh_px, shank_px = np.diff(body.motion.xy_px[:, LEFT_LEG], axis=1).swapaxes(0, 1)
-    cross_px2 = thigh_px[:, 1] * shank_px[:, 0] - thigh_px[:, 0] * shank_px[:, 1]
-    is_reversed = body.throw.forward_sign * cross_px2 < 0
-    reversed_deg = np.where(signal.values > MIN_REVERSED_KNEE_DEG, STRAIGHT_DEG, np.nan)
-    return replace(signal, values=np.where(is_reversed, reversed_deg, signal.values))
+    x_px, y_px = np.diff(body.motion.xy_px[:, LEFT_LEG], axis=1).T
+    thigh_deg, shank_deg = np.degrees(np.arctan2(body.convert_to_lead(x_px), -y_px))
+    bend_deg = thigh_deg - shank_deg
+    signal = body.create_signal(STRAIGHT_DEG - np.maximum(bend_deg, 0.0), LEFT_LEG)
+    return signal.select_samples(
+        body.is_in_image_plane(LEFT_LEG) & (bend_deg > -MAX_REVERSED_BEND_DEG)
+    )

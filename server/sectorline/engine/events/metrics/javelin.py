@@ -3,7 +3,7 @@
 import numpy as np
 from numpy.typing import NDArray
 
-from sectorline.engine.events.body import RIGHT_ARM, RIGHT_SHOULDER, RIGHT_WRIST, Body
+from sectorline.engine.events.body import LEFT_ARM, RIGHT_ARM, RIGHT_SHOULDER, RIGHT_WRIST, Body
 from sectorline.engine.events.metrics import delivery
 from sectorline.engine.events.observation import Observation, UnmeasurableError, UnmeasuredReason
 from sectorline.engine.events.series import smooth_series
@@ -14,6 +14,14 @@ CARRY_SEC = 0.8
 """The last strides before the withdrawal."""
 MIN_CARRY_HEIGHT_TORSOS = -0.2
 CARRY_TREND_SIGMA_SEC = 0.2
+MIN_WITHDRAWN_SEGMENT_SHARE = 0.4
+"""The model often puts a wrist that is beside the shaft too far up the forearm, but on its line."""
+LONG_ARM_STRIDE_FRACTION = 0.7
+"""Of the delivery stride. A trained thrower's elbow starts to bend after it."""
+PLANT_STAGGER_LEGS = 0.35
+"""The left foot lands about this far to the left of the right."""
+RELEASE_SIDE_LEAN_DEG = 20.0
+"""The trunk leans about this far to the left, to make room for the arm."""
 MIN_STRIKING_HEIGHT_LEGS = -0.05
 MIN_STRIKING_ARM_LEGS = 0.4
 """An arm is about 0.67 leg lengths, and part of it points at the camera as it strikes."""
@@ -37,13 +45,25 @@ def measure_approach_trunk_lean(body: Body, timeline: Timeline) -> Observation:
 
 
 def measure_withdrawn_elbow_angle(body: Body, timeline: Timeline) -> Observation:
-    """The usual angle of the throwing elbow in the last crossover."""
-    return body.trace_joint_angle(RIGHT_ARM).observe_median(*_get_crossover_range(timeline))
+    """The usual angle of the throwing elbow around the landing from the last crossover."""
+    first_index, last_index = _get_crossover_range(timeline)
+    plant_index = timeline.get_index(KeyMoment.LEFT_TOUCHDOWN)
+    return body.trace_joint_angle(RIGHT_ARM, MIN_WITHDRAWN_SEGMENT_SHARE).observe_median(
+        interpolate_index(first_index, last_index, 0.5),
+        interpolate_index(last_index, plant_index, LONG_ARM_STRIDE_FRACTION),
+    )
 
 
 def measure_withdrawn_arm_angle(body: Body, timeline: Timeline) -> Observation:
     """The usual lift of the throwing arm in the last crossover."""
     return body.trace_arm_lift().observe_median(*_get_crossover_range(timeline))
+
+
+def measure_crossover_free_arm_angle(body: Body, timeline: Timeline) -> Observation:
+    """The highest lift of the left upper arm from the last crossover to the plant."""
+    first_index, _ = _get_crossover_range(timeline)
+    plant_index = timeline.get_index(KeyMoment.LEFT_TOUCHDOWN)
+    return body.trace_upper_arm_lift(LEFT_ARM).observe_max(first_index, plant_index)
 
 
 def measure_landing_trunk_lean(body: Body, timeline: Timeline) -> Observation:
@@ -56,12 +76,12 @@ def measure_delivery_stride(body: Body, timeline: Timeline) -> Observation:
     """How far the left ankle lands ahead of the right, in a throw with a run-up to stop."""
     if KeyMoment.RIGHT_TOUCHDOWN not in timeline.indices:
         raise UnmeasurableError(timeline.missing_reason)
-    return delivery.measure_stance_length(body, timeline)
+    return delivery.measure_stance_length(body, timeline, PLANT_STAGGER_LEGS)
 
 
 def measure_plant_reach(body: Body, timeline: Timeline) -> Observation:
     """How far the hand is behind the shoulder as the left foot lands."""
-    reach_px = body.throw.forward_sign * body.compute_offset_px(RIGHT_WRIST, RIGHT_SHOULDER)[:, 0]
+    reach_px = body.compute_lead_legs(RIGHT_WRIST, RIGHT_SHOULDER) * body.scale.leg_length_px
     signal = body.create_signal(PERCENT * reach_px / body.scale.arm_length_px, RIGHT_ARM)
     is_tracked = body.is_arm_in_profile(RIGHT_ARM) | _is_arm_striking(body)
     return signal.select_samples(is_tracked).observe_moment(
@@ -69,10 +89,20 @@ def measure_plant_reach(body: Body, timeline: Timeline) -> Observation:
     )
 
 
+def measure_release_free_arm_angle(body: Body, timeline: Timeline) -> Observation:
+    """The lowest that the left upper arm gets within a frame or two of the release."""
+    return body.trace_upper_arm_lift(LEFT_ARM).observe_min(*body.get_release_range())
+
+
 def measure_release_elbow_angle(body: Body, timeline: Timeline) -> Observation:
     """The highest lift of the upper arm as it passes the shoulder."""
-    signal = body.trace_upper_arm_lift().select_samples(_is_arm_striking(body))
+    signal = body.trace_upper_arm_lift(RIGHT_ARM).select_samples(_is_arm_striking(body))
     return signal.observe_max(*body.get_release_range())
+
+
+def measure_strike_trunk_lean(body: Body, timeline: Timeline) -> Observation:
+    """The trunk's lean towards the sector at the release."""
+    return delivery.measure_release_trunk_lean(body, timeline, RELEASE_SIDE_LEAN_DEG)
 
 
 def _is_arm_striking(body: Body) -> NDArray[np.bool_]:

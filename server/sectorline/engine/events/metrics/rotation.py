@@ -7,8 +7,10 @@ from sectorline.engine.events.body import (
     ANKLES,
     HIPS,
     LEFT_ANKLE,
+    LEFT_ARM,
     LEFT_LEG,
     LEFT_TOE,
+    MIN_ARM_CONFIDENCE,
     RIGHT_ANKLE,
     RIGHT_SHOULDER,
     RIGHT_TOE,
@@ -85,6 +87,12 @@ def measure_entry_knee_angle(body: Body, timeline: Timeline) -> Observation:
     return observe_knee_bend(body, [LEFT_LEG], pivot_index, single_support[1])
 
 
+def measure_entry_free_arm_angle(body: Body, timeline: Timeline) -> Observation:
+    """The usual lift of the left upper arm while the athlete turns on the left foot."""
+    single_support = timeline.get_range(KeyMoment.RIGHT_TOE_OFF, KeyMoment.LEFT_TOE_OFF)
+    return body.trace_upper_arm_lift(LEFT_ARM).observe_median(*single_support)
+
+
 def measure_carry_arm_angle(body: Body, timeline: Timeline) -> Observation:
     """The usual lift of the throwing arm from the flight to the power position."""
     signal = body.trace_arm_lift()
@@ -94,15 +102,24 @@ def measure_carry_arm_angle(body: Body, timeline: Timeline) -> Observation:
 
 
 def measure_remaining_arm_sweep(body: Body, timeline: Timeline) -> Observation:
-    """How far the hand travels round the body from the left foot's landing to the release."""
-    if timeline.has_fixed_feet:
-        raise UnmeasurableError(timeline.missing_reason)
+    """How far the hand travels round the body once the left foot is halfway to the front.
+
+    The foot is fastest there, so the moment is exact, and the arm is clear of the trunk. At the
+    landing neither holds.
+    """
+    swing_index = timeline.get_index(KeyMoment.LEFT_MID_SWING)
     offsets_legs = smooth_series(
         body.motion, body.compute_offset_legs(SHOULDERS, RIGHT_WRIST)[:, 0]
     )
     sweeps_deg = trace_remaining_sweep_deg(body.throw, offsets_legs, MIN_ARM_SWING_LEGS)
     signal = body.create_signal(sweeps_deg, RIGHT_SHOULDER + RIGHT_WRIST)
-    return signal.observe_moment(timeline.get_index(KeyMoment.LEFT_TOUCHDOWN))
+    return signal.select_confident_samples(MIN_ARM_CONFIDENCE).observe_at(swing_index)
+
+
+def measure_block_arm_angle(body: Body, timeline: Timeline) -> Observation:
+    """The highest lift of the left upper arm as it opens towards the sector in the delivery."""
+    delivery = timeline.get_range(KeyMoment.LEFT_TOUCHDOWN, KeyMoment.RELEASE)
+    return body.trace_upper_arm_lift(LEFT_ARM).observe_max(*delivery)
 
 
 def measure_release_arm_angle(body: Body, timeline: Timeline) -> Observation:

@@ -1,11 +1,15 @@
 """Metrics of the shot put."""
 
+from dataclasses import replace
+
 import numpy as np
 
 from sectorline.engine.events.ankle_gap import observe_widest_gap
 from sectorline.engine.events.body import (
     LEFT_ANKLE,
     RIGHT_ANKLE,
+    RIGHT_ARM,
+    RIGHT_FOOT,
     RIGHT_LEG,
     RIGHT_SHOULDER,
     RIGHT_WRIST,
@@ -15,12 +19,14 @@ from sectorline.engine.events.body import (
 from sectorline.engine.events.knee_bend import observe_knee_bend
 from sectorline.engine.events.observation import Observation, UnmeasurableError, UnmeasuredReason
 from sectorline.engine.events.series import find_max_index, smooth_series
-from sectorline.engine.events.signal import HIGH_QUANTILE
-from sectorline.engine.events.timeline import KeyMoment, Timeline
+from sectorline.engine.events.signal import HIGH_QUANTILE, PERCENT
+from sectorline.engine.events.timeline import KeyMoment, Timeline, interpolate_index
 from sectorline.engine.motion.geometry import compute_length
 
 ARM_STRIKE_START_SEC, ARM_STRIKE_END_SEC = 0.16, 0.06
 """Before the release."""
+SETTLED_FRACTION = 0.25
+"""Of the delivery. By then the right foot has stopped, also in a shuffle that lands it last."""
 MIN_EXTENDED_REACH_ARMS = 0.75
 """Every put ends with a long arm, so a shorter one is a blurred arm that tracking lost."""
 
@@ -43,6 +49,17 @@ def measure_glide_split(body: Body, timeline: Timeline) -> Observation:
     return observe_widest_gap(body, body.compute_lead_legs(RIGHT_ANKLE, LEFT_ANKLE), *glide)
 
 
+def measure_glide_length(body: Body, timeline: Timeline) -> Observation:
+    """How far the right foot travels over the ground in the glide."""
+    start = timeline.get_range(KeyMoment.START, KeyMoment.RIGHT_TOE_OFF)
+    delivery = timeline.get_range(KeyMoment.LEFT_TOUCHDOWN, KeyMoment.RELEASE)
+    foot_x_px = body.locate_point_px(RIGHT_FOOT)[:, 0] + body.motion.pan_px
+    position_legs = body.convert_to_lead(foot_x_px) / body.scale.leg_length_px[start[1]]
+    signal = body.create_signal(PERCENT * position_legs, RIGHT_FOOT)
+    landing = signal.observe_at(interpolate_index(*delivery, SETTLED_FRACTION))
+    return replace(landing, value=landing.value - signal.observe_median(*start).value)
+
+
 def measure_glide_trunk_lean(body: Body, timeline: Timeline) -> Observation:
     """The trunk's usual lean away from the sector while the right foot travels."""
     glide = timeline.get_range(KeyMoment.RIGHT_TOE_OFF, KeyMoment.RIGHT_TOUCHDOWN)
@@ -59,7 +76,7 @@ def measure_shoulder_closure(body: Body, timeline: Timeline) -> Observation:
 def measure_put_elbow_angle(body: Body, timeline: Timeline) -> Observation:
     """The usual lift of the upper arm as the arm starts to push."""
     release_index, count_samples = timeline.get_index(KeyMoment.RELEASE), body.motion.count_samples
-    return body.trace_upper_arm_lift().observe_median(
+    return body.trace_upper_arm_lift(RIGHT_ARM).observe_median(
         release_index - count_samples(ARM_STRIKE_START_SEC),
         release_index - count_samples(ARM_STRIKE_END_SEC),
     )
@@ -73,6 +90,6 @@ def measure_put_arm_elevation(body: Body, timeline: Timeline) -> Observation:
     if reach_arms[extended_index] < MIN_EXTENDED_REACH_ARMS:
         raise UnmeasurableError(UnmeasuredReason.NOT_TRACKED)
     x_px, y_px = offset_px.T
-    elevation_deg = np.degrees(np.arctan2(y_px, body.throw.forward_sign * x_px))
+    elevation_deg = np.degrees(np.arctan2(y_px, body.convert_to_lead(x_px)))
     signal = body.create_signal(elevation_deg, RIGHT_SHOULDER + RIGHT_WRIST)
     return signal.observe_at(extended_index)
