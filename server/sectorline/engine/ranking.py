@@ -24,7 +24,11 @@ def rank_fixes(
     """Return FIX_COUNT checks in rank order: faults by impact, then refinements."""
     refinements = sorted(
         (scored for scored in scored_checks if not scored.is_failed),
-        key=lambda scored: (scored.check.key in tracked_fix_keys, -scored.severity),
+        key=lambda scored: (
+            scored.check.key in tracked_fix_keys,
+            scored.is_passed or not is_in_focus(scored, focus_areas),
+            -scored.severity,
+        ),
     )
     faults = _sort_faults(scored_checks, focus_areas)
     distinct = _drop_repeated_causes([*faults, *refinements])

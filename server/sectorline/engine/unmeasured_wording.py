@@ -15,7 +15,7 @@ COMPLETE_THROWS = {
 }
 UNMEASURED_TEXTS = {
     UnmeasuredReason.UNSUPPORTED_VIEW: "The camera angle hides {part}. Film {camera_position}.",
-    UnmeasuredReason.NOT_PERFORMED: "Your throw skipped {part}. Film {complete_throw}.",
+    UnmeasuredReason.NOT_PERFORMED: "Your throw did not show {part}. Film {complete_throw}.",
     UnmeasuredReason.BEFORE_CLIP: (
         "The clip picks you up after {part}. Be in the picture a second before you start."
     ),

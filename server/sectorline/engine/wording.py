@@ -42,11 +42,7 @@ def get_cue(scored: ScoredCheck, handedness: Handedness) -> str:
 def explain_fix(scored: ScoredCheck, handedness: Handedness) -> str:
     if scored.is_failed:
         return render_text(scored.fault.explanation, handedness)
-    verdict = (
-        "That is on target."
-        if scored.is_passed
-        else "That misses the target, but by no more than one camera can misread."
-    )
+    verdict = "That is on target." if scored.is_passed else "That is a little outside the target."
     advice = render_text(scored.check.refinement_advice, handedness)
     return f"{_state_observation(scored, handedness)}. {verdict} {advice}"
 
@@ -110,5 +106,5 @@ def _get_remark(scored: ScoredCheck) -> str:
         return scored.fault.remark
     target = describe_target(scored.check)
     if scored.severity <= MAX_NEAR_MISS_SEVERITY:
-        return f"just outside the target of {target}"
-    return f"outside the target of {target} but too close for one camera to call"
+        return f"just outside the target ({target})"
+    return f"outside the target ({target}), but too close to call a fault"

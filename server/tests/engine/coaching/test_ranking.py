@@ -140,3 +140,10 @@ def test_fallback_strength_is_a_passed_check_that_is_not_a_fix():
     ]
 
     assert list_names(select_strengths(scored_checks, rank_fixes(scored_checks))) == ["unranked"]
+
+
+def test_focus_brings_its_near_miss_into_the_ranks():
+    near_misses = [create_scored_check(name, value=156) for name in ("a", "b", "c")]
+    focused = create_scored_check("focused", value=159, focus_areas=frozenset({"entry"}))
+
+    assert list_names(rank_fixes([*near_misses, focused], ["entry"])) == ["focused", "a", "b"]

@@ -13,7 +13,7 @@ from tests.engine.coaching.factories import create_scored_check, score_value
     ("value", "expected_remark"),
     [
         (172, "a firm post to throw against"),
-        (157, "just outside the target of 160° or more"),
+        (157, "just outside the target (160° or more)"),
         (141, "so the block gave way"),
     ],
 )
@@ -56,7 +56,7 @@ def test_focus_adds_its_measurements_and_targets_to_the_phase_comment():
 
 
 @pytest.mark.parametrize(
-    ("value", "expected_verdict"), [(165, "on target"), (157, "one camera can misread")]
+    ("value", "expected_verdict"), [(165, "on target"), (157, "a little outside")]
 )
 def test_refinement_claims_no_fault(value, expected_verdict):
     explanation = wording.explain_fix(create_scored_check(value=value), Handedness.RIGHT)

@@ -293,7 +293,7 @@
 
 - key: discus.early_weight_transfer
   metric: shoulder_position
-  label: Weight on landing
+  label: Shoulder position
   phase: power position
   focus_areas: [power_position]
   views: [side, oblique]
@@ -305,7 +305,7 @@
   noise: 8
   plausible_range: [-70, 120]
   cue: Chest over $throw knee
-  observation: Your shoulders were $direction your back foot by $value of a leg length
+  observation: Your shoulders were $value of a leg length $direction your back foot
   direction_words: [behind, ahead of]
   pass_remark: so your weight stayed back
   strength: Your weight stays back in the power position
@@ -458,7 +458,7 @@
     elite_limit: 1
     school_limit: 10
     fault_value: 26
-    title: Keep your chest up at release
+    title: Lift your chest at release
     cue: Chest up
     remark: folding over your front leg
     explanation: >-

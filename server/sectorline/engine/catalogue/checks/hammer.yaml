@@ -101,7 +101,7 @@
   observation: You entered the first turn with your knees bent to $value
   pass_remark: sitting against the ball
   strength: A low, stable entry
-  refinement_title: Keep sitting into your entry
+  refinement_title: Stay low into the first turn
   refinement_advice: Bend your knees as the ball comes down from the last wind.
   too_high:
     elite_limit: 120
@@ -252,7 +252,7 @@
     elite_limit: 44
     school_limit: 57
     fault_value: 82
-    title: Keep your feet closer
+    title: Bring your feet closer
     remark: wide enough to slow you down
     explanation: >-
       Your feet drift wide apart as you turn. A wide $throw leg comes round slowly, so your hips

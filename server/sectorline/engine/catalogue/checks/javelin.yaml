@@ -1,6 +1,6 @@
 - key: javelin.unstable_carry
   metric: carry_range
-  label: Hand in the run-up
+  label: Hand bounce
   phase: approach
   focus_areas: [approach, arm]
   views: [side, rear, oblique]
@@ -42,7 +42,7 @@
   cue: Run tall
   observation: You ran in leaning $value $direction
   direction_words: [back, forwards]
-  pass_remark: tall, with your hips under you
+  pass_remark: with your hips under you
   strength: A tall run-up
   refinement_title: Keep running tall
   refinement_advice: Lift your knees in front and keep your eyes on the horizon.
@@ -88,7 +88,7 @@
 
 - key: javelin.low_hand
   metric: withdrawn_arm_angle
-  label: Hand height
+  label: Drawn arm lift
   phase: crossovers
   focus_areas: [crossovers, arm]
   views: [side, rear, oblique]
@@ -99,7 +99,7 @@
   noise: 6
   plausible_range: [10, 160]
   cue: Hand high
-  observation: Your drawn arm was lifted $value
+  observation: You held the javelin back with your arm lifted $value
   pass_remark: holding the javelin on line
   strength: Your hand stays high in the crossovers
   refinement_title: Keep your hand high
@@ -108,7 +108,7 @@
     elite_limit: 87
     school_limit: 75
     fault_value: 60
-    title: Keep your hand at shoulder height
+    title: Lift your hand to shoulder height
     remark: so your hand had sagged below your shoulder
     explanation: >-
       Your hand sinks behind you before the throw. That tips the point up, so you pull across the
@@ -228,7 +228,7 @@
   unit_description: 180° is straight
   noise: 7
   plausible_range: [80, 180]
-  cue: Brace the $block leg
+  cue: Heel down, knee firm
   observation: Your $block knee was at $value as you threw
   pass_remark: a brace that held
   strength: A firm, straight block leg
@@ -262,7 +262,7 @@
   observation: Your throwing stride was $value of a leg length
   pass_remark: long enough to stop your hips
   strength: A long, solid plant
-  refinement_title: Keep your plant long
+  refinement_title: Keep reaching into the plant
   refinement_advice: Have your $block leg reaching ahead before your $throw foot lands.
   too_low:
     elite_limit: 138
@@ -308,7 +308,7 @@
 
 - key: javelin.low_elbow
   metric: release_elbow_angle
-  label: Elbow height
+  label: Elbow lift
   phase: release
   focus_areas: [release, arm]
   views: [side, rear, oblique]
@@ -380,9 +380,9 @@
   cue: Chest through, tall
   observation: You released leaning $value $direction
   direction_words: [back, forwards]
-  pass_remark: with your chest driving over the block
-  strength: Your chest drives through over the block
-  refinement_title: Keep finishing over your block
+  pass_remark: tall over your block
+  strength: You stay tall over your block
+  refinement_title: Finish over your block
   refinement_advice: Drive your chest up and forwards, and watch the point as it leaves.
   too_low:
     elite_limit: 8
@@ -423,7 +423,7 @@
   observation: You leaned $value $direction your throwing arm at release
   direction_words: [towards, away from]
   pass_remark: staying over your block
-  strength: You stay tall through the release
+  strength: Your head stays on line through the release
   refinement_title: Keep your head on line
   refinement_advice: A little lean makes room for your arm; keep your eyes level as it passes.
   too_high:

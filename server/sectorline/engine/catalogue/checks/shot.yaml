@@ -14,8 +14,8 @@
   cue: Sit down first
   observation: Your $throw knee bent to $value in the crouch
   pass_remark: deep enough to load your legs
-  strength: A low, loaded start
-  refinement_title: Keep your start low
+  strength: A deep knee bend at the start
+  refinement_title: Keep your deep knee bend
   refinement_advice: Sink to the same depth on every throw, and move off without bobbing up.
   too_high:
     elite_limit: 95
@@ -332,7 +332,7 @@
 
 - key: shot.early_weight_transfer
   metric: shoulder_position
-  label: Weight on landing
+  label: Shoulder position
   phase: power position
   focus_areas: [power_position]
   views: [side, oblique]
@@ -344,7 +344,7 @@
   noise: 8
   plausible_range: [-70, 120]
   cue: Chest over $throw knee
-  observation: Your shoulders were $direction your back foot by $value of a leg length
+  observation: Your shoulders were $value of a leg length $direction your back foot
   direction_words: [behind, ahead of]
   pass_remark: so the shot stayed back
   strength: Your weight stays back in the power position
@@ -436,7 +436,7 @@
 
 - key: shot.low_elbow
   metric: put_elbow_angle
-  label: Elbow height
+  label: Elbow lift
   phase: release
   focus_areas: [release]
   views: [side, rear, oblique]
@@ -456,7 +456,7 @@
     elite_limit: 75
     school_limit: 57
     fault_value: 37
-    title: Keep your elbow up behind the shot
+    title: Lift your elbow behind the shot
     remark: so it had dropped under the shot
     explanation: >-
       Your elbow drops towards your ribs as you start to push. From there you throw the shot more
