@@ -4,7 +4,7 @@ import pytest
 
 from evaluation.synthetic.motion import Technique
 from evaluation.synthetic.throws import create_throw
-from sectorline.engine.enums import Handedness, Joint, NoThrowReason
+from sectorline.engine.enums import CameraView, Handedness, Joint, NoThrowReason, ThrowType
 from sectorline.engine.interface import AthleteHistory
 from sectorline.engine.pose.sequence import Landmark
 from sectorline.engine.report import FixKind
@@ -145,3 +145,10 @@ def test_fewer_than_three_measurable_checks_is_a_refusal(throw):
     hidden = [Landmark.LEFT_HIP, Landmark.RIGHT_ANKLE, Landmark.RIGHT_WRIST, Landmark.LEFT_ELBOW]
 
     assert create_report(hide_landmarks(throw, hidden)).reason is NoThrowReason.POOR_VISIBILITY
+
+
+def test_run_up_from_behind_is_a_full_throw_although_the_model_gives_no_depth():
+    throw = create_recognised_throw(create_throw(Technique.JAVELIN), CameraView.REAR)
+    throw.motion.world_xyz_m[..., 2] = 0
+
+    assert create_report(throw).throw_type is ThrowType.FULL

@@ -17,7 +17,7 @@
   refinement_title: Finish every wind-up
   refinement_advice: Let your shoulders carry the discus all the way back before your feet start.
   too_low:
-    elite_limit: 150
+    elite_limit: 175
     school_limit: 120
     fault_value: 70
     title: Wind back further

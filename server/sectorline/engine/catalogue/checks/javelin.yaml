@@ -91,7 +91,7 @@
   label: Drawn arm lift
   phase: crossovers
   focus_areas: [crossovers, arm]
-  views: [side, rear, oblique]
+  views: [side, oblique]
   weight: 3
   cause: low_arm
   unit: degrees
@@ -120,7 +120,7 @@
   label: Free arm
   phase: crossovers
   focus_areas: [crossovers, arm]
-  views: [side, rear, oblique]
+  views: [side, oblique]
   weight: 1
   cause: idle_free_arm
   unit: degrees
@@ -164,7 +164,7 @@
   refinement_title: Keep attacking the last crossover
   refinement_advice: Push hard off your $block leg and drive your $throw knee forwards, not up.
   too_low:
-    elite_limit: 90
+    elite_limit: 100
     school_limit: 65
     fault_value: 30
     title: Drive your last crossover further
@@ -251,12 +251,12 @@
   phase: block
   focus_areas: [block, footwork]
   views: [side, oblique]
-  max_side_offset_deg: 35
+  max_side_offset_deg: 30
   weight: 3
   cause: soft_block
   unit: percent
   unit_description: of leg length, between your ankles
-  noise: 8
+  noise: 12
   plausible_range: [30, 200]
   cue: Plant long
   observation: Your throwing stride was $value of a leg length
@@ -265,7 +265,7 @@
   refinement_title: Keep reaching into the plant
   refinement_advice: Have your $block leg reaching ahead before your $throw foot lands.
   too_low:
-    elite_limit: 138
+    elite_limit: 155
     school_limit: 120
     fault_value: 90
     title: Plant further out in front
@@ -296,7 +296,7 @@
   refinement_title: Keep your arm waiting
   refinement_advice: Feel your $block heel land and your hip turn before your hand moves.
   too_low:
-    elite_limit: 80
+    elite_limit: 90
     school_limit: 55
     fault_value: 25
     title: Plant first, then throw
@@ -333,6 +333,36 @@
     explanation: >-
       Your elbow comes through level with your shoulder or below it. You release lower and pull the
       javelin sideways, which is also hard on the joint.
+    drills: [target_throws, overhead_throw, three_step_throw, five_step_throw]
+
+- key: javelin.wide_release
+  metric: release_hand_width
+  label: Hand off line
+  phase: release
+  focus_areas: [release, arm]
+  views: [rear]
+  weight: 3
+  cause: low_arm
+  unit: percent
+  unit_description: of arm length, outside your shoulder; minus is inside
+  noise: 12
+  plausible_range: [-80, 120]
+  cue: Over the top
+  observation: Your hand came through $value of an arm's length $direction your shoulder
+  direction_words: [inside, outside]
+  pass_remark: close to the line of the throw
+  strength: Your hand comes through over your shoulder
+  refinement_title: Keep throwing over your shoulder
+  refinement_advice: Pull straight through the point, along the line of your run-up.
+  too_high:
+    elite_limit: 15
+    school_limit: 40
+    fault_value: 70
+    title: Throw over your shoulder
+    remark: a swing round the side
+    explanation: >-
+      Your hand swings out wide as you throw. You pull across the shaft instead of along it, so the
+      tail slews sideways and the javelin loses speed in the air.
     drills: [target_throws, overhead_throw, three_step_throw, five_step_throw]
 
 - key: javelin.loose_block_arm
@@ -396,9 +426,9 @@
       throw is all arm and tends to go too high.
     drills: [overhead_throw, band_hip_drive, three_step_throw]
   too_high:
-    elite_limit: 28
-    school_limit: 36
-    fault_value: 52
+    elite_limit: 20
+    school_limit: 25
+    fault_value: 37
     title: Stay tall as you throw
     cue: Throw tall
     remark: folding at the waist
@@ -436,3 +466,32 @@
       Your head and $block shoulder dive sideways as you throw. You lose height, and your pull
       leaves the line of the javelin.
     drills: [standing_throw, overhead_throw, three_step_throw]
+
+- key: javelin.lateral_imbalance
+  metric: recovery_drift
+  label: Sideways balance
+  phase: release
+  focus_areas: [release, footwork]
+  views: [rear]
+  weight: 2
+  cause: finish_balance
+  unit: percent
+  unit_description: of leg length, from hips to standing foot
+  noise: 7
+  plausible_range: [0, 100]
+  cue: Follow the point
+  observation: Your hips strayed $value of a leg length outside your feet after the throw
+  pass_remark: so you finished on line
+  strength: You follow through on line
+  refinement_title: Keep your follow-through on line
+  refinement_advice: Chase the javelin with one long step straight down the runway.
+  too_high:
+    elite_limit: 5
+    school_limit: 15
+    fault_value: 35
+    title: Follow through down the runway
+    remark: so you were falling sideways
+    explanation: >-
+      You fall to the side once the javelin has gone. Part of your run-up was going that way too,
+      instead of into the throw.
+    drills: [step_and_block, standing_throw, three_step_throw]

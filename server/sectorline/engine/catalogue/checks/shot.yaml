@@ -352,7 +352,7 @@
   refinement_advice: If you dropped the shot as you land, it should fall outside your $throw foot.
   too_high:
     elite_limit: -12
-    school_limit: 24
+    school_limit: 16
     fault_value: 47
     title: Stay over your $throw leg
     remark: so your weight had already gone forwards

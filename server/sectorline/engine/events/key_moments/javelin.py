@@ -2,8 +2,8 @@
 
 import numpy as np
 
-from sectorline.engine.enums import ThrowType
-from sectorline.engine.events.body import RIGHT_SHOULDER, RIGHT_WRIST, Body
+from sectorline.engine.enums import CameraView, ThrowType
+from sectorline.engine.events.body import LEFT_FOOT, RIGHT_FOOT, RIGHT_SHOULDER, RIGHT_WRIST, Body
 from sectorline.engine.events.key_moments.delivery import (
     estimate_left_touchdown_index,
     explain_missing_start,
@@ -22,6 +22,8 @@ from sectorline.engine.events.timeline import KeyMoment, Timeline, interpolate_i
 from sectorline.engine.pose.sequence import FloatArray
 
 MIN_STEP_LEGS = 0.45
+MIN_LIFT_SWING_LEGS = 0.25
+REAR_RUN_SEC = 2.5
 MIN_STOP_SEC = 0.6
 MAX_DELIVERY_SEC = 0.6
 STANDING_DELIVERY_SEC = 0.25
@@ -59,7 +61,20 @@ def find_javelin_timeline(body: Body) -> Timeline:
     missing_reason = explain_missing_start(body, min([left_touchdown_index, *step_indices]))
     is_run_cut_off = len(step_indices) > 1 and missing_reason is UnmeasuredReason.BEFORE_CLIP
     is_full = is_run_cut_off or len(step_indices) >= MIN_FULL_STEP_COUNT
+    if not is_full and _is_running_away(body):
+        return Timeline(indices, ThrowType.FULL, UnmeasuredReason.FORESHORTENED)
     return Timeline(indices, ThrowType.FULL if is_full else ThrowType.PARTIAL, missing_reason)
+
+
+def _is_running_away(body: Body) -> bool:
+    """From behind the model's depth can miss the steps, but the feet lift in turn."""
+    if body.throw.camera_view is not CameraView.REAR:
+        return False
+    release_index = body.throw.release_index
+    first_index = max(release_index - body.motion.count_samples(REAR_RUN_SEC), 0)
+    lift_legs = smooth_series(body.motion, body.compute_offset_legs(LEFT_FOOT, RIGHT_FOOT)[:, 1])
+    lift_indices = find_reversal_indices(lift_legs[first_index:release_index], MIN_LIFT_SWING_LEGS)
+    return len(lift_indices) > MIN_FULL_STEP_COUNT
 
 
 def _find_plant_index(body: Body, stride_legs: FloatArray, step_index: int) -> int:

@@ -1,9 +1,18 @@
 """Metrics of the javelin throw."""
 
+from dataclasses import replace
+
 import numpy as np
 from numpy.typing import NDArray
 
-from sectorline.engine.events.body import LEFT_ARM, RIGHT_ARM, RIGHT_SHOULDER, RIGHT_WRIST, Body
+from sectorline.engine.events.body import (
+    LEFT_ARM,
+    LEFT_LEG,
+    RIGHT_ARM,
+    RIGHT_SHOULDER,
+    RIGHT_WRIST,
+    Body,
+)
 from sectorline.engine.events.metrics import delivery
 from sectorline.engine.events.observation import Observation, UnmeasurableError, UnmeasuredReason
 from sectorline.engine.events.series import smooth_series
@@ -20,6 +29,7 @@ LONG_ARM_STRIDE_FRACTION = 0.7
 """Of the delivery stride. A trained thrower's elbow starts to bend after it."""
 PLANT_STAGGER_LEGS = 0.35
 """The left foot lands about this far to the left of the right."""
+MIN_PLANT_LEG_SHARE = 0.7
 RELEASE_SIDE_LEAN_DEG = 20.0
 """The trunk leans about this far to the left, to make room for the arm."""
 MIN_STRIKING_HEIGHT_LEGS = -0.05
@@ -73,10 +83,19 @@ def measure_landing_trunk_lean(body: Body, timeline: Timeline) -> Observation:
 
 
 def measure_delivery_stride(body: Body, timeline: Timeline) -> Observation:
-    """How far the left ankle lands ahead of the right, in a throw with a run-up to stop."""
+    """How far the left ankle lands ahead of the right, in a throw with a run-up to stop.
+
+    A run-up's yaw is often underestimated. The left leg lies along the stride and is foreshortened
+    with it, so the stride is a share of that leg's length in the image.
+    """
     if KeyMoment.RIGHT_TOUCHDOWN not in timeline.indices:
         raise UnmeasurableError(timeline.missing_reason)
-    return delivery.measure_stance_length(body, timeline, PLANT_STAGGER_LEGS)
+    stride = delivery.measure_stance_length(body, timeline, PLANT_STAGGER_LEGS)
+    leg = body.create_signal(body.compute_limb_length_legs(LEFT_LEG), LEFT_LEG)
+    visible_share = leg.observe_at(body.motion.get_sample_index(stride.time_sec)).value
+    if visible_share < MIN_PLANT_LEG_SHARE:
+        raise UnmeasurableError(UnmeasuredReason.FORESHORTENED)
+    return replace(stride, value=stride.value / min(visible_share, 1.0))
 
 
 def measure_plant_reach(body: Body, timeline: Timeline) -> Observation:
@@ -87,6 +106,13 @@ def measure_plant_reach(body: Body, timeline: Timeline) -> Observation:
     return signal.select_samples(is_tracked).observe_moment(
         timeline.get_index(KeyMoment.LEFT_TOUCHDOWN)
     )
+
+
+def measure_release_hand_width(body: Body, timeline: Timeline) -> Observation:
+    """How far the hand is outside the shoulder at the release, seen from behind."""
+    width = body.compute_offset_px(RIGHT_SHOULDER, RIGHT_WRIST)[:, 0] / body.scale.arm_length_px
+    signal = body.create_signal(PERCENT * width, RIGHT_SHOULDER + RIGHT_WRIST)
+    return signal.select_samples(_is_arm_striking(body)).observe_median(*body.get_release_range())
 
 
 def measure_release_free_arm_angle(body: Body, timeline: Timeline) -> Observation:

@@ -2,7 +2,7 @@
 
 import numpy as np
 
-from sectorline.engine.enums import CameraView
+from sectorline.engine.enums import CameraView, ThrowType
 from sectorline.engine.events.body import (
     ANKLES,
     HIPS,
@@ -40,11 +40,19 @@ PIVOT_START_FRACTION = -0.5
 
 
 def measure_backswing_turn(body: Body, timeline: Timeline) -> Observation:
-    """How far the hand is wound round from the way the feet face. It uses the model's depth."""
+    """How far the hand is wound round from straight ahead. It uses the model's depth.
+
+    The line of the feet reads up to 70 degrees short from in front. A full turn starts facing away
+    from the sector, which gives a second reading, and the larger counts.
+    """
     hand_x_m, _, hand_z_m = body.compute_world_offset_m(SHOULDERS, RIGHT_WRIST).T
     foot_x_m, _, foot_z_m = body.compute_world_offset_m(LEFT_ANKLE, RIGHT_ANKLE).T
-    behind_feet_deg = np.degrees(np.arctan2(foot_x_m, foot_z_m) - np.arctan2(hand_x_m, hand_z_m))
-    turn_deg = (behind_feet_deg + QUARTER_TURN_DEG) % FULL_TURN_DEG
+    hand_yaw_deg = np.degrees(np.arctan2(hand_x_m, hand_z_m))
+    feet_yaw_deg = np.degrees(np.arctan2(foot_x_m, foot_z_m)) + QUARTER_TURN_DEG
+    turn_deg = (feet_yaw_deg - hand_yaw_deg) % FULL_TURN_DEG
+    if timeline.throw_type is ThrowType.FULL:
+        start_yaw_deg = body.throw.throw_yaw_deg - FULL_TURN_DEG / 2
+        turn_deg = np.maximum(turn_deg, (start_yaw_deg - hand_yaw_deg) % FULL_TURN_DEG)
     signal = body.create_signal(turn_deg, RIGHT_SHOULDER + RIGHT_WRIST)
     return signal.observe_median(*_get_backswing_range(body, timeline))
 
