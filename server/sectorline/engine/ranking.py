@@ -27,7 +27,7 @@ def rank_fixes(
         key=lambda scored: (
             scored.check.key in tracked_fix_keys,
             scored.is_passed or not is_in_focus(scored, focus_areas),
-            -scored.severity,
+            -scored.severity * (1 if scored.is_passed else scored.score_weight),
         ),
     )
     faults = _sort_faults(scored_checks, focus_areas)

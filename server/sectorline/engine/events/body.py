@@ -1,4 +1,4 @@
-"""The thrower's posture over time. Each quantity is relative to the body, so a pan cancels out."""
+"""The thrower's posture over time. No offset, lead or angle depends on the camera's pan."""
 
 import math
 from dataclasses import replace
@@ -89,6 +89,11 @@ class Body:
     ) -> FloatArray:
         """Return how far point is towards the sector from origin. It is invalid in a rear view."""
         return self.convert_to_lead(self.compute_offset_legs(origin, point)[:, 0], rightward_legs)
+
+    def compute_ground_lead_legs(self, point: Point) -> FloatArray:
+        """Return the lead of point from an arbitrary origin on the ground, without the pan."""
+        lead_px = self.convert_to_lead(self.locate_point_px(point)[:, 0] + self.motion.pan_px)
+        return np.asarray(lead_px / self.scale.leg_length_px[self.throw.release_index])
 
     def compute_world_offset_m(self, origin: Point, point: Point) -> FloatArray:
         world_xyz_m = self.motion.world_xyz_m

@@ -2,13 +2,15 @@
 
 from dataclasses import replace
 
+import numpy as np
 import pytest
 
 from evaluation.synthetic.cases import list_single_fault_cases
 from evaluation.synthetic.motion import Technique
 from evaluation.synthetic.throws import create_throw
 from sectorline.engine.enums import CameraView
-from sectorline.engine.events.body import WRISTS
+from sectorline.engine.events.body import LEFT_LEG, RIGHT_LEG, WRISTS
+from sectorline.engine.pose.sequence import Landmark
 from sectorline.engine.report import CheckStatus
 from tests.engine.coaching.factories import create_recognised_throw, create_report, find_by_key
 
@@ -31,7 +33,7 @@ def test_planted_fault_does_not_pass_in_an_oblique_view(case):
 def test_weight_transfer_is_not_measured_from_nearly_behind():
     throw = create_recognised_throw(create_throw(Technique.DISCUS), CameraView.OBLIQUE)
 
-    report = create_report(replace(throw, throw_yaw_deg=152))
+    report = create_report(replace(throw, throw_yaw_deg=150))
 
     unmeasured = find_by_key(report.unmeasured_checks, "discus.early_weight_transfer")
     assert "too far round" in unmeasured.reason
@@ -52,3 +54,29 @@ def test_arm_is_not_measured_with_a_low_wrist_confidence(technique, fix_key, wri
     report = create_report(throw)
 
     assert "could not see" in find_by_key(report.unmeasured_checks, fix_key).reason
+
+
+def test_block_knee_is_not_measured_when_both_legs_are_drawn_on_the_back_leg():
+    throw = create_recognised_throw(create_throw(Technique.JAVELIN))
+    pull = slice(throw.release_index - throw.motion.count_samples(0.12), None)
+    throw.motion.xy_px[pull, LEFT_LEG] = throw.motion.xy_px[pull, RIGHT_LEG]
+
+    assert find_by_key(create_report(throw).measurements, "javelin.bent_block_leg") is None
+
+
+def test_put_direction_is_not_measured_from_a_shoulder_that_is_out_of_reach():
+    throw = create_recognised_throw(create_throw(Technique.SHOT_GLIDE))
+    throw.motion.xy_px[:, Landmark.RIGHT_SHOULDER, 0] -= throw.motion.scale.arm_length_px / 2
+
+    assert find_by_key(create_report(throw).measurements, "shot.release_direction") is None
+
+
+def test_running_out_of_the_circle_fails_although_the_feet_stay_under_the_hips():
+    throw = create_recognised_throw(create_throw(Technique.SHOT_GLIDE))
+    motion = throw.motion
+    run_px = 2 * motion.scale.leg_length_px * np.maximum(motion.times_sec - throw.release_sec, 0)
+    motion.xy_px[..., 0] += run_px[:, None]
+
+    measurement = find_by_key(create_report(throw).measurements, "shot.forward_imbalance")
+
+    assert measurement.status is CheckStatus.FAILED

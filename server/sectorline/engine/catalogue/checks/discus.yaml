@@ -242,7 +242,7 @@
   cause: upper_body_leads
   unit: degrees
   unit_description: of arm swing remaining as your $block foot comes through
-  noise: 20
+  noise: 25
   plausible_range: [90, 400]
   cue: Leave it behind
   observation: The discus had $value still to travel as your $block foot came through
@@ -297,7 +297,7 @@
   phase: power position
   focus_areas: [power_position]
   views: [side, oblique]
-  max_side_offset_deg: 60
+  max_side_offset_deg: 55
   weight: 4
   cause: upper_body_leads
   unit: percent
@@ -429,7 +429,7 @@
   phase: release
   focus_areas: [block, release]
   views: [side, oblique]
-  max_side_offset_deg: 55
+  max_side_offset_deg: 50
   weight: 3
   cause: release_posture
   unit: degrees

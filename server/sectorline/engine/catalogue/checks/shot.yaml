@@ -336,7 +336,7 @@
   phase: power position
   focus_areas: [power_position]
   views: [side, oblique]
-  max_side_offset_deg: 60
+  max_side_offset_deg: 55
   weight: 4
   cause: high_chest
   unit: percent
@@ -540,12 +540,13 @@
   phase: reverse
   focus_areas: [reverse, footwork]
   views: [side, oblique]
+  max_side_offset_deg: 55
   weight: 2
   cause: soft_block
   unit: percent
   unit_description: of leg length; minus is behind your front foot
   noise: 7
-  plausible_range: [-90, 90]
+  plausible_range: [-90, 200]
   cue: Land and sink
   observation: Your hips finished $value of a leg length $direction your leading foot
   direction_words: [behind, past]

@@ -3,7 +3,7 @@
 import numpy as np
 
 from sectorline.engine.enums import ThrowType
-from sectorline.engine.events.body import HIPS, LEFT_FOOT, RIGHT_FOOT, Body
+from sectorline.engine.events.body import ANKLES, HIPS, LEFT_FOOT, RIGHT_FOOT, Body
 from sectorline.engine.events.observation import UnmeasuredReason
 from sectorline.engine.events.series import (
     find_first_index,
@@ -70,7 +70,7 @@ def find_finish_indices(body: Body) -> dict[KeyMoment, int]:
     """Return the release, and the end of the recovery if enough of it is in the clip."""
     motion, release_index = body.motion, body.throw.release_index
     last_index = min(release_index + motion.count_samples(MAX_RECOVERY_SEC), len(motion.xy_px) - 1)
-    is_seen = np.isfinite(motion.get_point_px(*HIPS)[:, 0])
+    is_seen = np.isfinite(motion.get_point_px(*HIPS) - body.locate_point_px(ANKLES))[:, 0]
     end_index = find_last_index(is_seen, release_index, last_index)
     if end_index - release_index < motion.count_samples(MIN_RECOVERY_SEC):
         return {KeyMoment.RELEASE: release_index}

@@ -31,6 +31,10 @@ CIRCLE_SIDE_LEAN_DEG = 5.0
 """In a circle, the trunk leans about this far to the left at the release."""
 RELEASE_LAG_SEC = 0.03
 FINAL_PULL_SEC = 0.1
+MIN_SEPARATE_ANKLES_LEGS = 0.3
+"""In a javelin delivery, closer ankles mean that the model drew both legs on the nearer one."""
+MAX_REVERSE_STEP_LEGS = 0.3
+"""A reverse lands about where the front foot was. A longer step is a fall, not a support."""
 STRAIGHT_DEG = 180.0
 MAX_REVERSED_BEND_DEG = 40.0
 
@@ -69,7 +73,10 @@ def measure_pull_knee_angle(body: Body, timeline: Timeline) -> Observation:
     """The usual angle of the left knee in the last tenth of a second before the release."""
     release_index = timeline.get_index(KeyMoment.RELEASE)
     pull_index = release_index - body.motion.count_samples(FINAL_PULL_SEC)
-    return _trace_block_knee(body).observe_median(pull_index, release_index)
+    gap_legs = np.abs(body.compute_offset_legs(RIGHT_ANKLE, LEFT_ANKLE)[:, 0])
+    is_overlapped = gap_legs < MIN_SEPARATE_ANKLES_LEGS
+    signal = _trace_block_knee(body).select_samples(~is_overlapped)
+    return signal.observe_median(pull_index, release_index)
 
 
 def measure_block_knee_extension(body: Body, timeline: Timeline) -> Observation:
@@ -90,10 +97,13 @@ def measure_release_side_lean(body: Body, timeline: Timeline) -> Observation:
 
 
 def measure_recovery_overshoot(body: Body, timeline: Timeline) -> Observation:
-    """The furthest that the hips get past the leading foot after the release."""
-    leads_legs = [body.compute_lead_legs((toe,), HIPS) for toe in TOES]
-    signal = body.create_signal(PERCENT * np.min(leads_legs, axis=0), HIPS + TOES)
-    return signal.observe_max(*timeline.get_range(KeyMoment.RELEASE, KeyMoment.RECOVERY_END))
+    """The furthest that the hips get past the leading foot, or past where a reverse would land."""
+    recovery = timeline.get_range(KeyMoment.RELEASE, KeyMoment.RECOVERY_END)
+    toe_legs = np.max([body.compute_ground_lead_legs((toe,)) for toe in TOES], axis=0)
+    block_legs = body.create_signal(toe_legs, TOES).observe_at(recovery[0]).value
+    support_legs = np.minimum(toe_legs, block_legs + MAX_REVERSE_STEP_LEGS)
+    overshoot_legs = body.compute_ground_lead_legs(HIPS) - support_legs
+    return body.create_signal(PERCENT * overshoot_legs, HIPS + TOES).observe_max(*recovery)
 
 
 def measure_recovery_drift(body: Body, timeline: Timeline) -> Observation:

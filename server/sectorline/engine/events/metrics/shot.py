@@ -29,6 +29,8 @@ SETTLED_FRACTION = 0.25
 """Of the delivery. By then the right foot has stopped, also in a shuffle that lands it last."""
 MIN_EXTENDED_REACH_ARMS = 0.75
 """Every put ends with a long arm, so a shorter one is a blurred arm that tracking lost."""
+MAX_EXTENDED_REACH_ARMS = 1.15
+"""A longer arm has its shoulder on a bystander."""
 
 
 def measure_crouch_knee_angle(body: Body, timeline: Timeline) -> Observation:
@@ -53,9 +55,7 @@ def measure_glide_length(body: Body, timeline: Timeline) -> Observation:
     """How far the right foot travels over the ground in the glide."""
     start = timeline.get_range(KeyMoment.START, KeyMoment.RIGHT_TOE_OFF)
     delivery = timeline.get_range(KeyMoment.LEFT_TOUCHDOWN, KeyMoment.RELEASE)
-    foot_x_px = body.locate_point_px(RIGHT_FOOT)[:, 0] + body.motion.pan_px
-    position_legs = body.convert_to_lead(foot_x_px) / body.scale.leg_length_px[start[1]]
-    signal = body.create_signal(PERCENT * position_legs, RIGHT_FOOT)
+    signal = body.create_signal(PERCENT * body.compute_ground_lead_legs(RIGHT_FOOT), RIGHT_FOOT)
     landing = signal.observe_at(interpolate_index(*delivery, SETTLED_FRACTION))
     return replace(landing, value=landing.value - signal.observe_median(*start).value)
 
@@ -87,7 +87,7 @@ def measure_put_arm_elevation(body: Body, timeline: Timeline) -> Observation:
     offset_px = body.compute_offset_px(RIGHT_SHOULDER, RIGHT_WRIST)
     reach_arms = smooth_series(body.motion, compute_length(offset_px) / body.scale.arm_length_px)
     extended_index = find_max_index(reach_arms, *body.get_release_range())
-    if reach_arms[extended_index] < MIN_EXTENDED_REACH_ARMS:
+    if not MIN_EXTENDED_REACH_ARMS <= reach_arms[extended_index] <= MAX_EXTENDED_REACH_ARMS:
         raise UnmeasurableError(UnmeasuredReason.NOT_TRACKED)
     x_px, y_px = offset_px.T
     elevation_deg = np.degrees(np.arctan2(y_px, body.convert_to_lead(x_px)))
