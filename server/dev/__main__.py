@@ -64,14 +64,7 @@ def generate_migration(message: str) -> None:
 def run_api(use_reloader: bool) -> None:
     """Serve the API and Socket.IO on API_HOST and API_PORT."""
     settings, app = load_dev_app()
-    app.extensions["socketio"].run(
-        app,
-        host=settings.api_host,
-        port=settings.api_port,
-        use_reloader=use_reloader,
-        load_dotenv=False,
-        allow_unsafe_werkzeug=True,
-    )
+    app.run(settings.api_host, settings.api_port, use_reloader=use_reloader, load_dotenv=False)
 
 
 @cli.command("worker")
