@@ -25,13 +25,13 @@ class MeasuredThrow(DistancePoint):
 def list_score_points(scope: AthleteScope) -> list[TrendPoint]:
     statement = _POINT_STATEMENT.add_columns(Analysis.score, Analysis.model_version)
     rows = db.session.execute(statement.where(scope.match_analyses()))
-    return [TrendPoint(**row._asdict()) for row in rows]
+    return [TrendPoint(**row) for row in rows.mappings()]
 
 
 def list_measured_throws(scope: AthleteScope) -> list[MeasuredThrow]:
     statement = _POINT_STATEMENT.add_columns(Analysis.distance, Analysis.implement_weight_kg)
     rows = db.session.execute(statement.where(scope.match_throws(), Analysis.distance.is_not(None)))
-    return [MeasuredThrow(**row._asdict()) for row in rows]
+    return [MeasuredThrow(**row) for row in rows.mappings()]
 
 
 def list_personal_bests(throws: Sequence[DistancePoint]) -> list[DistancePoint]:

@@ -80,6 +80,14 @@ def test_api_loads_no_model_and_no_development_code(settings, unreachable_s3_set
     assert not module_names & {"sectorline.engine.pose_engine", "dev", "evaluation"}
 
 
+def test_api_excludes_its_modules_from_garbage_collection(settings, unreachable_s3_settings):
+    environment = build_environment(settings, unreachable_s3_settings)
+
+    result = run_python("import gc, sectorline.wsgi; print(len(gc.get_objects()))", environment)
+
+    assert int(result.stdout) < 1000
+
+
 def test_logs_are_json_without_code_token_address_or_signed_url(
     inbox, settings, tmp_path, unreachable_s3_settings, user
 ):
