@@ -28,7 +28,8 @@ export function PoseDrawing({ pose, evidence, frameRect, viewport }: PoseDrawing
     [...pose].map(([joint, point]) => [joint, projectPoint(point, frameRect)]),
   );
   const jointPoints = [...projectedPose.values()];
-  const bonesPath = getSkeletonLines(projectedPose).map(createLinePath).join('');
+  const skeletonLines = getSkeletonLines(projectedPose);
+  const bonesPath = skeletonLines.map(createLinePath).join('');
   const highlight = evidence && getHighlight(projectedPose, evidence);
 
   return (
@@ -57,7 +58,7 @@ export function PoseDrawing({ pose, evidence, frameRect, viewport }: PoseDrawing
       {evidence && highlight && highlight.points.length > 0 && (
         <ValueBadge
           measurement={evidence}
-          position={computeBadgePosition(highlight, jointPoints, viewport)}
+          position={computeBadgePosition(highlight, skeletonLines, viewport)}
         />
       )}
     </View>

@@ -3,28 +3,25 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 import type { Measurement } from '@/lib/api/types';
-import { BADGE_SIZE, BADGE_VALUE_HEIGHT, type BadgePosition } from '@/lib/playback/badgePosition';
+import { BADGE_SIZE } from '@/lib/playback/badgePosition';
+import type { Point } from '@/utils/geometry';
 import { formatMeasurement } from '@/utils/measurements';
 import { radii, spacing, type Theme } from '@/utils/theme';
 
 interface ValueBadgeProps {
   measurement: Measurement;
-  position: BadgePosition;
+  position: Point;
 }
 
 export function ValueBadge({ measurement, position }: ValueBadgeProps) {
   const styles = useThemedStyles(createStyles);
   const formattedValue = formatMeasurement(measurement.value, measurement.unit);
-  const isOnRight = position.side === 'right';
   return (
     <View
       accessible
       role="img"
       aria-label={`${measurement.label} ${formattedValue}`}
-      style={[
-        styles.badge,
-        { left: position.x, top: position.y, alignItems: isOnRight ? 'flex-start' : 'flex-end' },
-      ]}
+      style={[styles.badge, { left: position.x, top: position.y }]}
     >
       <View style={styles.value}>
         <AppText variant="section" color="onAction" allowFontScaling={false}>
@@ -48,9 +45,15 @@ export function ValueBadge({ measurement, position }: ValueBadgeProps) {
 
 const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
-    badge: { position: 'absolute', width: BADGE_SIZE.width, gap: spacing.xxs },
+    badge: {
+      position: 'absolute',
+      ...BADGE_SIZE,
+      alignItems: 'center',
+      justifyContent: 'center',
+      gap: spacing.xxs,
+    },
     value: {
-      height: BADGE_VALUE_HEIGHT,
+      height: 30,
       justifyContent: 'center',
       paddingHorizontal: 10,
       borderRadius: radii.sm,

@@ -5,7 +5,7 @@ import { OverlayButton } from '@/components/player/OverlayButton';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { radii, spacing } from '@/utils/theme';
 
-const FRAME_HEIGHT = 200;
+const FRAME_ASPECT_RATIO = 1.6;
 
 /** The space for the button at the athlete's left, as a fraction of the athlete's height. */
 const BUTTON_MARGIN_FRACTION = 0.35;
@@ -27,7 +27,7 @@ export function EvidenceFrame({ keyFrame, clip, evidence, onShow }: EvidenceFram
         keyFrame={{ ...keyFrame, athleteBox: framedBox }}
         clip={clip}
         evidence={evidence}
-        viewport={{ width, height: FRAME_HEIGHT }}
+        viewport={{ width, height: width / FRAME_ASPECT_RATIO }}
       />
       {onShow && (
         <View style={styles.button}>
@@ -39,6 +39,11 @@ export function EvidenceFrame({ keyFrame, clip, evidence, onShow }: EvidenceFram
 }
 
 const styles = StyleSheet.create({
-  frame: { height: FRAME_HEIGHT, borderRadius: radii.control, overflow: 'hidden' },
+  frame: {
+    width: '100%',
+    aspectRatio: FRAME_ASPECT_RATIO,
+    borderRadius: radii.control,
+    overflow: 'hidden',
+  },
   button: { position: 'absolute', left: spacing.sm, top: spacing.xs },
 });

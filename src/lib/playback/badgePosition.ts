@@ -1,39 +1,77 @@
-import { clamp, getBoundingRect, getCentre, type Point, type Size } from '@/utils/geometry';
-import { spacing } from '@/utils/theme';
+import {
+  clamp,
+  getBoundingRect,
+  getCentre,
+  interpolatePoint,
+  type Point,
+  type Rect,
+  type Size,
+} from '@/utils/geometry';
+import { MIN_TOUCH_TARGET, spacing } from '@/utils/theme';
 
 import type { Highlight } from './skeleton';
 
-/** The space for a measured value and its label. */
-export const BADGE_SIZE = { width: 84, height: 68 };
-export const BADGE_VALUE_HEIGHT = 30;
+/** The space for a measured value and two lines of its label. */
+export const BADGE_SIZE = { width: 80, height: 62 };
 
 /** The strip at the top of a picture that holds "Show me" or a caption. */
-const TOP_CONTROLS_HEIGHT = 48;
+const TOP_CONTROLS_HEIGHT = 44;
+/** How far the body extends beyond the skeleton. */
+const BODY_MARGIN = 14;
+const SEARCH_STEP_COUNT = 24;
+const BONE_STEP_COUNT = 4;
+/** Covering one point of the body costs as much as this distance from the measured joints. */
+const OVERLAP_COST = 200;
 
-export interface BadgePosition extends Point {
-  /** The side of the athlete on which the badge lies. */
-  side: 'left' | 'right';
+function listFractions(stepCount: number): number[] {
+  return Array.from({ length: stepCount + 1 }, (_, index) => index / stepCount);
 }
 
-/** Position a badge level with the measured joints, on the nearer side of the body that has room. */
+function listCandidateRects(viewport: Size): Rect[] {
+  const xRange = viewport.width - BADGE_SIZE.width - 2 * spacing.xxs;
+  const yRange = viewport.height - BADGE_SIZE.height - TOP_CONTROLS_HEIGHT - spacing.xxs;
+  const fractions = listFractions(SEARCH_STEP_COUNT);
+  return fractions.flatMap((xFraction) =>
+    fractions.map((yFraction) => ({
+      x: spacing.xxs + xFraction * xRange,
+      y: TOP_CONTROLS_HEIGHT + yFraction * yRange,
+      ...BADGE_SIZE,
+    })),
+  );
+}
+
+function computeDistanceToRect({ x, y }: Point, rect: Rect): number {
+  return Math.hypot(
+    x - clamp(x, rect.x, rect.x + rect.width),
+    y - clamp(y, rect.y, rect.y + rect.height),
+  );
+}
+
+/** Return the position nearest to the measured joints that is clear of the body and the controls. */
 export function computeBadgePosition(
   highlight: Highlight,
-  jointPoints: Point[],
+  skeletonLines: Point[][],
   viewport: Size,
-): BadgePosition {
+): Point {
   const anchor = highlight.angle?.[1] ?? getCentre(getBoundingRect(highlight.points));
-  const maxY = viewport.height - BADGE_SIZE.height;
-  const y = clamp(anchor.y - BADGE_VALUE_HEIGHT / 2, Math.min(TOP_CONTROLS_HEIGHT, maxY), maxY);
-  const levelPoints = jointPoints.filter(
-    (point) => point.y > y - spacing.lg && point.y < y + BADGE_SIZE.height,
+  const bodyPoints = skeletonLines.flatMap(([start, end]) =>
+    start && end
+      ? listFractions(BONE_STEP_COUNT).map((fraction) => interpolatePoint(start, end, fraction))
+      : [],
   );
-  const body = getBoundingRect([...highlight.points, ...levelPoints]);
+  const fullScreenButtonCorner = {
+    x: viewport.width - MIN_TOUCH_TARGET,
+    y: viewport.height - MIN_TOUCH_TARGET,
+  };
+  const obstacles = [...bodyPoints, ...highlight.points, fullScreenButtonCorner];
 
-  const maxX = viewport.width - BADGE_SIZE.width - spacing.xs;
-  const leftX = body.x - spacing.md - BADGE_SIZE.width;
-  const rightX = body.x + body.width + spacing.md;
-  const isRightNearer = anchor.x >= getCentre(body).x;
-  return leftX < 0 || (isRightNearer && rightX <= maxX + spacing.sm)
-    ? { side: 'right', x: Math.min(rightX, maxX), y }
-    : { side: 'left', x: leftX, y };
+  function computeCost(rect: Rect): number {
+    const { x, y } = getCentre(rect);
+    const covered = obstacles.filter((point) => computeDistanceToRect(point, rect) < BODY_MARGIN);
+    return Math.hypot(x - anchor.x, y - anchor.y) + covered.length * OVERLAP_COST;
+  }
+
+  return listCandidateRects(viewport)
+    .map((rect) => ({ rect, cost: computeCost(rect) }))
+    .reduce((best, candidate) => (candidate.cost < best.cost ? candidate : best)).rect;
 }

@@ -1,23 +1,50 @@
-import { computeBadgePosition } from '../badgePosition';
+import { BADGE_SIZE, computeBadgePosition } from '../badgePosition';
 
-const VIEWPORT = { width: 390, height: 250 };
+const SMALL_VIEWPORT = { width: 320, height: 170 };
 
-it.each([
-  ['beside a measured knee on the right', 220, 180, 'right'],
-  ['beside a measured knee on the left', 180, 220, 'left'],
-  ['away from the left edge', 30, 70, 'right'],
-  ['away from the right edge', 360, 320, 'left'],
-])('positions the badge %s', (_description, measuredX, otherX, expectedSide) => {
-  const knees = [measuredX, otherX].map((x) => ({ x, y: 150 }));
-  const highlight = { points: [knees[0]], lines: [], angle: null };
+const createUprightBone = (x: number) => [
+  { x, y: 20 },
+  { x, y: 165 },
+];
 
-  expect(computeBadgePosition(highlight, knees, VIEWPORT).side).toBe(expectedSide);
+function positionBadge(measuredJoint, skeletonLines = []) {
+  const highlight = { points: [measuredJoint], lines: [], angle: null };
+  const { x, y } = computeBadgePosition(highlight, skeletonLines, SMALL_VIEWPORT);
+  return { left: x, top: y, right: x + BADGE_SIZE.width, bottom: y + BADGE_SIZE.height };
+}
+
+it('lies on the side of the measured joint', () => {
+  const { left } = positionBadge({ x: 160, y: 90 }, [120, 160].map(createUprightBone));
+
+  expect(left).toBeGreaterThan(160);
 });
 
-it('keeps the badge of a raised hand below the controls at the top', () => {
-  const points = [{ x: 200, y: 10 }];
+it('changes side where the edge of the picture leaves no room', () => {
+  const { left } = positionBadge({ x: 30, y: 90 }, [30, 70].map(createUprightBone));
 
-  const position = computeBadgePosition({ points, lines: [], angle: null }, points, VIEWPORT);
+  expect(left).toBeGreaterThan(70);
+});
 
-  expect(position.y).toBeGreaterThanOrEqual(44);
+it('avoids a bone whose joints are above and below it', () => {
+  const { left } = positionBadge({ x: 100, y: 90 }, [20, 60, 130].map(createUprightBone));
+
+  expect(left).toBeGreaterThan(130);
+});
+
+it('moves above a stride that fills the width of the picture', () => {
+  const hip = { x: 160, y: 140 };
+  const legs = [20, 300].map((x) => [hip, { x, y: 160 }]);
+
+  expect(positionBadge(hip, legs).bottom).toBeLessThan(140);
+});
+
+it('stays below the controls at the top', () => {
+  expect(positionBadge({ x: 200, y: 10 }).top).toBeGreaterThanOrEqual(44);
+});
+
+it('stays out of the corner with the full-screen button', () => {
+  const { right, bottom } = positionBadge({ x: 310, y: 160 });
+
+  const gapToCorner = Math.max(SMALL_VIEWPORT.width - right, SMALL_VIEWPORT.height - bottom);
+  expect(gapToCorner).toBeGreaterThanOrEqual(52);
 });
