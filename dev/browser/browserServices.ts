@@ -5,6 +5,7 @@ import { clipFiles } from './clipFiles';
 import { appendToLog } from './controls';
 import { BrowserDateTimePicker } from './dateTimePicker';
 import { gallery } from './gallery';
+import { BrowserRefreshControl } from './refreshControl';
 import { sharing } from './sharing';
 import { uploader } from './uploader';
 import { thumbnails, videoMetadata } from './video';
@@ -49,5 +50,6 @@ export function createBrowserServices(apiUrl: string): Services {
     keepAwake,
     sharing,
     DateTimePicker: BrowserDateTimePicker,
+    RefreshControl: BrowserRefreshControl,
   };
 }

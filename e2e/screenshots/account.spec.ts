@@ -58,6 +58,9 @@ test('sign-in and onboarding', async ({ page }) => {
   releaseSession();
   await captureOnText(page, 'Set up your profile', 'onboarding-empty');
 
+  await page.reload();
+  await captureOnText(page, 'Set up your profile', 'onboarding-resumed');
+
   await pressButton(page, 'Start analysing');
   await captureOnText(page, 'Enter your name.', 'onboarding-invalid');
 

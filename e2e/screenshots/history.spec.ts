@@ -5,6 +5,7 @@ import { captureOnText } from '../support/captureOnText';
 import { getSamplePath } from '../support/clips';
 import { captureFallbackStates } from '../support/fallbackStates';
 import { expect, test } from '../support/fixtures';
+import { pullToRefresh } from '../support/refresh';
 import { holdRequests } from '../support/routes';
 import { captureState } from '../support/screenshots';
 
@@ -46,6 +47,13 @@ test('history with throws', async ({ page, account }) => {
   await captureOnText(page, 'County final', 'history-next-page');
   releaseNextPage();
   await captureOnText(page, '41.25 m', 'history-list');
+
+  const releaseRefresh = await holdRequests(page, LIST_URL);
+  await pullToRefresh(page);
+  await expect(page.getByLabel('Refreshing')).toBeVisible();
+  await captureState(page, 'history-refreshing');
+  releaseRefresh();
+  await expect(page.getByLabel('Refreshing')).toBeHidden();
 
   await pressButton(page, 'Athlete, All athletes');
   await expect(page.getByRole('radio', { name: 'Priya' })).toBeVisible();

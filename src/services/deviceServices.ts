@@ -1,4 +1,5 @@
 import { openSettings } from 'expo-linking';
+import { RefreshControl } from 'react-native';
 
 import { camera } from './camera';
 import { clipFiles } from './clipFiles';
@@ -30,5 +31,6 @@ export function createDeviceServices(apiUrl: string): Services {
     keepAwake,
     sharing,
     DateTimePicker: SystemDateTimePicker,
+    RefreshControl,
   };
 }

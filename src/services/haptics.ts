@@ -1,17 +1,10 @@
-import {
-  impactAsync,
-  notificationAsync,
-  NotificationFeedbackType,
-  selectionAsync,
-} from 'expo-haptics';
+import { impactAsync, notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 
 import type { HapticFeedback, Haptics } from './types';
 
 const FEEDBACK_PLAYERS: Record<HapticFeedback, () => Promise<void>> = {
-  selection: selectionAsync,
   impact: impactAsync,
   success: () => notificationAsync(NotificationFeedbackType.Success),
-  warning: () => notificationAsync(NotificationFeedbackType.Warning),
   error: () => notificationAsync(NotificationFeedbackType.Error),
 };
 

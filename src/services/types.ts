@@ -1,5 +1,5 @@
 import type { ComponentType, Ref } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import type { RefreshControlProps, StyleProp, ViewStyle } from 'react-native';
 
 export interface TokenStorage {
   readToken(): Promise<string | null>;
@@ -84,7 +84,7 @@ export interface SystemSettings {
   openSettings(): Promise<void>;
 }
 
-export type HapticFeedback = 'selection' | 'impact' | 'success' | 'warning' | 'error';
+export type HapticFeedback = 'impact' | 'success' | 'error';
 
 export interface Haptics {
   playFeedback(feedback: HapticFeedback): void;
@@ -136,4 +136,5 @@ export interface Services {
   keepAwake: KeepAwake;
   sharing: Sharing;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  RefreshControl: ComponentType<RefreshControlProps>;
 }

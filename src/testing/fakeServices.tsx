@@ -1,5 +1,5 @@
 import { useEffect, useImperativeHandle } from 'react';
-import { View } from 'react-native';
+import { RefreshControl, View } from 'react-native';
 
 import type { CameraPreviewProps, DateTimePickerProps, VideoFile } from '@/services/types';
 
@@ -76,6 +76,7 @@ export function createFakeServices() {
     speech: { speakText: jest.fn(async () => {}), stopSpeaking: jest.fn() },
     keepAwake: { acquireLock: jest.fn(() => releaseLock), releaseLock },
     DateTimePicker: (props: DateTimePickerProps) => <View testID="date-time-picker" {...props} />,
+    RefreshControl,
     sharing: {
       shareText: jest.fn(async () => {}),
       shareTextFile: jest.fn(async () => {}),

@@ -1,8 +1,10 @@
-import { RefreshControl, type RefreshControlProps } from 'react-native';
+import type { RefreshControlProps } from 'react-native';
 
+import { useServices } from '@/contexts/ServicesContext';
 import { useTheme } from '@/contexts/ThemeContext';
 
 export function ThemedRefreshControl(refreshProps: RefreshControlProps) {
+  const { RefreshControl } = useServices();
   const { colors } = useTheme();
   return (
     <RefreshControl
