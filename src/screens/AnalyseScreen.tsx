@@ -6,7 +6,6 @@ import { RecentThrows } from '@/components/capture/RecentThrows';
 import { ThrowRowSkeletons } from '@/components/history/ThrowRow';
 import { Banner, OfflineBanner, Pill, Screen, TabHeader } from '@/components/ui';
 import { useAnalysisList } from '@/hooks/useAnalysisList';
-import { useAthletes } from '@/hooks/useAthletes';
 import { useQueueState } from '@/hooks/useQueueState';
 import { useRemainingAnalysisCount } from '@/hooks/useRemainingAnalysisCount';
 
@@ -14,8 +13,6 @@ export function AnalyseScreen() {
   const remainingCount = useRemainingAnalysisCount();
   const { items } = useQueueState();
   const { data: analyses, isLoading, isLoadingError, refetch } = useAnalysisList();
-  // Loaded here, so that Setup opens with each athlete's defaults, offline too.
-  useAthletes();
 
   return (
     <Screen

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, BottomSheet, Card, EventPicker, Icon } from '@/components/ui';
-import { FILMING_ADVICE } from '@/constants/filming';
 import { useProfile } from '@/hooks/useProfile';
 import { EVENT_LABELS } from '@/utils/labels';
 import { spacing } from '@/utils/theme';
@@ -10,7 +9,7 @@ import { spacing } from '@/utils/theme';
 import { FilmingDiagram } from './FilmingDiagram';
 import { FilmingTips } from './FilmingTips';
 import { HandednessControl } from './HandednessControl';
-import { SafetyNote } from './TipRow';
+import { SafetyNote } from './SafetyNote';
 
 /** The filming position for the profile's event and hand. Opens the guide for every event. */
 export function FilmingGuideCard() {
@@ -26,7 +25,7 @@ export function FilmingGuideCard() {
           <Icon name="chevron-forward" color="onSurfaceVariant" />
         </View>
         <FilmingDiagram event={defaultEvent} handedness={handedness} />
-        <SafetyNote text={FILMING_ADVICE[defaultEvent].safety} />
+        <SafetyNote event={defaultEvent} />
       </Card>
       <BottomSheet
         isVisible={isGuideVisible}

@@ -1,11 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
+import { IconText, type IconName } from '@/components/ui';
 import { FILMING_ADVICE } from '@/constants/filming';
 import type { Handedness, ThrowEvent } from '@/lib/api/types';
 import { spacing } from '@/utils/theme';
 
 import { FilmingDiagram } from './FilmingDiagram';
-import { SafetyNote, TipRow } from './TipRow';
+import { SafetyNote } from './SafetyNote';
 
 interface FilmingTipsProps {
   event: ThrowEvent;
@@ -14,7 +15,7 @@ interface FilmingTipsProps {
 }
 
 export function FilmingTips({ event, handedness, isDetailed = false }: FilmingTipsProps) {
-  const { position, timing, safety } = FILMING_ADVICE[event];
+  const { position, timing } = FILMING_ADVICE[event];
   return (
     <View style={styles.tips}>
       <FilmingDiagram event={event} handedness={handedness} />
@@ -27,8 +28,16 @@ export function FilmingTips({ event, handedness, isDetailed = false }: FilmingTi
           <TipRow icon="sunny" text="Phone still, at waist height, sun behind it" />
         </>
       )}
-      <SafetyNote text={safety} />
+      <SafetyNote event={event} />
     </View>
+  );
+}
+
+function TipRow({ icon, text }: { icon: IconName; text: string }) {
+  return (
+    <IconText icon={icon} iconColor="actionText" variant="body" color="onSurface">
+      {text}
+    </IconText>
   );
 }
 
