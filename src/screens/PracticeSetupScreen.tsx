@@ -1,14 +1,16 @@
 import { useRef, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { StyleSheet, type ScrollView } from 'react-native';
 
 import { PermissionDialog } from '@/components/capture/PermissionDialog';
 import { QuotaBanner } from '@/components/capture/QuotaBanner';
-import { ImplementWeightField } from '@/components/setup/DetailFields';
+import { getImplementWeightInputProps } from '@/components/setup/inputProps';
 import { SetupFields } from '@/components/setup/SetupFields';
 import {
   AppText,
   Banner,
   Button,
+  FormTextField,
   OfflineBanner,
   Screen,
   Section,
@@ -27,6 +29,8 @@ const REST_OPTIONS = [15, 30, 60, 90].map((value) => ({ value, label: `${value} 
 
 export function PracticeSetupScreen({ navigation }: RootStackScreenProps<'PracticeSetup'>) {
   const setupForm = useSetupForm();
+  const { control } = setupForm.form;
+  const event = useWatch({ control, name: 'event' });
   const cameraGate = usePermissionGate('camera');
   const remainingCount = useRemainingAnalysisCount();
   const scrollRef = useRef<ScrollView>(null);
@@ -82,7 +86,12 @@ export function PracticeSetupScreen({ navigation }: RootStackScreenProps<'Practi
           onChange={setRestSec}
         />
       </Section>
-      <ImplementWeightField control={setupForm.form.control} style={styles.weightField} />
+      <FormTextField
+        control={control}
+        name="implementWeightKg"
+        containerStyle={styles.weightField}
+        {...getImplementWeightInputProps(event)}
+      />
       <PermissionDialog gate={cameraGate} />
     </Screen>
   );

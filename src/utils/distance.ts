@@ -1,5 +1,3 @@
-import type { TextInputProps } from 'react-native';
-
 import type { DistanceUnit } from '@/lib/api/types';
 
 export const METRES_PER_FOOT = 0.3048;
@@ -21,18 +19,4 @@ export function formatDistanceInput(metres: number, units: DistanceUnit): string
 export function formatDistance(metres: number, units: DistanceUnit): string {
   const text = formatDistanceInput(metres, units);
   return units === 'm' ? `${text} m` : text;
-}
-
-/** Feet and inches need a hyphen or a quote, which the decimal keypad lacks. */
-export function getDistanceInputProps(
-  units: DistanceUnit,
-): Pick<TextInputProps, 'keyboardType' | 'placeholder' | 'autoCorrect'> & { suffix: string } {
-  return units === 'm'
-    ? { keyboardType: 'decimal-pad', placeholder: '0.00', suffix: 'm', autoCorrect: false }
-    : {
-        keyboardType: 'numbers-and-punctuation',
-        placeholder: '0-0',
-        suffix: 'ft-in',
-        autoCorrect: false,
-      };
 }

@@ -64,7 +64,7 @@ function parseBareFeet(input: string): ParsedDistance {
   const possibleInches = Number(decimals);
   if (feet && decimals.length <= 2 && possibleInches > 0 && possibleInches < INCHES_PER_FOOT) {
     return {
-      message: `${input} could mean several things. Type ${feet}-${possibleInches} for feet and inches, or add ft or m.`,
+      message: `Do you mean ${feet}-${possibleInches}, ${input} ft or ${input} m? Type one of those.`,
     };
   }
   return convertFeet(Number(input));

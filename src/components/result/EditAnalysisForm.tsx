@@ -1,11 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { Controller, FormProvider, useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 
 import { AthletePicker } from '@/components/capture/AthletePicker';
-import { getImplementWeightInputProps } from '@/components/setup/DetailFields';
+import { DistanceAndWeightFields } from '@/components/setup/DistanceAndWeightFields';
 import { Banner, Button, DiscardDialog, FormTextField, Screen, Section } from '@/components/ui';
 import { useToast } from '@/contexts/ToastContext';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
@@ -14,7 +14,6 @@ import { useUpdateAnalysis } from '@/hooks/useUpdateAnalysis';
 import { getErrorWording } from '@/lib/api/errorWording';
 import type { AnalysisDetail } from '@/lib/api/types';
 import { createEditSchema, getEditFormValues, selectChangedFields } from '@/lib/result/editForm';
-import { getDistanceInputProps } from '@/utils/distance';
 import { spacing } from '@/utils/theme';
 
 import { DateTimeField } from './DateTimeField';
@@ -29,10 +28,11 @@ export function EditAnalysisForm({ analysis, header }: EditAnalysisFormProps) {
   const showToast = useToast();
   const { units } = useProfile();
   const update = useUpdateAnalysis(analysis.id);
-  const { control, handleSubmit, formState } = useForm({
+  const form = useForm({
     resolver: zodResolver(createEditSchema(analysis, units)),
     defaultValues: getEditFormValues(analysis, units),
   });
+  const { control, handleSubmit, formState } = form;
   const { isDirty, dirtyFields } = formState;
   const discardGuard = useDiscardGuard(isDirty);
 
@@ -49,6 +49,7 @@ export function EditAnalysisForm({ analysis, header }: EditAnalysisFormProps) {
   return (
     <Screen
       header={header}
+      contentStyle={styles.content}
       footer={
         <>
           {update.error && (
@@ -67,22 +68,9 @@ export function EditAnalysisForm({ analysis, header }: EditAnalysisFormProps) {
         </>
       }
     >
-      <View style={styles.row}>
-        <FormTextField
-          control={control}
-          name="distance"
-          label="Distance"
-          autoFocus={analysis.distance === null}
-          containerStyle={styles.column}
-          {...getDistanceInputProps(units)}
-        />
-        <FormTextField
-          control={control}
-          name="implementWeightKg"
-          containerStyle={styles.column}
-          {...getImplementWeightInputProps(analysis.event)}
-        />
-      </View>
+      <FormProvider {...form}>
+        <DistanceAndWeightFields event={analysis.event} autoFocus={analysis.distance === null} />
+      </FormProvider>
       <FormTextField
         control={control}
         name="title"
@@ -129,7 +117,6 @@ export function EditAnalysisForm({ analysis, header }: EditAnalysisFormProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md, marginTop: spacing.sm },
-  column: { flex: 1 },
+  content: { paddingTop: spacing.sm },
   field: { marginTop: spacing.sm },
 });

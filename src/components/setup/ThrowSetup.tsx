@@ -33,7 +33,7 @@ export function ThrowSetup(source: SetupSource) {
   const setupForm = useSetupForm(
     earlierDetails && getResubmissionValues(earlierDetails, analysis?.noThrow, units),
   );
-  const { control, formState } = setupForm.form;
+  const { formState } = setupForm.form;
   const { dirtyFields } = formState;
   const guard = useDiscardGuard(!!(dirtyFields.distance || dirtyFields.note));
   const submitMutation = useSubmitThrow(guard.allowLeaving);
@@ -77,7 +77,7 @@ export function ThrowSetup(source: SetupSource) {
       <OfflineBanner message="You're offline. Submit now and it will send when you have signal." />
       <QuotaBanner advice="Submit now and it will be sent then." />
       <SetupFields {...setupForm} />
-      <DetailFields control={control} />
+      <DetailFields form={setupForm.form} />
       <DiscardDialog
         {...guard}
         title="Discard these details?"

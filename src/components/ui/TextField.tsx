@@ -28,6 +28,8 @@ export interface TextFieldProps extends TextInputProps {
   isLabelHidden?: boolean;
   suffix?: string;
   error?: string;
+  /** Only outlines the field, where its parent shows the message of `error`. */
+  isErrorMessageHidden?: boolean;
   containerStyle?: StyleProp<ViewStyle>;
   ref?: Ref<TextInput>;
 }
@@ -37,6 +39,7 @@ export function TextField({
   isLabelHidden = false,
   suffix,
   error,
+  isErrorMessageHidden = false,
   containerStyle,
   style,
   onFocus,
@@ -80,7 +83,7 @@ export function TextField({
           </AppText>
         )}
       </View>
-      {!!error && <FieldError message={error} />}
+      {!!error && !isErrorMessageHidden && <FieldError message={error} />}
     </View>
   );
 }
