@@ -1,3 +1,4 @@
+import { isToday } from 'date-fns';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText, Card, SectionLabel, SegmentedControl } from '@/components/ui';
@@ -7,8 +8,10 @@ import {
   createScorePoints,
   filterByRange,
   type DateRange,
+  type ScoreGain,
 } from '@/lib/progress/trend';
 import { formatScoreDifference } from '@/lib/result/resultWording';
+import { formatShortDate, formatTime } from '@/utils/dates';
 import { createOptions } from '@/utils/labels';
 import { spacing } from '@/utils/theme';
 
@@ -33,12 +36,9 @@ export function ScoreTrendCard({ progress, range, onRangeChange }: TrendCardProp
       <View style={styles.header}>
         <View style={styles.headline}>
           <SectionLabel>Technique score</SectionLabel>
-          <View style={styles.latest}>
-            <AppText variant="display" style={styles.score}>
-              {points.at(-1)?.valueText ?? '–'}
-            </AppText>
-            {gain !== null && <ScoreGain gain={gain} noise={progress.scoreNoise} />}
-          </View>
+          <AppText variant="display" style={styles.score}>
+            {points.at(-1)?.valueText ?? '–'}
+          </AppText>
         </View>
         <SegmentedControl
           label="Date range"
@@ -48,6 +48,7 @@ export function ScoreTrendCard({ progress, range, onRangeChange }: TrendCardProp
           style={styles.ranges}
         />
       </View>
+      {gain && <ScoreGainText {...gain} noise={progress.scoreNoise} />}
       {points.length > 0 ? (
         <ThrowChart
           valueName="Score"
@@ -61,22 +62,18 @@ export function ScoreTrendCard({ progress, range, onRangeChange }: TrendCardProp
   );
 }
 
-function ScoreGain({ gain, noise }: { gain: number; noise: number }) {
-  if (Math.abs(gain) <= noise) {
-    return (
-      <AppText variant="detailStrong" color="onSurfaceVariant">
-        About the same
-      </AppText>
-    );
-  }
-  const text = formatScoreDifference(gain);
+function ScoreGainText({ difference, baselineThrownAt, noise }: ScoreGain & { noise: number }) {
+  const formatBaseline = isToday(baselineThrownAt) ? formatTime : formatShortDate;
   return (
-    <AppText
-      variant="detailStrong"
-      color={gain > 0 ? 'statusSuccess' : 'statusError'}
-      aria-label={`${text} in this period`}
-    >
-      {text}
+    <AppText variant="detail" color="onSurfaceVariant" style={styles.gain}>
+      {Math.abs(difference) <= noise ? (
+        'About the same'
+      ) : (
+        <AppText variant="detailStrong" color={difference > 0 ? 'statusSuccess' : 'statusError'}>
+          {formatScoreDifference(difference)}
+        </AppText>
+      )}{' '}
+      since {formatBaseline(baselineThrownAt)}
     </AppText>
   );
 }
@@ -85,7 +82,7 @@ const styles = StyleSheet.create({
   card: { gap: spacing.sm },
   header: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
   headline: { flex: 1 },
-  latest: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
+  gain: { marginTop: -spacing.sm },
   score: { fontSize: 48, lineHeight: 54 },
   ranges: { width: 138 },
 });

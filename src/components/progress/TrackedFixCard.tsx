@@ -40,6 +40,7 @@ export function TrackedFixCard({ fix, event, athleteLabel }: TrackedFixCardProps
   });
   const isActive = fix.status === 'active';
   const summary = [
+    fix.hasReturned && fix.resolvedAt && `Resolved ${formatShortDate(fix.resolvedAt)}.`,
     !isActive && describeResolution(fix),
     fix.metric && describeMetricTrend(fix.metric),
   ]

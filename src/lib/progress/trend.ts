@@ -72,10 +72,17 @@ export function createDistancePoints(
     }));
 }
 
+export interface ScoreGain {
+  difference: number;
+  /** The date of the throw that the difference is from. */
+  baselineThrownAt: string;
+}
+
 /** Return the last score minus the first comparable one, or null if there is none. */
-export function computeScoreGain(points: TrendPoint[]): number | null {
+export function computeScoreGain(points: TrendPoint[]): ScoreGain | null {
   const last = points.at(-1);
   const first = last && points.find((point) => getKindKey(point) === getKindKey(last));
   if (!first || first === last) return null;
-  return Math.round((last.score - first.score) * 10) / 10;
+  const difference = Math.round((last.score - first.score) * 10) / 10;
+  return { difference, baselineThrownAt: first.thrownAt };
 }

@@ -159,8 +159,8 @@ describe('score chart', () => {
   });
 
   it.each([
-    [0.3, '+1.8'],
-    [1.8, 'About the same'],
+    [0.3, /^\+1\.8 since /],
+    [1.8, /^About the same since /],
   ])('with a score noise of %d, words the gain as "%s"', async (scoreNoise, expectedText) => {
     await renderProgress({ scoreNoise });
 

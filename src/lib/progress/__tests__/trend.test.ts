@@ -29,7 +29,7 @@ it('measures the score gain from the first comparable throw', () => {
     createTrendPoint({ score: 7.4 }),
   ];
 
-  expect(computeScoreGain(points)).toBe(1.8);
+  expect(computeScoreGain(points).difference).toBe(1.8);
 });
 
 it('has no score gain without a comparable throw', () => {
