@@ -1,4 +1,4 @@
-import type { ReactNode, Ref } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import {
   KeyboardAvoidingView,
   ScrollView,
@@ -9,6 +9,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { useThemedStyles } from '@/hooks/useThemedStyles';
 import { spacing, type Theme } from '@/utils/theme';
 
@@ -52,6 +53,9 @@ export function Screen({
     paddingBottom: bottomInset - scrollInset,
   };
   const contentStyles = [isPadded && styles.paddedContent, contentStyle];
+  const [viewport, onLayout] = useLayoutSize();
+  const [contentHeight, setContentHeight] = useState(0);
+  const isContentUnderFooter = contentHeight > viewport.height + spacing.xl;
 
   return (
     <View style={[styles.screen, safeAreaStyle]}>
@@ -62,6 +66,8 @@ export function Screen({
         {isScrollable ? (
           <ScrollView
             ref={scrollRef}
+            onLayout={onLayout}
+            onContentSizeChange={(_width, height) => setContentHeight(height)}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[
               styles.scrollContent,
@@ -74,7 +80,11 @@ export function Screen({
         ) : (
           <View style={[styles.fill, contentStyles]}>{children}</View>
         )}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && (
+          <View style={[styles.footer, isContentUnderFooter && styles.dividedFooter]}>
+            {footer}
+          </View>
+        )}
       </KeyboardAvoidingView>
     </View>
   );
@@ -86,5 +96,12 @@ const createStyles = ({ colors }: Theme) =>
     fill: { flex: 1 },
     scrollContent: { flexGrow: 1 },
     paddedContent: { gap: spacing.md, paddingHorizontal: spacing.xl },
-    footer: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingVertical: spacing.md },
+    footer: {
+      gap: spacing.md,
+      paddingHorizontal: spacing.xl,
+      paddingVertical: spacing.md,
+      borderTopWidth: 1,
+      borderTopColor: colors.transparent,
+    },
+    dividedFooter: { borderTopColor: colors.divider },
   });

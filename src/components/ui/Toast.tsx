@@ -13,12 +13,15 @@ export interface ToastProps {
   tone: 'success' | 'error';
 }
 
-/** A short message at the top of the window. Presses pass through it. */
+/** Clears the header of every screen, so that its title and Back stay visible. */
+const TOP_OFFSET = 64;
+
+/** A short message near the top of the window. Presses pass through it. */
 export function Toast({ message, tone }: ToastProps) {
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.container, { top: insets.top + spacing.sm }]}>
+    <View style={[styles.container, { top: insets.top + TOP_OFFSET }]}>
       <Animated.View entering={FadeInUp.duration(MOTION_DURATION_MS)} style={styles.toast}>
         <Icon
           name={tone === 'error' ? 'alert-circle' : 'checkmark-circle'}
@@ -36,15 +39,18 @@ const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     container: { position: 'absolute', left: spacing.md, right: spacing.md, pointerEvents: 'none' },
     toast: {
+      alignSelf: 'center',
+      maxWidth: '100%',
       flexDirection: 'row',
       alignItems: 'center',
       gap: spacing.sm,
-      padding: 14,
+      paddingVertical: spacing.md,
+      paddingHorizontal: spacing.lg,
       borderRadius: radii.card,
       borderWidth: 1,
       borderColor: colors.controlBorder,
       backgroundColor: colors.surface,
       boxShadow: `0 10px 24px -14px ${colors.scrim}`,
     },
-    message: { flex: 1 },
+    message: { flexShrink: 1 },
   });
