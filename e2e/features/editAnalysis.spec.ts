@@ -7,7 +7,7 @@ test('every edited detail reaches the server', async ({ page, account }) => {
   const { id } = await account.analyseClip(getSamplePath('discus'));
   await openApp(page, account);
   await openResult(page, /^Discus/);
-  await pressButton(page, 'Add distance or edit');
+  await pressButton(page, 'Add distance');
   await page.getByRole('radio', { name: 'Add athlete' }).click();
 
   const textsByField = {

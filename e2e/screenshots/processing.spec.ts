@@ -25,6 +25,7 @@ const NO_THROW_VERDICTS = [
   { reason: 'too_small' },
   { reason: 'body_cut_off' },
   { reason: 'camera_angle' },
+  { reason: 'poor_visibility' },
   { reason: 'no_throw' },
   { reason: 'wrong_event', detectedEvent: 'hammer' },
   { reason: 'wrong_handedness', detectedHandedness: 'left' },
@@ -148,7 +149,7 @@ test('Processing with the wrong shot style', async ({ page, account }) => {
   );
   await openApp(page, account);
   await pressButton(page, /^Shot put, Today/);
-  await captureHeading(page, 'No throw detected', 'no-throw-wrong-shot-style');
+  await captureHeading(page, 'Wrong style?', 'no-throw-wrong-shot-style');
 
   await pressButton(page, 'Change event, hand or style');
   await expect(page.getByRole('radio', { name: 'Rotational' })).toBeChecked();

@@ -71,7 +71,7 @@ test('the actions of a result', async ({ page, account }) => {
   await captureState(page, 'result-delete');
   await pressButton(page, 'Cancel');
 
-  await pressButton(page, 'Add distance or edit');
+  await pressButton(page, 'Add distance');
   await captureState(page, 'edit-form');
 
   await page.getByRole('textbox', { name: 'Distance' }).fill('540');
@@ -104,6 +104,23 @@ test('a partial throw and a throw without faults', async ({ page, account }) => 
   await pressButton(page, 'Back');
   await openResult(page, /County final/);
   await captureState(page, 'result-refinements');
+});
+
+test('a throw that resolves a tracked fix', async ({ page, account }) => {
+  const fixKey = 'discus.early_arm';
+  const athleteLabel = 'Samantha Okafor';
+  await account.addScriptedThrow({ fixKeys: [fixKey] }, { athleteLabel });
+  await account.callApi('PUT', '/fix-tracking', {
+    event: 'discus',
+    fixKey,
+    athleteLabel,
+    status: 'active',
+  });
+  await account.addScriptedThrow({ fixKeys: [] }, { athleteLabel });
+  await account.addScriptedThrow({ fixKeys: [] }, { athleteLabel, distance: 44.8 });
+  await openApp(page, account);
+  await openResult(page, /44\.80 m/);
+  await captureOnText(page, 'This throw resolved', 'result-fix-resolved');
 });
 
 test('a result that cannot load', async ({ page, account }) => {

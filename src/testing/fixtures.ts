@@ -45,6 +45,7 @@ export function createAnalysisSummary(overrides: Partial<AnalysisSummary> = {}):
     id: 'analysis-1',
     videoId: 'video-1',
     event: 'discus',
+    focusAreas: ['overall'],
     status: 'complete',
     errorCode: null,
     score: isComplete ? 7.4 : null,
@@ -70,7 +71,6 @@ export function createAnalysisDetail(overrides: Partial<AnalysisDetail> = {}): A
   const summary = createAnalysisSummary(overrides);
   const isComplete = summary.status === 'complete';
   return {
-    focusAreas: ['overall'],
     handedness: 'right',
     shotStyle: null,
     note: null,

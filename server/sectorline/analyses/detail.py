@@ -21,7 +21,6 @@ from sectorline.videos.models import Video
 def build_analysis_detail(analysis: Analysis) -> AnalysisDetail:
     return AnalysisDetail(
         **dict(build_analysis_summary(analysis)),
-        focus_areas=analysis.focus_areas,
         handedness=analysis.handedness,
         shot_style=analysis.shot_style,
         note=analysis.note,
@@ -43,6 +42,7 @@ def _build_result(analysis: Analysis) -> AnalysisResult:
         score=analysis.score,
         score_change=context.score_change,
         cue=context.cue,
+        resolved_fix_titles=context.resolved_fix_titles,
         model_version=analysis.model_version,
         camera_view=analysis.camera_view,
         throw_type=analysis.throw_type,

@@ -3,7 +3,7 @@ from enum import StrEnum, auto
 from typing import Annotated, Self
 from uuid import UUID, uuid4
 
-from pydantic import AfterValidator, AwareDatetime, Field, model_validator
+from pydantic import AfterValidator, AwareDatetime, BeforeValidator, Field, model_validator
 
 from sectorline.engine.enums import (
     FOCUS_AREAS_BY_EVENT,
@@ -25,7 +25,7 @@ from sectorline.engine.report import (
 )
 from sectorline.error_codes import ErrorCode
 from sectorline.schema import CamelCaseModel
-from sectorline.text import AthleteLabel, Note, Title
+from sectorline.text import AthleteLabel, Note, Title, clean_line
 
 THROW_YEARS = range(1970, 9999)
 
@@ -83,7 +83,8 @@ class AnalysisCreation(AnalysisUpdate):
 
 
 class AnalysisListQuery(CamelCaseModel):
-    event: ThrowEvent | None = None
+    event: Annotated[ThrowEvent | None, BeforeValidator(clean_line)] = None
+    """Omitted or empty for every event."""
     label: AthleteLabel = None
     """Omitted for every athlete, and empty for the account holder."""
     status: AnalysisStatus | None = None
@@ -95,6 +96,7 @@ class AnalysisSummary(CamelCaseModel):
     id: UUID
     video_id: UUID
     event: ThrowEvent
+    focus_areas: list[str]
     status: AnalysisStatus
     error_code: ErrorCode | None
     score: float | None
@@ -154,6 +156,8 @@ class AnalysisResult(CamelCaseModel):
     score_change: ScoreChange | None
     cue: str
     """For the next throw: a tracked fix's cue while it still fails, else the first fix's."""
+    resolved_fix_titles: list[str] = Field(default_factory=list)
+    """The tracked fixes that this throw resolved. A phone's older cache lacks the field."""
     model_version: str
     camera_view: CameraView
     throw_type: ThrowType
@@ -168,7 +172,6 @@ class AnalysisResult(CamelCaseModel):
 
 
 class AnalysisDetail(AnalysisSummary):
-    focus_areas: list[str]
     handedness: Handedness
     shot_style: ShotStyle | None
     note: str | None

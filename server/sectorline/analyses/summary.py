@@ -10,6 +10,7 @@ def build_analysis_summary(analysis: Analysis) -> AnalysisSummary:
         id=analysis.id,
         video_id=analysis.video_id,
         event=analysis.event,
+        focus_areas=analysis.focus_areas,
         status=analysis.status,
         error_code=analysis.error_code,
         score=analysis.score,

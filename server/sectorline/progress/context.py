@@ -22,6 +22,7 @@ class ResultContext:
     score_change: ScoreChange | None
     cue: str
     tracking_statuses: dict[str, TrackingStatus]
+    resolved_fix_titles: list[str]
 
 
 def get_result_context(analysis: Analysis) -> ResultContext:
@@ -40,6 +41,9 @@ def get_result_context(analysis: Analysis) -> ResultContext:
         score_change=compute_score_change(analysis),
         cue=next(tracked_cues, analysis.fixes[0].cue),
         tracking_statuses={tracking.fix_key: tracking.status for tracking in trackings},
+        resolved_fix_titles=[
+            tracking.title for tracking in trackings if tracking.resolved_at == analysis.thrown_at
+        ],
     )
 
 

@@ -33,6 +33,7 @@ def test_history_is_ordered_by_the_date_of_the_throw(client, user):
         ({"label": " ZOE\u0308 o\u2019neil "}, ["Zoë's javelin", "Zoë's discus"]),
         ({"label": "Zoë O'Neil", "event": "discus"}, ["Zoë's discus"]),
         ({"label": ""}, ["own discus"]),
+        ({"event": "", "label": ""}, ["own discus"]),
         ({"label": "%"}, []),
         ({"status": "failed"}, ["own discus"]),
     ],

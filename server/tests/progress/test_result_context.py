@@ -47,6 +47,15 @@ def test_cue_is_the_first_fixs_once_the_tracked_fix_passes(add_throw, put_tracki
     assert get_result_context(analysis).cue == analysis.fixes[0].cue
 
 
+def test_only_the_resolving_throw_names_the_resolved_fix(add_throw, put_tracking):
+    title = add_throw(-1, fix_keys=["discus.early_arm"]).fixes[0].title
+    put_tracking()
+
+    contexts = map(get_result_context, [add_throw(fix_keys=[]) for _ in range(3)])
+
+    assert [context.resolved_fix_titles for context in contexts] == [[], [title], []]
+
+
 def test_history_lists_resolved_fixes_as_tracked(add_throw, put_tracking):
     analysis = add_throw()
 

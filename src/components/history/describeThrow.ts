@@ -1,4 +1,5 @@
 import type { AnalysisSummary, DistanceUnit } from '@/lib/api/types';
+import { describeFocus } from '@/lib/setup/focusAreas';
 import { formatDayAndTime, formatTime } from '@/utils/dates';
 import { formatDistance } from '@/utils/distance';
 import { EVENT_LABELS } from '@/utils/labels';
@@ -7,11 +8,12 @@ type DescribedThrow = Pick<
   AnalysisSummary,
   'event' | 'title' | 'athleteLabel' | 'distance' | 'thrownAt'
 > &
-  Partial<Pick<AnalysisSummary, 'throwType'>>;
+  // A queue item has no throwType, and a list that an earlier version cached has no focusAreas.
+  Partial<Pick<AnalysisSummary, 'throwType' | 'focusAreas'>>;
 
 /** Returns the props of ThrowRow that say which throw it is. */
 export function describeThrow(
-  { event, title, athleteLabel, distance, thrownAt, throwType }: DescribedThrow,
+  { event, title, athleteLabel, distance, thrownAt, throwType, focusAreas = [] }: DescribedThrow,
   units: DistanceUnit,
   hasDay: boolean,
 ) {
@@ -24,6 +26,7 @@ export function describeThrow(
       athleteLabel,
       distance !== null && formatDistance(distance, units),
       throwType === 'partial' && 'Partial',
+      describeFocus(focusAreas),
     ],
   };
 }

@@ -6,9 +6,8 @@ import { Banner, Button, Card } from '@/components/ui';
 import { useOpenCamera } from '@/hooks/useOpenCamera';
 import { useProfile } from '@/hooks/useProfile';
 import { useSubmitThrow } from '@/hooks/useSubmitThrow';
-import { ERROR_WORDING } from '@/lib/api/errorWording';
 import type { AnalysisDetail, NoThrowDetails } from '@/lib/api/types';
-import { getNoThrowTip, isSetupMismatch } from '@/lib/processing/noThrowWording';
+import { getNoThrowTip, getNoThrowTitle, isSetupMismatch } from '@/lib/processing/noThrowWording';
 import { describeRefund } from '@/lib/processing/quotaWording';
 import { applyDetectedSetup, describeDetectedSetup } from '@/lib/setup/detectedSetup';
 import { buildSubmission } from '@/lib/setup/submission';
@@ -71,7 +70,7 @@ export function NoThrowStatus({ analysis, noThrow, item }: NoThrowStatusProps) {
       details={analysis}
       icon="scan"
       tone="action"
-      title={ERROR_WORDING.no_throw_detected.title}
+      title={getNoThrowTitle(noThrow.reason)}
       message={describeRefund(quota)}
       footer={
         <>

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { ThrowPlayer } from '@/components/player/ThrowPlayer';
-import { Button, Card, IconText, ListGroup, Screen, TitledSection } from '@/components/ui';
+import { Banner, Button, Card, IconText, ListGroup, Screen, TitledSection } from '@/components/ui';
 import { useKeyFramePrefetch } from '@/hooks/useKeyFramePrefetch';
 import { usePlaybackController } from '@/hooks/usePlaybackController';
 import { usePlaybackValue } from '@/hooks/usePlaybackValue';
@@ -42,6 +42,14 @@ export function ResultContent({ analysis }: { analysis: CompletedAnalysis }) {
       <ThrowPlayer analysis={analysis} controller={controller} />
       <View style={styles.report}>
         <ScoreCard result={result} />
+        {result.resolvedFixTitles?.map((title) => (
+          <Banner
+            key={title}
+            tone="success"
+            icon="checkmark-circle"
+            message={`This throw resolved “${title}”.`}
+          />
+        ))}
 
         <TitledSection title={hasFault ? 'Top three fixes' : 'Three refinements'}>
           {result.fixes.map((fix) => (

@@ -16,7 +16,10 @@ export function ResultHeader({ analysis }: { analysis: CompletedAnalysis }) {
   const [isDeleteVisible, setIsDeleteVisible] = useState(false);
 
   return (
-    <StackHeader title={formatResultTitle(analysis, units)}>
+    <StackHeader
+      title={formatResultTitle(analysis, units)}
+      titleAction={analysis.distance === null ? { label: 'Add distance', onPress: openEdit } : null}
+    >
       <ShareButton analysis={analysis} />
       <IconButton
         icon="ellipsis-horizontal"

@@ -1,3 +1,4 @@
+import { ERROR_WORDING } from '@/lib/api/errorWording';
 import type { NoThrowDetails, NoThrowReason } from '@/lib/api/types';
 import { EVENT_LABELS } from '@/utils/labels';
 
@@ -9,12 +10,24 @@ const TIPS: Record<NoThrowReason, string> = {
     'Part of the body was out of frame. Move the phone back until feet and raised hand both show.',
   camera_angle:
     'Too little could be measured from this angle. Set the phone level, at waist height, side-on.',
+  poor_visibility:
+    'The thrower was hard to see. Film in good light, with nobody in the way and as little netting as you safely can.',
   no_throw:
     'Someone was in frame, but there was no release. Keep filming until the implement has gone.',
   wrong_event: 'This looks like a different event.',
   wrong_handedness: 'This looks like a throw with the other hand.',
   wrong_shot_style: 'This looks like the other style of put.',
 };
+
+const MISMATCH_TITLES: Partial<Record<NoThrowReason, string>> = {
+  wrong_event: 'Wrong event?',
+  wrong_handedness: 'Wrong throwing hand?',
+  wrong_shot_style: 'Wrong style?',
+};
+
+export function getNoThrowTitle(reason: NoThrowReason): string {
+  return MISMATCH_TITLES[reason] ?? ERROR_WORDING.no_throw_detected.title;
+}
 
 export function getNoThrowTip(details: NoThrowDetails): string {
   const { reason, detectedEvent, detectedHandedness, detectedShotStyle } = details;
@@ -26,5 +39,5 @@ export function getNoThrowTip(details: NoThrowDetails): string {
 
 /** Whether the clip is usable, and only the event, hand or style was wrong. */
 export function isSetupMismatch(reason: NoThrowReason): boolean {
-  return ['wrong_event', 'wrong_handedness', 'wrong_shot_style'].includes(reason);
+  return reason in MISMATCH_TITLES;
 }

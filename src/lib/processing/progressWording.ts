@@ -82,7 +82,7 @@ export function getAnalysisProgress(status: AnalysisStatus, isOnline: boolean): 
         title: 'Analysing your throw',
         message: LEAVE_MESSAGE,
         step,
-        stepDetail: 'Usually under a minute',
+        stepDetail: 'Under a minute',
         indicator: 'analysing',
       };
 }

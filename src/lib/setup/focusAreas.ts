@@ -5,6 +5,7 @@ import {
   shotFocusAreaValues,
 } from '@/lib/api/schema';
 import type { ThrowEvent } from '@/lib/api/types';
+import { formatName } from '@/utils/labels';
 
 export const OVERALL_FOCUS_AREA = 'overall';
 
@@ -34,4 +35,10 @@ export function filterFocusAreas(selectedAreas: string[], event: ThrowEvent): st
   return defaultToOverall(
     selectedAreas.filter((area) => FOCUS_AREAS_BY_EVENT[event].includes(area)),
   );
+}
+
+/** Returns, for example, "Focus: entry, power position", or null for an overall focus. */
+export function describeFocus(focusAreas: string[]): string | null {
+  const names = focusAreas.filter((area) => area !== OVERALL_FOCUS_AREA).map(formatName);
+  return names.length > 0 ? `Focus: ${names.join(', ').toLowerCase()}` : null;
 }

@@ -64,6 +64,18 @@ beforeEach(() => {
 });
 
 describe('rows', () => {
+  it('show a chosen focus, which tells a re-analysis from its original', async () => {
+    renderHistory([{ ...discus, focusAreas: ['entry', 'power_position'] }]);
+
+    expect(await findRow(/Focus: entry, power position/)).toBeOnTheScreen();
+  });
+
+  it('show a throw that was cached without focusAreas', async () => {
+    renderHistory([{ ...discus, focusAreas: undefined }]);
+
+    expect(await findRow(/^Discus/)).toBeOnTheScreen();
+  });
+
   it('show event, time, athlete, distance and score', async () => {
     renderHistory([javelin]);
 

@@ -242,6 +242,7 @@ describe('a clip without a throw', () => {
     [{ reason: 'too_small' }, /too small to measure/],
     [{ reason: 'body_cut_off' }, /out of frame/],
     [{ reason: 'camera_angle' }, /from this angle/],
+    [{ reason: 'poor_visibility' }, /hard to see/],
     [{ reason: 'no_throw' }, /there was no release/],
     [{ reason: 'wrong_event' }, /a different event/],
     [{ reason: 'wrong_event', detectedEvent: 'shot' }, /looks like shot put/],

@@ -249,3 +249,9 @@ describe('phases', () => {
     expect(player.currentTime).toBeCloseTo(2.5);
   });
 });
+
+it('names a tracked fix that the throw resolved', async () => {
+  await renderResultScreen({ resolvedFixTitles: ['Brace your left leg'] });
+
+  expect(screen.getByText('This throw resolved “Brace your left leg”.')).toBeOnTheScreen();
+});

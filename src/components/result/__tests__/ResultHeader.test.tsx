@@ -108,6 +108,20 @@ it('opens the edit form from the menu', async () => {
   });
 });
 
+it('opens the edit form from "Add distance"', async () => {
+  const { getCurrentRoute } = await renderResultScreen({}, { distance: null });
+
+  await pressButton('Add distance');
+
+  expect(getCurrentRoute().name).toBe('EditAnalysis');
+});
+
+it('has no "Add distance" for a throw with a distance', async () => {
+  await renderResultScreen({}, { distance: 44.8 });
+
+  expect(screen.queryByText('Add distance')).toBeNull();
+});
+
 it('opens a re-analysis of the same throw', async () => {
   const { getCurrentRoute } = await renderResultScreen();
 
