@@ -21,4 +21,6 @@ module.exports = {
   projects: ['ios', 'android'].map(createProject),
   // The first test of a file also transforms the React Native modules that it loads lazily.
   testTimeout: 60_000,
+  // A worker's heap grows with each file, and Jest reports a worker that exits slowly as a leak.
+  workerIdleMemoryLimit: '600MB',
 };
