@@ -13,15 +13,12 @@ export interface ToastProps {
   tone: 'success' | 'error';
 }
 
-/** Clears the header of every screen, so that its title and Back stay visible. */
-const TOP_OFFSET = 64;
-
-/** A short message near the top of the window. Presses pass through it. */
+/** A short message at the top right, away from a screen's title. Presses pass through it. */
 export function Toast({ message, tone }: ToastProps) {
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.container, { top: insets.top + TOP_OFFSET }]}>
+    <View style={[styles.container, { top: insets.top + spacing.xs }]}>
       <Animated.View entering={FadeInUp.duration(MOTION_DURATION_MS)} style={styles.toast}>
         <Icon
           name={tone === 'error' ? 'alert-circle' : 'checkmark-circle'}
@@ -39,7 +36,7 @@ const createStyles = ({ colors }: Theme) =>
   StyleSheet.create({
     container: { position: 'absolute', left: spacing.md, right: spacing.md, pointerEvents: 'none' },
     toast: {
-      alignSelf: 'center',
+      alignSelf: 'flex-end',
       maxWidth: '100%',
       flexDirection: 'row',
       alignItems: 'center',

@@ -10,8 +10,7 @@ const TIPS: Record<NoThrowReason, string> = {
     'Part of the body was out of frame. Move the phone back until feet and raised hand both show.',
   camera_angle:
     'Too little could be measured from this angle. Set the phone level, at waist height, side-on.',
-  poor_visibility:
-    'The thrower was hard to see. Film in good light, with nobody in the way and as little netting as you safely can.',
+  poor_visibility: 'The thrower was hard to see. Film in good light, with nobody in the way.',
   no_throw:
     'Someone was in frame, but there was no release. Keep filming until the implement has gone.',
   wrong_event: 'This looks like a different event.',
@@ -21,7 +20,7 @@ const TIPS: Record<NoThrowReason, string> = {
 
 const MISMATCH_TITLES: Partial<Record<NoThrowReason, string>> = {
   wrong_event: 'Wrong event?',
-  wrong_handedness: 'Wrong throwing hand?',
+  wrong_handedness: 'Wrong hand?',
   wrong_shot_style: 'Wrong style?',
 };
 
