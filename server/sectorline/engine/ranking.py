@@ -31,7 +31,8 @@ def rank_fixes(
         ),
     )
     faults = _sort_faults(scored_checks, focus_areas)
-    distinct = _drop_repeated_causes([*faults, *refinements])
+    focused_faults = [scored for scored in faults if is_in_focus(scored, focus_areas)]
+    distinct = _drop_repeated_causes([*focused_faults[:1], *faults, *refinements])
     # With too few causes, a refinement fills a rank before a second symptom of a fault does.
     repeated = [scored for scored in [*refinements, *faults] if scored not in distinct]
     chosen = [*distinct, *repeated][:FIX_COUNT]

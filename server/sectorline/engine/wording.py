@@ -107,4 +107,4 @@ def _get_remark(scored: ScoredCheck) -> str:
     target = describe_target(scored.check)
     if scored.severity <= MAX_NEAR_MISS_SEVERITY:
         return f"just outside the target ({target})"
-    return f"outside the target ({target}), but too close to call a fault"
+    return f"outside the target ({target}), though one camera cannot be sure of it"

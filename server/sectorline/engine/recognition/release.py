@@ -11,7 +11,6 @@ from sectorline.engine.recognition.recognised_throw import RecognisedThrow
 MAX_DELAY_SEC = 0.1
 """Real time. If the hand has not arrived by then, the model has lost it and the match stands."""
 MIN_OVERHEAD_ARMS = 0.5
-PEAK_HEIGHT_SHARE = 0.95
 
 
 def refine_release(throw: RecognisedThrow) -> RecognisedThrow:
@@ -29,7 +28,7 @@ def refine_release(throw: RecognisedThrow) -> RecognisedThrow:
     x_px, height_px = (xy_px[:, Landmark.RIGHT_WRIST] - xy_px[:, Landmark.RIGHT_SHOULDER]).T
     if throw.camera_view is CameraView.REAR:
         height_arms = np.nan_to_num(height_px / motion.scale.arm_length_px[window])
-        has_arrived = height_arms >= max(PEAK_HEIGHT_SHARE * height_arms.max(), MIN_OVERHEAD_ARMS)
+        has_arrived = height_arms >= max(height_arms.max(), MIN_OVERHEAD_ARMS)
     else:
         has_arrived = throw.forward_sign * x_px > 0
     return replace(throw, release_sec=float(motion.times_sec[window][has_arrived.argmax()]))

@@ -147,3 +147,9 @@ def test_focus_brings_its_near_miss_into_the_ranks():
     focused = create_scored_check("focused", value=159, focus_areas=frozenset({"entry"}))
 
     assert list_names(rank_fixes([*near_misses, focused], ["entry"])) == ["focused", "a", "b"]
+
+
+def test_largest_fault_in_focus_gets_a_rank_whatever_its_impact(faults):
+    slight = create_scored_check("slight", weight=1, focus_areas=frozenset({"footwork"}))
+
+    assert list_names(rank_fixes([*faults, slight], ["footwork"])) == ["first", "second", "slight"]

@@ -242,7 +242,7 @@
   cause: upper_body_leads
   unit: degrees
   unit_description: of arm swing remaining as your $block foot comes through
-  noise: 25
+  noise: 23
   plausible_range: [90, 400]
   cue: Leave it behind
   observation: The discus had $value still to travel as your $block foot came through
@@ -377,7 +377,7 @@
   noise: 10
   plausible_range: [0, 160]
   cue: Reach, then block
-  observation: Your $block arm opened to the sector lifted $value
+  observation: Your $block arm was lifted $value as you turned to the sector
   pass_remark: high enough to stretch your chest
   strength: Your $block arm opens long and high
   refinement_title: Keep reaching with your $block arm
@@ -429,7 +429,7 @@
   phase: release
   focus_areas: [block, release]
   views: [side, oblique]
-  max_side_offset_deg: 50
+  max_side_offset_deg: 45
   weight: 3
   cause: release_posture
   unit: degrees

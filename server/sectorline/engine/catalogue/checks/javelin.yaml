@@ -355,7 +355,7 @@
   refinement_title: Keep throwing over your shoulder
   refinement_advice: Pull straight through the point, along the line of your run-up.
   too_high:
-    elite_limit: 15
+    elite_limit: 20
     school_limit: 40
     fault_value: 70
     title: Throw over your shoulder

@@ -126,12 +126,12 @@
   phase: drive
   focus_areas: [drive, footwork]
   views: [side, oblique]
-  max_side_offset_deg: 45
+  max_side_offset_deg: 35
   weight: 4
   cause: weak_drive
   unit: percent
   unit_description: of leg length, covered by your $throw foot
-  noise: 9
+  noise: 14
   plausible_range: [5, 170]
   cue: Push to the middle
   observation: Your $throw foot travelled $value of a leg length in the glide

@@ -80,8 +80,9 @@ def measure_pull_knee_angle(body: Body, timeline: Timeline) -> Observation:
 
 
 def measure_block_knee_extension(body: Body, timeline: Timeline) -> Observation:
-    """The straightest that the left knee gets within a frame or two of the release."""
-    return _trace_block_knee(body).observe_max(*body.get_release_range())
+    """The straightest that the left knee gets at the release, or a frame or two after it."""
+    _, last_index = body.get_release_range()
+    return _trace_block_knee(body).observe_max(timeline.get_index(KeyMoment.RELEASE), last_index)
 
 
 def measure_release_trunk_lean(

@@ -5,6 +5,7 @@ from dataclasses import replace
 import numpy as np
 from numpy.typing import NDArray
 
+from sectorline.engine.enums import CameraView
 from sectorline.engine.events.body import (
     LEFT_ARM,
     LEFT_LEG,
@@ -109,10 +110,10 @@ def measure_plant_reach(body: Body, timeline: Timeline) -> Observation:
 
 
 def measure_release_hand_width(body: Body, timeline: Timeline) -> Observation:
-    """How far the hand is outside the shoulder at the release, seen from behind."""
+    """The furthest that the hand gets outside the shoulder at the release, seen from behind."""
     width = body.compute_offset_px(RIGHT_SHOULDER, RIGHT_WRIST)[:, 0] / body.scale.arm_length_px
     signal = body.create_signal(PERCENT * width, RIGHT_SHOULDER + RIGHT_WRIST)
-    return signal.select_samples(_is_arm_striking(body)).observe_median(*body.get_release_range())
+    return signal.select_samples(_is_arm_striking(body)).observe_max(*body.get_release_range())
 
 
 def measure_release_free_arm_angle(body: Body, timeline: Timeline) -> Observation:
@@ -136,6 +137,9 @@ def _is_arm_striking(body: Body) -> NDArray[np.bool_]:
     is_raised = (
         body.compute_offset_legs(RIGHT_SHOULDER, RIGHT_WRIST)[:, 1] >= MIN_STRIKING_HEIGHT_LEGS
     )
+    # From behind, a tracked arm is short too, because it points along the line of sight.
+    if body.throw.camera_view is CameraView.REAR:
+        return is_raised
     return is_raised & (body.compute_limb_length_legs(RIGHT_ARM) >= MIN_STRIKING_ARM_LEGS)
 
 
