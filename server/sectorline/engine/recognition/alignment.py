@@ -1,8 +1,10 @@
 """Finds the time, direction and playback speed at which a template fits a clip best."""
 
+import math
 from dataclasses import dataclass
 
 import numpy as np
+from numpy.typing import NDArray
 
 from sectorline.engine.pose.sequence import FloatArray
 from sectorline.engine.recognition.evidence import EvidenceArray, compute_evidence
@@ -10,7 +12,7 @@ from sectorline.engine.recognition.framing import MIN_SAMPLE_COUNT
 from sectorline.engine.recognition.match import Match
 from sectorline.engine.recognition.posture import Posture
 from sectorline.engine.recognition.templates import Template
-from sectorline.engine.recognition.time_warping import Warping, warp_steps
+from sectorline.engine.recognition.time_warping import STRETCH_FACTORS, Warping, warp_steps
 
 THROW_YAWS_RAD = np.radians(np.arange(0.0, 360.0, 20.0))
 PLAYBACK_SPEEDS = (1.0, 0.6, 0.35, 0.2, 0.11)
@@ -45,13 +47,7 @@ def match_template(
     if len(samples) < MIN_SAMPLE_COUNT:
         return None
     evidence = compute_evidence(posture, template, THROW_YAWS_RAD)
-    alignment = max(
-        (
-            _align_steps(posture.times_sec[samples], evidence[:, samples], template, speed)
-            for speed in PLAYBACK_SPEEDS
-        ),
-        key=lambda candidate: candidate.totals.max(),
-    )
+    alignment = _align_steps(posture.times_sec[samples], evidence[:, samples], template)
     if np.isneginf(alignment.totals.max()):
         return None
 
@@ -75,35 +71,58 @@ def match_template(
 
 
 def _align_steps(
-    times_sec: FloatArray, sample_evidence: EvidenceArray, template: Template, speed: float
+    times_sec: FloatArray, sample_evidence: EvidenceArray, template: Template
 ) -> _Alignment:
-    # The follow-through may lie past the end of the track, where there is no evidence.
-    end_sec = times_sec[-1] + template.times_sec[-1] / speed
-    grid_sec = np.arange(times_sec[0], end_sec, 1 / (CELL_RATE_HZ * speed))
-    evidence = _resample_evidence(sample_evidence, times_sec, grid_sec, speed)
+    grid_sec, speeds = _build_grid(times_sec, template)
+    evidence = _resample_evidence(sample_evidence, times_sec, grid_sec, speeds)
+    evidence[:, np.isinf(grid_sec)] = -np.inf
 
     release = template.release_step
     step_lengths_cells = np.diff(template.times_sec) * CELL_RATE_HZ
     lead_up = warp_steps(
         evidence[: release + 1], step_lengths_cells[:release], template.optional_step_count
     )
+    # Both paths end in the release step, and lead_up has counted it.
+    evidence[release] = 0
     follow_through = warp_steps(evidence[release:][::-1, ::-1], step_lengths_cells[release:][::-1])
-    totals = lead_up.totals[-1] + follow_through.totals[-1][::-1] - evidence[release]
-    totals += SLOW_MOTION_COST * np.log(speed)
+    totals = lead_up.totals[-1] + follow_through.totals[-1][::-1]
+    totals += SLOW_MOTION_COST * np.log(speeds, dtype=np.float32)[:, None]
     totals[grid_sec > times_sec[-1]] = -np.inf
     return _Alignment(grid_sec, totals, lead_up, follow_through)
 
 
+def _build_grid(times_sec: FloatArray, template: Template) -> tuple[FloatArray, FloatArray]:
+    """Return the clip time and playback speed of each cell, so that one pass tries every speed.
+
+    The grids of the speeds lie end to end, parted by more infinite cells than a step can cross.
+    """
+    longest_step_cells = np.diff(template.times_sec).max() * CELL_RATE_HZ * STRETCH_FACTORS.max()
+    separator = np.full(math.ceil(longest_step_cells), np.inf)
+    grids_sec = []
+    for speed in PLAYBACK_SPEEDS:
+        # The follow-through may lie past the end of the track, where there is no evidence.
+        end_sec = times_sec[-1] + template.times_sec[-1] / speed
+        grid_sec = np.arange(times_sec[0], end_sec, 1 / (CELL_RATE_HZ * speed))
+        grids_sec.append(np.concatenate([grid_sec, separator]))
+    return np.concatenate(grids_sec), np.repeat(PLAYBACK_SPEEDS, [len(grid) for grid in grids_sec])
+
+
 def _resample_evidence(
-    evidence: EvidenceArray, times_sec: FloatArray, grid_sec: FloatArray, speed: float
+    evidence: EvidenceArray, times_sec: FloatArray, grid_sec: FloatArray, speeds: FloatArray
 ) -> EvidenceArray:
     positions = np.interp(grid_sec, times_sec, np.arange(len(times_sec)))
     lower = np.minimum(positions.astype(int), len(times_sec) - 2)
-    density = np.minimum(DENSE_INTERVAL_SEC / (np.diff(times_sec)[lower] * speed), 1.0)
+    density = np.minimum(DENSE_INTERVAL_SEC / (np.diff(times_sec)[lower] * speeds), 1.0)
     weights = np.sqrt(density) * (grid_sec <= times_sec[-1])
-    upper_weights = (weights * (positions - lower)).astype(np.float32)[:, None]
-    lower_weights = weights.astype(np.float32)[:, None] - upper_weights
-    return np.asarray(evidence[:, lower] * lower_weights + evidence[:, lower + 1] * upper_weights)
+    upper_weights = weights * (positions - lower)
+
+    def weigh_samples(indices: NDArray[np.int_], cell_weights: FloatArray) -> EvidenceArray:
+        values = evidence.take(indices, axis=1)
+        # Broadcasting along the short last axis would take several times as long.
+        values *= cell_weights.astype(np.float32)[:, None].repeat(values.shape[2], axis=1)
+        return values
+
+    return weigh_samples(lower, weights - upper_weights) + weigh_samples(lower + 1, upper_weights)
 
 
 def _average_near_best(

@@ -2,10 +2,13 @@
 
 Evidence is a log-likelihood ratio. A joint that was not seen gives 0. An unusual position that
 the template predicts, such as a hand overhead, gives more than a common one. A joint that the
-model misplaced costs a bounded amount. Arrays have shape (steps, samples, throwing directions).
+model misplaced costs a bounded amount.
+
+Ratios have shape (steps, throwing directions, samples), since NumPy is fastest on a long last axis.
 """
 
 from collections.abc import Sequence
+from functools import reduce
 from typing import NamedTuple
 
 import numpy as np
@@ -22,6 +25,7 @@ MAX_PART_RATIO = 10.0
 """No joint is conclusive alone, however unusual its position."""
 YAW_CONCENTRATION = 4.0
 """Of a von Mises distribution: a spread of about 30 degrees."""
+YAW_DENSITY_MEAN = float(np.i0(YAW_CONCENTRATION))
 CHEST_SWAP_PROBABILITY = 0.1
 ARM_SWAP_PROBABILITY = 0.1
 LEG_SWAP_PROBABILITY = 0.25
@@ -49,6 +53,7 @@ PART_SPREADS = {
 def compute_evidence(
     posture: Posture, template: Template, throw_yaws_rad: FloatArray
 ) -> EvidenceArray:
+    """Return shape (steps, samples, throwing directions)."""
     ratio = _compute_chest_ratio(posture, template, throw_yaws_rad)
     ratio *= compute_parts_ratio([BodyPart.TRUNK], posture.parts, template, throw_yaws_rad)
     for parts, swap_probability in (
@@ -58,7 +63,7 @@ def compute_evidence(
         kept_ratio = compute_parts_ratio(parts, posture.parts, template, throw_yaws_rad)
         swapped_ratio = compute_parts_ratio(parts, posture.swapped_parts, template, throw_yaws_rad)
         ratio *= (1 - swap_probability) * kept_ratio + swap_probability * swapped_ratio
-    return np.log(ratio)
+    return np.ascontiguousarray(np.log(ratio).swapaxes(1, 2))
 
 
 def compute_parts_ratio(
@@ -68,35 +73,42 @@ def compute_parts_ratio(
     throw_yaws_rad: FloatArray,
 ) -> EvidenceArray:
     """Return the likelihood ratio of parts, with the template projected for each direction."""
-    ratios = []
-    for part in parts:
-        spread = PART_SPREADS[part]
-        x, y, reliability = np.array(tracks[part], np.float32)[:, :, None]
-        forward, right, up = template.positions[part].T[:, :, None, None].astype(np.float32)
-        yaws_rad = throw_yaws_rad.astype(np.float32)
-        expected_x = forward * np.sin(yaws_rad) - right * np.cos(yaws_rad)
+    return reduce(
+        np.multiply,
+        (_compute_part_ratio(part, tracks[part], template, throw_yaws_rad) for part in parts),
+    )
 
-        tolerance = spread.template_spread
-        density = _compute_density(x - expected_x, y - up, tolerance, tolerance)
-        background_density = 1 / (MAX_PART_RATIO * tolerance**2) + _compute_density(
-            x, y - spread.background_mean_y, spread.background_spread_x, spread.background_spread_y
-        )
-        ratio = (1 - reliability) + density * (reliability / background_density)
-        ratio[np.isnan(up.ravel())] = 1
-        ratios.append(ratio)
-    return np.asarray(np.prod(ratios, axis=0))
+
+def _compute_part_ratio(
+    part: BodyPart, track: PartTrack, template: Template, throw_yaws_rad: FloatArray
+) -> EvidenceArray:
+    spread = PART_SPREADS[part]
+    x, y, reliability = np.array(track, np.float32)
+    forward, right, up = template.positions[part].T[:, :, None, None].astype(np.float32)
+    yaws_rad = throw_yaws_rad[:, None].astype(np.float32)
+    expected_x = forward * np.sin(yaws_rad) - right * np.cos(yaws_rad)
+
+    tolerance = spread.template_spread
+    background_density = 1 / (MAX_PART_RATIO * tolerance**2) + _compute_density(
+        x, y - spread.background_mean_y, spread.background_spread_x, spread.background_spread_y
+    )
+    ratio = _compute_density(x - expected_x, y - up, tolerance, tolerance)
+    ratio *= reliability / background_density
+    ratio += 1 - reliability
+    ratio[np.isnan(up.ravel())] = 1
+    return ratio
 
 
 def _compute_chest_ratio(
     posture: Posture, template: Template, throw_yaws_rad: FloatArray
 ) -> EvidenceArray:
-    yaw_rad = posture.chest_yaw_rad[:, None].astype(np.float32)
-    expected_rad = (np.radians(template.yaw_deg)[:, None, None] + throw_yaws_rad).astype(np.float32)
-    kept_density = np.exp(YAW_CONCENTRATION * np.cos(yaw_rad - expected_rad))
-    swapped_density = np.exp(YAW_CONCENTRATION * np.cos(np.pi - yaw_rad - expected_rad))
+    yaw_rad = posture.chest_yaw_rad.astype(np.float32)
+    expected_rad = np.add.outer(np.radians(template.yaw_deg), throw_yaws_rad, dtype=np.float32)
+    kept_density = np.exp(YAW_CONCENTRATION * np.cos(yaw_rad - expected_rad[:, :, None]))
+    swapped_density = np.exp(YAW_CONCENTRATION * np.cos(np.pi - yaw_rad - expected_rad[:, :, None]))
     density = (1 - CHEST_SWAP_PROBABILITY) * kept_density + CHEST_SWAP_PROBABILITY * swapped_density
-    reliability = posture.parts[BodyPart.TRUNK].reliability[:, None].astype(np.float32)
-    return np.asarray(1 - reliability + density * (reliability / float(np.i0(YAW_CONCENTRATION))))
+    reliability = posture.parts[BodyPart.TRUNK].reliability.astype(np.float32)
+    return np.asarray(1 - reliability + density * (reliability / YAW_DENSITY_MEAN))
 
 
 def _compute_density(

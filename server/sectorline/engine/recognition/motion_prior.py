@@ -31,7 +31,7 @@ def _compute_swap_evidence(match: Match, parts: Sequence[BodyPart]) -> FloatArra
         parts, posture.swapped_parts, match.template, throw_yaws_rad
     )
     steps = np.abs(posture.times_sec[:, None] - match.step_times_sec).argmin(axis=1)
-    evidence = np.log(swapped_ratio / kept_ratio)[steps, np.arange(len(steps)), 0]
+    evidence = np.log(swapped_ratio / kept_ratio)[steps, 0, np.arange(len(steps))]
     start_sec, end_sec = match.step_times_sec[[0, -1]]
     return np.where(
         (posture.times_sec >= start_sec) & (posture.times_sec <= end_sec), evidence, 0.0
