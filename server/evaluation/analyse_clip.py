@@ -15,8 +15,8 @@ from sectorline.engine.enums import (
     ThrowEvent,
 )
 from sectorline.engine.interface import AnalysisRequest
-from sectorline.engine.pose.extractor import PoseExtractor
 from sectorline.engine.pose_engine import analyse_poses
+from sectorline.engine.pose_extractor import PoseExtractor
 from sectorline.media.cut import cut_clip
 from sectorline.media.errors import UnusableVideoError
 

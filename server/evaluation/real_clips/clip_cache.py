@@ -7,8 +7,8 @@ from pathlib import Path
 from tempfile import TemporaryDirectory
 
 from sectorline.engine.pose.cache import load_poses, save_poses
-from sectorline.engine.pose.extractor import PoseExtractor
 from sectorline.engine.pose.sequence import PoseSequence
+from sectorline.engine.pose_extractor import PoseExtractor
 from sectorline.media.cut import CUT_TIMEOUT_SEC, cut_clip
 from sectorline.media.ffmpeg import build_input_arguments, run_program
 

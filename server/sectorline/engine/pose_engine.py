@@ -5,8 +5,8 @@ from pathlib import Path
 from sectorline.engine.interface import AnalysisRequest
 from sectorline.engine.motion.pose_track import build_pose_track
 from sectorline.engine.pose.cache import load_poses, save_poses
-from sectorline.engine.pose.extractor import PoseExtractor
 from sectorline.engine.pose.sequence import PoseSequence
+from sectorline.engine.pose_extractor import PoseExtractor
 from sectorline.engine.recognition.recogniser import recognise_throw
 from sectorline.engine.report import NoThrowDetails, NoThrowReport, Report
 from sectorline.engine.report_builder import build_throw_report

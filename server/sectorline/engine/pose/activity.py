@@ -3,7 +3,6 @@
 from collections.abc import Sequence
 
 import numpy as np
-from scipy.ndimage import median_filter
 
 from sectorline.engine.pose.search_frames import SearchFrame
 from sectorline.engine.pose.sequence import FloatArray, Landmark
@@ -15,7 +14,6 @@ ANKLES = [Landmark.LEFT_ANKLE, Landmark.RIGHT_ANKLE]
 HIPS = [Landmark.LEFT_HIP, Landmark.RIGHT_HIP]
 THROW_SAMPLE_COUNT = 12
 RELEASE_SAMPLE_COUNT = 3
-SPEED_MEDIAN_SAMPLE_COUNT = 3
 # In region sides above the hips.
 SHOULDER_HEIGHT = 0.2
 MIN_HAND_HEIGHT_FACTOR = 0.3
@@ -29,20 +27,8 @@ def measure_throw_likeness(track: Track) -> float:
     body_xy = _normalise_landmarks(track)
     distances = _compute_limb_distance(body_xy[:, None], body_xy[None, :])
     excursion = average_highest_values(np.median(distances, axis=1) * track.limb_confidences)
-    hand_height = average_highest_values(measure_hand_heights(track), RELEASE_SAMPLE_COUNT)
+    hand_height = average_highest_values(-body_xy[:, WRISTS, 1].min(axis=1), RELEASE_SAMPLE_COUNT)
     return excursion * float(np.clip(hand_height / SHOULDER_HEIGHT, MIN_HAND_HEIGHT_FACTOR, 1))
-
-
-def measure_limb_speeds(track: Track) -> FloatArray:
-    """Return region sides a frame, for each interval between two samples."""
-    body_xy = _normalise_landmarks(track)
-    speeds = _compute_limb_distance(body_xy[1:], body_xy[:-1]) / np.diff(track.frame_indices)
-    return np.asarray(median_filter(speeds, SPEED_MEDIAN_SAMPLE_COUNT, mode="mirror"))
-
-
-def measure_hand_heights(track: Track) -> FloatArray:
-    """Return the height of the higher wrist above the hips, in region sides."""
-    return np.asarray(-_normalise_landmarks(track)[:, WRISTS, 1].min(axis=1))
 
 
 def measure_pixel_motion(track: Track, search_frames: Sequence[SearchFrame]) -> FloatArray:

@@ -7,14 +7,17 @@ import numpy as np
 
 from sectorline.engine.pose.sequence import PoseSequence
 
-EXTRACTOR_VERSION = 2
+EXTRACTOR_VERSION = 3
 """Increment it whenever PoseExtractor's output changes."""
 
 
 def save_poses(poses: PoseSequence, path: Path) -> None:
+    """Create path by a rename, so that a job that times out leaves no partial file."""
     fields = {name: value for name, value in asdict(poses).items() if value is not None}
-    with path.open("wb") as file:
+    partial_path = path.with_suffix(".partial")
+    with partial_path.open("wb") as file:
         np.savez_compressed(file, allow_pickle=False, extractor_version=EXTRACTOR_VERSION, **fields)
+    partial_path.replace(path)
 
 
 def load_poses(path: Path) -> PoseSequence | None:

@@ -15,6 +15,8 @@ from sectorline.engine.pose.frames import Frame
 
 # Over a shorter gap, decoding every frame is faster than restarting from a keyframe.
 MIN_SEEK_FRAME_COUNT = 45
+# Deblocking takes a sixth of the decoding time, and an HD frame's blocks are too small to matter.
+MIN_HD_PIXEL_COUNT = 1280 * 720
 
 
 @dataclass(frozen=True)
@@ -67,9 +69,13 @@ def _get_clip_format(container: InputContainer) -> ClipFormat:
 @contextmanager
 def _open_clip(clip_path: Path) -> Iterator[InputContainer]:
     try:
-        container = av.open(clip_path.resolve(), format="mov")
+        # These options apply to probing alone, which would otherwise decode a frame.
+        container = av.open(clip_path.resolve(), format="mov", options={"skip_frame": "all"})
     except av.FFmpegError as error:
         raise ValueError(f"clip_path={clip_path} is not a readable video") from error
     with container:
-        container.streams.video[0].cctx.thread_type = "AUTO"
+        decoder = container.streams.video[0].cctx
+        decoder.thread_type = "AUTO"
+        if decoder.width * decoder.height >= MIN_HD_PIXEL_COUNT:
+            decoder.options = {"skip_loop_filter": "all"}
         yield container

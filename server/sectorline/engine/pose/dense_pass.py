@@ -2,24 +2,19 @@
 
 from collections.abc import Iterable, Sequence
 from concurrent.futures import Executor, Future
-from dataclasses import dataclass, field
+from dataclasses import dataclass
 from itertools import pairwise
 
-from sectorline.engine.pose.camera_motion import create_thumbnail
 from sectorline.engine.pose.clip_reader import ClipReader
 from sectorline.engine.pose.frames import Frame
 from sectorline.engine.pose.fusion import fuse_pose_pairs
-from sectorline.engine.pose.landmarker import Landmarker
+from sectorline.engine.pose.landmarker import INPUT_SIDE_PX, Landmarker
 from sectorline.engine.pose.netting import NettingFilter
-from sectorline.engine.pose.pose import PosePair
+from sectorline.engine.pose.pose import Pose, PosePair
 from sectorline.engine.pose.repeats import pair_with_originals
-from sectorline.engine.pose.samples import Sample
-from sectorline.engine.pose.sampling import MAX_DENSE_FRAME_STEP
 from sectorline.engine.pose.track import Track
 
-FrameEstimate = tuple[Frame, PosePair]
-"""A frame's thumbnail and its two poses."""
-
+MAX_DENSE_FRAME_STEP = 4
 # Decoding outruns inference, and every queued frame stays in memory.
 MAX_QUEUED_FRAME_COUNT = 8
 # The region is also interpolated across frames in which the thrower is hidden or out of view.
@@ -43,28 +38,25 @@ class DensePass:
     netting_filter: NettingFilter
     track: Track
     executor: Executor
-    _futures_by_frame_index: dict[int, Future[FrameEstimate]] = field(default_factory=dict)
 
-    def estimate_samples(self, reader: ClipReader, dense_indices: Sequence[int]) -> list[Sample]:
-        """A frame that an earlier call estimated is not estimated again."""
-        futures: list[Future[FrameEstimate]] = []
+    def estimate_poses(self, reader: ClipReader, dense_indices: Sequence[int]) -> dict[int, Pose]:
+        """Return the poses by frame index. A repeat is replaced by the frame that it repeats."""
+        # A small athlete needs full-size frames to fill the model's input.
+        reader.require_scale(INPUT_SIDE_PX / self.track.median_side_px)
+        frame_indices: list[int] = []
+        futures: list[Future[PosePair]] = []
         for frame in self._read_distinct_frames(reader, dense_indices):
-            if frame.index not in self._futures_by_frame_index:
-                future = self.executor.submit(self._estimate_frame, frame)
-                self._futures_by_frame_index[frame.index] = future
-            futures.append(self._futures_by_frame_index[frame.index])
+            frame_indices.append(frame.index)
+            futures.append(self.executor.submit(self._estimate_pair, frame))
             if len(futures) >= MAX_QUEUED_FRAME_COUNT:
                 futures[-MAX_QUEUED_FRAME_COUNT].result()
-        results = [future.result() for future in futures]
 
-        thumbnails = [thumbnail for thumbnail, _ in results]
-        frame_indices = [thumbnail.index for thumbnail in thumbnails]
-        poses = fuse_pose_pairs(frame_indices, [pair for _, pair in results])
-        return [
-            Sample(thumbnail, pose)
-            for thumbnail, pose in zip(thumbnails, poses, strict=True)
+        poses = fuse_pose_pairs(frame_indices, [future.result() for future in futures])
+        return {
+            index: pose
+            for index, pose in zip(frame_indices, poses, strict=True)
             if pose.limb_confidence >= MIN_VISIBLE_CONFIDENCE
-        ]
+        }
 
     def _read_distinct_frames(self, reader: ClipReader, indices: Sequence[int]) -> Iterable[Frame]:
         frames = reader.read_frames(list_covered_frames(indices))
@@ -74,7 +66,6 @@ class DensePass:
                 previous = original
                 yield original
 
-    def _estimate_frame(self, frame: Frame) -> FrameEstimate:
+    def _estimate_pair(self, frame: Frame) -> PosePair:
         region = self.track.interpolate_region(frame.index)
-        pair = self.landmarker.estimate_pose_pair(frame, region, self.netting_filter)
-        return create_thumbnail(frame), pair
+        return self.landmarker.estimate_pose_pair(frame, region, self.netting_filter)

@@ -7,13 +7,19 @@ import cv2
 import numpy as np
 from cv2.typing import MatLike
 
-from sectorline.engine.pose.camera_motion import create_thumbnail, estimate_camera_shift_px
+from sectorline.engine.pose.camera_motion import (
+    NO_FLOW,
+    Flow,
+    estimate_camera_shift_px,
+    measure_flow,
+)
 from sectorline.engine.pose.clip_reader import ClipReader
-from sectorline.engine.pose.frames import Frame
+from sectorline.engine.pose.frames import Frame, shrink_frame
 from sectorline.engine.pose.region import Region
 from sectorline.engine.pose.sequence import FloatArray
 
 MAX_SEARCH_RATE_HZ = 11
+THUMBNAIL_PIXEL_COUNT = 320 * 180
 MIN_CHANGE_LUMA_LEVELS = 14
 MIN_CHANGED_PIXEL_COUNT = 8
 MAX_UNCHANGED_INTERVAL_SEC = 0.39
@@ -24,6 +30,8 @@ BODY_HALF_SIZE_PER_REGION_SIDE = np.array([0.2, 0.35])
 class SearchFrame:
     frame: Frame
     thumbnail: Frame
+    flow: Flow
+    """From the previous search frame."""
     camera_offset_px: FloatArray
     motion_mask: MatLike
     """1 for each thumbnail pixel that has changed since the previous search frame, else 0."""
@@ -43,10 +51,10 @@ def read_search_frames(reader: ClipReader) -> list[SearchFrame]:
     frame_step = math.ceil(reader.clip_format.frame_rate / MAX_SEARCH_RATE_HZ)
     search_frames: list[SearchFrame] = []
     for frame in reader.scan_frames(frame_step):
-        thumbnail = create_thumbnail(frame)
+        thumbnail = shrink_frame(frame, THUMBNAIL_PIXEL_COUNT)
         if not search_frames:
             motion_mask = np.zeros_like(thumbnail.luma)
-            search_frames.append(SearchFrame(frame, thumbnail, np.zeros(2), motion_mask))
+            search_frames.append(SearchFrame(frame, thumbnail, NO_FLOW, np.zeros(2), motion_mask))
         elif not _is_redundant(search_frames[-1].thumbnail, thumbnail):
             search_frames.append(_build_next_search_frame(search_frames[-1], frame, thumbnail))
     return search_frames
@@ -60,7 +68,8 @@ def _is_redundant(previous: Frame, current: Frame) -> bool:
 
 
 def _build_next_search_frame(previous: SearchFrame, frame: Frame, thumbnail: Frame) -> SearchFrame:
-    shift_px = estimate_camera_shift_px(previous.thumbnail, thumbnail)
+    flow = measure_flow(previous.thumbnail, thumbnail)
+    shift_px = estimate_camera_shift_px(flow)
     panned_image = cv2.warpAffine(
         previous.thumbnail.luma,
         np.column_stack([np.eye(2), -shift_px * thumbnail.scale]),
@@ -72,7 +81,7 @@ def _build_next_search_frame(previous: SearchFrame, frame: Frame, thumbnail: Fra
         _find_changes(panned_image, thumbnail.luma),
         _find_changes(previous.thumbnail.luma, thumbnail.luma),
     )
-    return SearchFrame(frame, thumbnail, previous.camera_offset_px + shift_px, motion_mask)
+    return SearchFrame(frame, thumbnail, flow, previous.camera_offset_px + shift_px, motion_mask)
 
 
 def _find_changes(first_image: MatLike, second_image: MatLike) -> MatLike:

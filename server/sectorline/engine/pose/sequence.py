@@ -62,7 +62,7 @@ class PoseSequence:
     confidence: FloatArray
     """Shape (samples, LANDMARK_COUNT): the heatmap peak, from 0 to 1."""
     camera_offset_px: FloatArray | None = None
-    """Shape (samples, 2): how far the view has panned since the first sample. None means fixed."""
+    """Shape (samples, 2): how far the view has panned since the first frame. None means fixed."""
 
     @property
     def stabilised_xy_px(self) -> FloatArray:

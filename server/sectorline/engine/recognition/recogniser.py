@@ -1,7 +1,5 @@
 """Decides whether the poses show the throw that the athlete selected."""
 
-from itertools import product, starmap
-
 import numpy as np
 
 from sectorline.engine.enums import Handedness, NoThrowReason, ShotStyle, ThrowEvent
@@ -11,8 +9,8 @@ from sectorline.engine.recognition.alignment import match_template
 from sectorline.engine.recognition.camera_view import classify_camera_view
 from sectorline.engine.recognition.framing import find_framing_fault, has_person
 from sectorline.engine.recognition.match import Match
+from sectorline.engine.recognition.matching import match_throw_templates
 from sectorline.engine.recognition.motion_prior import build_motion_prior
-from sectorline.engine.recognition.posture import measure_posture
 from sectorline.engine.recognition.recognised_throw import RecognisedThrow
 from sectorline.engine.recognition.release import refine_release
 from sectorline.engine.recognition.selection import select_throw
@@ -75,10 +73,7 @@ def recognise_throw(
 
 def _find_throw(poses: PoseSequence, event: ThrowEvent, handedness: Handedness) -> Match | None:
     """Return a throw of event and handedness or, if another is clearly shown, that one."""
-    postures = [measure_posture(poses, assumed_hand) for assumed_hand in Handedness]
-    templates = [template for template in load_templates() if template.event]
-    candidates = starmap(match_template, product(postures, templates))
-    matches = [match for match in candidates if match and is_convincing(match)]
+    matches = [match for match in match_throw_templates(poses) if is_convincing(match)]
     if not matches:
         return None
 

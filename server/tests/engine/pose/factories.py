@@ -5,11 +5,11 @@ import numpy as np
 
 from evaluation.synthetic.camera import CameraSetup
 from evaluation.synthetic.video import encode_video
-from sectorline.engine.pose.camera_motion import create_thumbnail
-from sectorline.engine.pose.frames import Frame
+from sectorline.engine.pose.camera_motion import NO_FLOW
+from sectorline.engine.pose.frames import Frame, shrink_frame
 from sectorline.engine.pose.pose import Pose
 from sectorline.engine.pose.region import Region
-from sectorline.engine.pose.search_frames import SearchFrame
+from sectorline.engine.pose.search_frames import THUMBNAIL_PIXEL_COUNT, SearchFrame
 from sectorline.engine.pose.sequence import LANDMARK_COUNT, Landmark
 from sectorline.engine.pose.track import Track
 
@@ -61,14 +61,19 @@ def create_frame(image, index=0):
     return Frame(index, index / FRAME_RATE, luma, [np.full_like(luma[::2, ::2], 128)] * 2)
 
 
+def create_thumbnail(image):
+    return shrink_frame(create_frame(image), THUMBNAIL_PIXEL_COUNT)
+
+
 def create_search_frames(frame_count, pan_px_per_frame=0):
     """Return blank frames in which every pixel counts as moving."""
     image = np.zeros((360, 640, 3), np.uint8)
-    thumbnail = create_thumbnail(create_frame(image))
+    thumbnail = create_thumbnail(image)
     return [
         SearchFrame(
             create_frame(image, index),
             thumbnail,
+            NO_FLOW,
             camera_offset_px=np.array([pan_px_per_frame * index, 0.0]),
             motion_mask=np.ones_like(thumbnail.luma),
         )

@@ -1,4 +1,5 @@
 from dataclasses import asdict, replace
+from unittest.mock import patch
 
 import pytest
 from numpy.testing import assert_equal
@@ -35,6 +36,13 @@ def test_absent_camera_offset_stays_absent(poses, cache_path):
     save_poses(replace(poses, camera_offset_px=None), cache_path)
 
     assert load_poses(cache_path).camera_offset_px is None
+
+
+def test_interrupted_save_leaves_no_file(poses, cache_path):
+    with patch("numpy.savez_compressed", side_effect=TimeoutError), pytest.raises(TimeoutError):
+        save_poses(poses, cache_path)
+
+    assert not cache_path.exists()
 
 
 def test_absent_file_loads_as_none(cache_path):

@@ -1,14 +1,14 @@
 import numpy as np
 from numpy.testing import assert_allclose
 
-from sectorline.engine.pose.camera_motion import create_thumbnail, estimate_camera_shift_px
+from sectorline.engine.pose.camera_motion import estimate_camera_shift_px, measure_flow
 from sectorline.engine.pose.region import Region
-from tests.engine.pose.factories import create_frame, create_texture
+from tests.engine.pose.factories import create_texture, create_thumbnail
 
 
 def estimate_shift_px(first_image, second_image, athlete=None):
-    thumbnails = [create_thumbnail(create_frame(image)) for image in (first_image, second_image)]
-    return estimate_camera_shift_px(*thumbnails, athlete)
+    flow = measure_flow(create_thumbnail(first_image), create_thumbnail(second_image))
+    return estimate_camera_shift_px(flow, athlete)
 
 
 def pan_image(image, right_px, down_px=0):

@@ -1,0 +1,48 @@
+"""Finds the likely throws in the sparse poses, so that only they need precise estimates.
+
+Nothing is verified here: sparse poses show where a throw may be, but not whether it is one.
+"""
+
+from sectorline.engine.pose.sequence import FloatArray, PoseSequence
+from sectorline.engine.recognition.match import Match
+from sectorline.engine.recognition.matching import iterate_repeats, match_throw_templates
+from sectorline.engine.recognition.selection import is_same_release
+from sectorline.engine.recognition.verification import DELIVERY_SEC, RELEASE_SEC
+
+MIN_EVIDENCE_SHARE = 0.45
+MIN_OTHER_RELEASE_SHARE = 0.55
+MIN_SAME_RELEASE_SHARE = 0.8
+"""Of a better match's score. A second reading of one release only adds to how far back it goes."""
+
+
+def locate_throws(poses: PoseSequence, pixel_motion: FloatArray) -> list[Match]:
+    """pixel_motion is the changed fraction of the body in each sample of poses."""
+    scored_matches = [(match, _score_match(match, pixel_motion)) for match in _list_matches(poses)]
+    return [
+        match
+        for match, score in scored_matches
+        if all(
+            score >= _get_min_share(match, rival) * rival_score
+            for rival, rival_score in scored_matches
+        )
+    ]
+
+
+def _list_matches(poses: PoseSequence) -> list[Match]:
+    matches = match_throw_templates(poses)
+    min_evidence = MIN_EVIDENCE_SHARE * max((match.evidence for match in matches), default=0)
+    return [
+        repeat
+        for match in matches
+        for repeat in iterate_repeats(match, lambda candidate: candidate.evidence > min_evidence)
+    ]
+
+
+def _score_match(match: Match, pixel_motion: FloatArray) -> float:
+    """A slow gesture can fit a template as well as a fast throw whose arm the search missed."""
+    steps = match.select_steps(DELIVERY_SEC[0], RELEASE_SEC[1])
+    return match.evidence * float(pixel_motion[match.sample_indices[steps]].mean())
+
+
+def _get_min_share(match: Match, rival: Match) -> float:
+    return MIN_SAME_RELEASE_SHARE if is_same_release(rival, match) else MIN_OTHER_RELEASE_SHARE

@@ -1,0 +1,74 @@
+import numpy as np
+import pytest
+
+from evaluation.synthetic.motion import Technique
+from sectorline.engine.pose.sampling import select_dense_frames
+from sectorline.engine.recognition.locating import locate_throws
+from sectorline.engine.recognition.sampling_plan import plan_sampling
+from tests.support.poses import concatenate_poses, keep_samples, project_throw, slow_down
+
+for_each_technique = pytest.mark.parametrize("technique", Technique)
+
+
+def project_sparse_throw(technique, **throw_options):
+    poses, release_sec = project_throw(technique, **throw_options)
+    return keep_samples(poses, slice(None, None, 3)), release_sec
+
+
+def select_frames(poses, pixel_motion=1.0):
+    throws = locate_throws(poses, pixel_motion * np.ones(len(poses.times_sec)))
+    ranges = [sampling_range for throw in throws for sampling_range in plan_sampling(throw)]
+    return set(select_dense_frames(ranges, np.arange(round(30 * poses.duration_sec)), 30))
+
+
+def list_delivery_frames(release_sec):
+    return set(range(round(30 * release_sec) - 11, round(30 * release_sec) + 6))
+
+
+@for_each_technique
+def test_every_frame_of_the_delivery_is_selected_in_a_long_clip(technique):
+    poses, release_sec = project_sparse_throw(technique, duration_sec=20)
+
+    assert select_frames(poses) >= list_delivery_frames(release_sec)
+
+
+@for_each_technique
+def test_every_frame_of_a_standing_delivery_is_selected(technique):
+    poses, release_sec = project_sparse_throw(technique, is_standing=True)
+
+    assert select_frames(poses) >= list_delivery_frames(release_sec)
+
+
+def test_walking_in_and_out_is_not_selected():
+    poses, release_sec = project_sparse_throw(Technique.SHOT_GLIDE, duration_sec=20)
+
+    assert all(-4 < index / 30 - release_sec < 1.5 for index in select_frames(poses))
+
+
+def test_each_of_two_throws_is_selected():
+    poses, release_sec = project_sparse_throw(Technique.SHOT_GLIDE, duration_sec=8)
+
+    selected = select_frames(concatenate_poses(poses, poses))
+
+    assert selected >= list_delivery_frames(release_sec) | list_delivery_frames(8 + release_sec)
+
+
+def test_match_in_which_few_pixels_change_is_not_selected():
+    poses, _ = project_sparse_throw(Technique.SHOT_GLIDE, duration_sec=8)
+    clip = concatenate_poses(poses, poses)
+
+    selected = select_frames(clip, pixel_motion=np.where(clip.times_sec < 8, 0.1, 0.5))
+
+    assert min(selected) >= 8 * 30
+
+
+def test_slow_motion_does_not_multiply_the_frame_count():
+    poses, _ = project_throw(Technique.SHOT_GLIDE)
+
+    assert 60 < len(select_frames(slow_down(poses, 0.125))) < 300
+
+
+def test_track_that_is_too_short_to_match_has_no_throw():
+    poses, _ = project_sparse_throw(Technique.DISCUS)
+
+    assert locate_throws(keep_samples(poses, slice(3)), np.ones(3)) == []
