@@ -20,6 +20,7 @@ class ClipLabel(BaseModel):
     handedness: Handedness = Handedness.RIGHT
     throw_type: ThrowType | None = None
     camera_view: str | None = None
+    is_slow_motion: bool = False
     release_sec: float | None = None
     release_uncertainty_sec: float = 0.0
     hip_x: float | None = None

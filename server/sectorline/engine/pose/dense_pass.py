@@ -12,9 +12,9 @@ from sectorline.engine.pose.landmarker import INPUT_SIDE_PX, Landmarker
 from sectorline.engine.pose.netting import NettingFilter
 from sectorline.engine.pose.pose import Pose, PosePair
 from sectorline.engine.pose.repeats import pair_with_originals
+from sectorline.engine.pose.sampling import MAX_DENSE_FRAME_STEP
 from sectorline.engine.pose.track import Track
 
-MAX_DENSE_FRAME_STEP = 4
 # Decoding outruns inference, and every queued frame stays in memory.
 MAX_QUEUED_FRAME_COUNT = 8
 # The region is also interpolated across frames in which the thrower is hidden or out of view.

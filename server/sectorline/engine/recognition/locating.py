@@ -10,8 +10,8 @@ from sectorline.engine.recognition.selection import is_same_release
 from sectorline.engine.recognition.verification import DELIVERY_SEC, RELEASE_SEC
 
 MIN_EVIDENCE_SHARE = 0.45
-MIN_OTHER_RELEASE_SHARE = 0.55
-MIN_SAME_RELEASE_SHARE = 0.8
+MIN_SCORE_SHARE = 0.55
+MIN_REDUNDANT_SCORE_SHARE = 0.8
 """Of a better match's score. A second reading of one release only adds to how far back it goes."""
 
 
@@ -45,4 +45,6 @@ def _score_match(match: Match, pixel_motion: FloatArray) -> float:
 
 
 def _get_min_share(match: Match, rival: Match) -> float:
-    return MIN_SAME_RELEASE_SHARE if is_same_release(rival, match) else MIN_OTHER_RELEASE_SHARE
+    """A faster reading is never redundant: sparse samples favour one in slow motion."""
+    is_redundant = is_same_release(rival, match) and match.playback_speed <= rival.playback_speed
+    return MIN_REDUNDANT_SCORE_SHARE if is_redundant else MIN_SCORE_SHARE

@@ -1,7 +1,6 @@
 """How densely each part of a located throw must be sampled for its checks.
 
-Durations are in the athlete's time. Rates are in clip time, so they hold even if the playback speed
-is underestimated, and the frame counts bound the cost of slow motion.
+Durations are in the athlete's time, and rates in clip time. The frame counts thin out slow motion.
 """
 
 from typing import NamedTuple
@@ -47,4 +46,8 @@ def plan_sampling(match: Match) -> list[SamplingRange]:
         SamplingRange(start_sec, fast_start_sec, lead_up_density),
         SamplingRange(fast_start_sec, release_sec + FOLLOW_THROUGH_SEC / speed, DELIVERY_DENSITY),
         SamplingRange(release_sec, release_sec + RECOVERY_SEC / speed, RECOVERY_DENSITY),
+        # A poorly tracked throw resembles slow motion, whose frames the ranges above thin out.
+        SamplingRange(
+            release_sec - delivery_sec, release_sec + FOLLOW_THROUGH_SEC, DELIVERY_DENSITY
+        ),
     ]

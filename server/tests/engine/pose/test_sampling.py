@@ -15,10 +15,13 @@ def test_frames_are_skipped_down_to_the_maximum_rate(frame_rate, expected_step):
     assert indices == list(range(0, 2 * frame_rate + 1, expected_step))
 
 
-def test_long_range_is_thinned_evenly_to_the_maximum_count():
-    indices = select_dense_frames([create_range(0, 20, max_frame_count=60)], np.arange(600), 30)
+@pytest.mark.parametrize(("frame_count", "expected_step"), [(60, 1), (180, 3), (600, 4)])
+def test_long_range_is_thinned_to_no_less_than_every_fourth_frame(frame_count, expected_step):
+    ranges = [create_range(0, 20, max_frame_count=60)]
 
-    assert indices == list(range(0, 600, 10))
+    indices = select_dense_frames(ranges, np.arange(frame_count), 30)
+
+    assert indices == list(range(0, frame_count, expected_step))
 
 
 def test_overlapping_ranges_share_their_frames():
