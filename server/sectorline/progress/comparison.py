@@ -66,6 +66,8 @@ def compare_analyses(first: Analysis, second: Analysis) -> Comparison:
         _compare_measurements(earlier_measurements[item.fix_key, item.unit], item)
         for item in later.measurements
         if (item.fix_key, item.unit) in earlier_measurements
+        # A check can be defined differently in another version.
+        and earlier.model_version == later.model_version
     ]
     return Comparison(
         earlier_analysis_id=earlier.id,

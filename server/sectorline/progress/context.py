@@ -37,12 +37,16 @@ def get_result_context(analysis: Analysis) -> ResultContext:
         for tracking in trackings
         if tracking.status == TrackingStatus.ACTIVE and tracking.fix_key in cues_by_failing_key
     )
+    # The phase score can resolve an entry whose fault this result still lists.
+    fault_keys = {fix.fix_key for fix in analysis.fixes if fix.kind == FixKind.FAULT}
     return ResultContext(
         score_change=compute_score_change(analysis),
         cue=next(tracked_cues, analysis.fixes[0].cue),
         tracking_statuses={tracking.fix_key: tracking.status for tracking in trackings},
         resolved_fix_titles=[
-            tracking.title for tracking in trackings if tracking.resolved_at == analysis.thrown_at
+            tracking.title
+            for tracking in trackings
+            if tracking.resolved_at == analysis.thrown_at and tracking.fix_key not in fault_keys
         ],
     )
 

@@ -29,6 +29,7 @@ def load_observations(scope: AthleteScope) -> defaultdict[str, list[FixObservati
         select(
             FixTracking.fix_key,
             Analysis.thrown_at,
+            Analysis.model_version,
             PhaseRecord.sub_score,
             MeasurementRecord.value,
             MeasurementRecord.is_displaced,
@@ -46,6 +47,7 @@ def load_observations(scope: AthleteScope) -> defaultdict[str, list[FixObservati
         observations_by_fix_key[row.fix_key].append(
             FixObservation(
                 thrown_at=row.thrown_at,
+                model_version=row.model_version,
                 value=row.value,
                 phase_sub_score=row.sub_score,
                 is_top_three_fault=row.kind == FixKind.FAULT,

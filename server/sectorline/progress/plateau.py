@@ -45,7 +45,10 @@ def build_plateau(throws: Sequence[MeasuredThrow]) -> Plateau | None:
     """Compare the thirds of one group of like throws. throws are in date order."""
     if not throws:
         return None
-    group, group_throws = _choose_group(throws)
+    latest_version = throws[-1].model_version
+    group, group_throws = _choose_group(
+        [throw for throw in throws if throw.model_version == latest_version]
+    )
     has_enough_throws = len(group_throws) >= REQUIRED_THROW_COUNT
     return Plateau(
         **group._asdict(),

@@ -82,7 +82,9 @@ def _build_metric_trend(
 ) -> MetricTrend | None:
     if latest_measurement is None:
         return None
-    measured = [observation for observation in observations if observation.value is not None]
+    measured = tracker_rules.select_latest_version(
+        [observation for observation in observations if observation.value is not None]
+    )
     earlier_values = [item.value for item in measured if item.thrown_at <= tracking.started_at]
     later_values = [item.value for item in measured if item.thrown_at > tracking.started_at]
     return MetricTrend(

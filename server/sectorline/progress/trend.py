@@ -20,6 +20,7 @@ class MeasuredThrow(DistancePoint):
 
     camera_view: CameraView
     throw_type: ThrowType
+    model_version: str
 
 
 def list_score_points(scope: AthleteScope) -> list[TrendPoint]:
@@ -29,7 +30,9 @@ def list_score_points(scope: AthleteScope) -> list[TrendPoint]:
 
 
 def list_measured_throws(scope: AthleteScope) -> list[MeasuredThrow]:
-    statement = _POINT_STATEMENT.add_columns(Analysis.distance, Analysis.implement_weight_kg)
+    statement = _POINT_STATEMENT.add_columns(
+        Analysis.distance, Analysis.implement_weight_kg, Analysis.model_version
+    )
     rows = db.session.execute(statement.where(scope.match_throws(), Analysis.distance.is_not(None)))
     return [MeasuredThrow(**row) for row in rows.mappings()]
 

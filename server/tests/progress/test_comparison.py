@@ -46,6 +46,10 @@ def test_different_views_are_not_like_for_like(add_throw, get_comparison):
     assert not get_comparison(add_throw(camera_view="rear"), add_throw()).json["isLikeForLike"]
 
 
+def test_metrics_of_different_model_versions_are_not_compared(add_throw, get_comparison):
+    assert get_comparison(add_throw(-1), add_throw(model_version="fake-2")).json["changes"] == []
+
+
 def test_different_events_cannot_be_compared(add_throw, get_comparison):
     assert get_comparison(add_throw(), add_throw(event=ThrowEvent.HAMMER)).status_code == 409
 

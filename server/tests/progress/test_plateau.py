@@ -50,6 +50,13 @@ def test_difference_within_the_measurement_noise_is_no_finding(add_series, get_p
     assert get_progress()["plateau"]["findings"] == []
 
 
+def test_throws_of_an_earlier_model_version_are_left_out(add_series, add_throw, get_progress):
+    add_series(RISING_KNEE_ANGLES)
+    add_throw(distance=50, model_version="fake-2")
+
+    assert get_progress()["plateau"]["throwCount"] == 1
+
+
 def test_equal_distances_give_no_finding(add_series, get_progress):
     add_series(RISING_KNEE_ANGLES, distance=40)
 

@@ -56,6 +56,17 @@ def test_only_the_resolving_throw_names_the_resolved_fix(add_throw, put_tracking
     assert [context.resolved_fix_titles for context in contexts] == [[], [title], []]
 
 
+def test_fix_that_is_still_a_fault_is_not_named_as_resolved(add_throw, put_tracking):
+    add_throw(-1, fix_keys=["discus.early_arm"], score=5.0)
+    put_tracking()
+    add_throw(fix_keys=["discus.early_arm"], score=7.0)
+
+    context = get_result_context(add_throw(fix_keys=["discus.early_arm"], score=7.0))
+
+    assert context.tracking_statuses == {"discus.early_arm": "resolved"}
+    assert context.resolved_fix_titles == []
+
+
 def test_history_lists_resolved_fixes_as_tracked(add_throw, put_tracking):
     analysis = add_throw()
 

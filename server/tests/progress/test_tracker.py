@@ -96,6 +96,21 @@ def test_metric_trend_runs_from_before_the_start_to_the_latest_throw(get_entry, 
     assert (metric["startValue"], metric["latestValue"]) == (120, 135)
 
 
+def test_metric_trend_does_not_start_in_another_model_version(get_entry, add_throw):
+    add_throw(values={"discus.early_arm": 135}, model_version="fake-2")
+
+    metric = get_entry()["metric"]
+
+    assert (metric["startValue"], metric["latestValue"]) == (None, 135)
+
+
+def test_phase_score_of_another_model_version_resolves_nothing(get_entry, add_throw):
+    for _ in range(2):
+        add_throw(phase_scores={"power position": 9.0}, model_version="fake-2")
+
+    assert get_entry()["status"] == "active"
+
+
 def test_entry_resolves_by_hand(get_entry, put_tracking):
     put_tracking("resolved")
 

@@ -19,6 +19,7 @@ STARTED_AT = datetime(2027, 5, 1, tzinfo=UTC)
 def build_fault(day_offset, sub_score=5.0):
     return FixObservation(
         thrown_at=STARTED_AT + timedelta(days=day_offset),
+        model_version="pose-1.0",
         value=120.0,
         phase_sub_score=sub_score,
         is_top_three_fault=True,

@@ -35,7 +35,7 @@ export function ChangeList({ changes, selectedKey, onSelect }: ChangeListProps) 
       ))}
       <AppText variant="detail" color="onSurfaceVariant" style={styles.note}>
         {changes.length === 0
-          ? 'No check was measured in both throws. Film from the same spot to compare them.'
+          ? 'No check was measured the same way in both. Compare two recent throws filmed from the same spot.'
           : 'Tap a check to see it in both throws. “Same” means both are equally good, or too close for one camera to tell apart.'}
       </AppText>
     </Card>

@@ -20,7 +20,7 @@ export function getAbsenceProgress({ absentCount, requiredAbsentCount }: Tracked
 export function getPhaseScoreProgress(fix: TrackedFix): RuleProgress {
   const { phaseScoreGain: gain, requiredPhaseScoreGain: requiredGain } = fix;
   const label = `Or raise your ${fix.phaseName} score`;
-  if (gain === null) return { label, valueText: 'Needs 2 throws', fraction: 0 };
+  if (gain === null) return { label, valueText: 'Too few throws', fraction: 0 };
 
   // Rounding alone would show a gain of 0.97 as "Up 1.0 of 1.0" on a fix that is still active.
   const shownGain = Math.min(Math.round(gain * 10) / 10, requiredGain - 0.1);

@@ -66,9 +66,11 @@ export function describeMismatch(first: AnalysisResult, second: AnalysisResult):
   const [firstView, secondView] = [first, second].map(
     ({ cameraView }) => CAMERA_VIEW_PHRASES[cameraView],
   );
+  if (first.modelVersion !== second.modelVersion) {
+    return 'They were scored by different versions of Sectorline.';
+  }
   if (firstView !== secondView) return `One was filmed ${firstView}, the other ${secondView}.`;
-  if (first.throwType !== second.throwType) return 'One is a full throw, the other partial.';
-  return 'They were scored by different versions of Sectorline.';
+  return 'One is a full throw, the other partial.';
 }
 
 function countChecks(result: AnalysisResult): { measuredCount: number; checkCount: number } {

@@ -114,7 +114,7 @@ it('warns about throws that are not alike', async () => {
 it('explains an empty list of changes', async () => {
   await renderComparison({ changes: [] });
 
-  expect(screen.getByText(/^No check was measured in both throws/)).toBeOnTheScreen();
+  expect(screen.getByText(/^No check was measured the same way in both/)).toBeOnTheScreen();
 });
 
 it('offers Retry after an error', async () => {

@@ -8,7 +8,7 @@ import {
 } from '../trackerWording';
 
 it.each([
-  [null, 'Needs 2 throws'],
+  [null, 'Too few throws'],
   [0.7, 'Up 0.7 of 1.0'],
   [0.97, 'Up 0.9 of 1.0'],
   [-0.02, 'Up 0.0 of 1.0'],
