@@ -7,6 +7,7 @@ import { useOpenCamera } from '@/hooks/useOpenCamera';
 import { useProfile } from '@/hooks/useProfile';
 import { useSubmitThrow } from '@/hooks/useSubmitThrow';
 import type { AnalysisDetail, NoThrowDetails } from '@/lib/api/types';
+import { isDistanceInRange } from '@/lib/forms/throwFields';
 import { getNoThrowTip, getNoThrowTitle, isSetupMismatch } from '@/lib/processing/noThrowWording';
 import { describeRefund } from '@/lib/processing/quotaWording';
 import { applyDetectedSetup, describeDetectedSetup } from '@/lib/setup/detectedSetup';
@@ -28,7 +29,7 @@ interface NoThrowStatusProps {
 }
 
 export function NoThrowStatus({ analysis, noThrow, item }: NoThrowStatusProps) {
-  const { id, event } = analysis;
+  const { id, event, distance } = analysis;
   const navigation = useNavigation();
   const { quota } = useProfile();
   const { cameraGate, openCamera } = useOpenCamera();
@@ -43,7 +44,8 @@ export function NoThrowStatus({ analysis, noThrow, item }: NoThrowStatusProps) {
       onPress: () => navigation.navigate('Setup', { analysisId: id }),
     };
     const detectedName = describeDetectedSetup(noThrow);
-    if (detectedName) {
+    const isDistanceValid = distance === null || isDistanceInRange(distance, detectedSetup.event);
+    if (detectedName && isDistanceValid) {
       const submitAction = {
         label: `Analyse as ${detectedName}`,
         isLoading: submitMutation.isPending || submitMutation.isSuccess,

@@ -32,9 +32,14 @@ export function createDistanceField(event: ThrowEvent, units: DistanceUnit) {
     if (!text.trim()) return null;
     const distance = parseDistance(text, units);
     if ('message' in distance) return rejectInput(context, distance.message);
-    const isInRange = distance.metres >= minimum && distance.metres <= maximum;
+    const isInRange = isDistanceInRange(distance.metres, event);
     return isInRange ? distance.metres : rejectInput(context, rangeMessage);
   });
+}
+
+export function isDistanceInRange(metres: number, event: ThrowEvent): boolean {
+  const { minimum, maximum } = INPUT_LIMITS.distanceM[event];
+  return metres >= minimum && metres <= maximum;
 }
 
 /** Converts typed text to kilograms, or to null if it is empty. */

@@ -289,6 +289,14 @@ describe('a throw with the wrong set-up', () => {
     ]);
   });
 
+  it('is not analysed as an event whose range excludes its distance', async () => {
+    const noThrow = { reason: 'wrong_event', detectedEvent: 'discus' };
+
+    await renderFailure('no_throw_detected', { event: 'javelin', distance: 85, noThrow });
+
+    expect(screen.queryByRole('button', { name: /^Analyse as/ })).toBeNull();
+  });
+
   it('is not analysed as shot put before its style is chosen', async () => {
     const noThrow = { reason: 'wrong_event', detectedEvent: 'shot' };
 
