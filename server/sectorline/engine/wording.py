@@ -42,7 +42,9 @@ def get_cue(scored: ScoredCheck, handedness: Handedness) -> str:
 def explain_fix(scored: ScoredCheck, handedness: Handedness) -> str:
     if scored.is_failed:
         return render_text(scored.fault.explanation, handedness)
-    verdict = "That is on target." if scored.is_passed else "That is a little outside the target."
+    verdict = (
+        "That is on target." if scored.is_passed else "That reads a little outside the target."
+    )
     advice = render_text(scored.check.refinement_advice, handedness)
     return f"{_state_observation(scored, handedness)}. {verdict} {advice}"
 

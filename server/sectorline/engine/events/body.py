@@ -158,7 +158,8 @@ class Body:
     def trace_upper_arm_lift(self, arm: Limb) -> Signal:
         shoulder, elbow, _ = arm
         upper_arm_length_px = UPPER_ARM_SHARE * self.scale.arm_length_px
-        return self.trace_lift_angle((shoulder,), (elbow,), upper_arm_length_px)
+        signal = self.trace_lift_angle((shoulder,), (elbow,), upper_arm_length_px)
+        return signal.select_confident_samples(MIN_ARM_CONFIDENCE)
 
     def compute_limb_length_legs(self, limb: Limb) -> FloatArray:
         length_px = compute_length(np.diff(self.motion.xy_px[:, limb], axis=1)).sum(axis=1)

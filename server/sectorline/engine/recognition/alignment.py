@@ -133,6 +133,8 @@ def _average_near_best(
     yaw_offsets_rad = THROW_YAWS_RAD - THROW_YAWS_RAD[direction_index]
     weights = np.exp((alignment.totals[cells] - alignment.totals.max()) / AVERAGING_EVIDENCE)
     weights *= np.cos(yaw_offsets_rad) > np.cos(AVERAGING_ANGLE_RAD)
-    release_sec = np.average(alignment.grid_sec[cells], weights=weights.sum(axis=1))
+    # A separator cell has no weight, but infinity times 0 is NaN.
+    times_sec = np.nan_to_num(alignment.grid_sec[cells], posinf=0)
+    release_sec = np.average(times_sec, weights=weights.sum(axis=1))
     direction = weights.sum(axis=0) @ np.exp(1j * THROW_YAWS_RAD)
     return float(release_sec), float(np.angle(direction, deg=True) % 360)

@@ -5,7 +5,7 @@ Nothing is verified here: sparse poses show where a throw may be, but not whethe
 
 from sectorline.engine.pose.sequence import FloatArray, PoseSequence
 from sectorline.engine.recognition.match import Match
-from sectorline.engine.recognition.matching import iterate_repeats, match_throw_templates
+from sectorline.engine.recognition.matching import iterate_occurrences, match_throw_templates
 from sectorline.engine.recognition.selection import is_same_release
 from sectorline.engine.recognition.verification import DELIVERY_SEC, RELEASE_SEC
 
@@ -32,9 +32,9 @@ def _list_matches(poses: PoseSequence) -> list[Match]:
     matches = match_throw_templates(poses)
     min_evidence = MIN_EVIDENCE_SHARE * max((match.evidence for match in matches), default=0)
     return [
-        repeat
+        candidate
         for match in matches
-        for repeat in iterate_repeats(match, lambda candidate: candidate.evidence > min_evidence)
+        for candidate in iterate_occurrences(match, lambda other: other.evidence > min_evidence)
     ]
 
 

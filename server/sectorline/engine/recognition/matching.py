@@ -20,16 +20,16 @@ def match_throw_templates(poses: PoseSequence) -> list[Match]:
     return [match for match in starmap(match_template, product(postures, templates)) if match]
 
 
-def iterate_repeats(
+def iterate_occurrences(
     match: Match | None,
     is_acceptable: Callable[[Match], bool],
     start_sec: float = -np.inf,
     end_sec: float = np.inf,
 ) -> Iterator[Match]:
-    """Yield match if acceptable, and then the like of its template from start_sec to end_sec."""
+    """Yield match, and the other acceptable matches of its template from start_sec to end_sec."""
     if match is None or not is_acceptable(match):
         return
     yield match
     for range_sec in ((start_sec, match.step_times_sec[0]), (match.step_times_sec[-1], end_sec)):
-        repeat = match_template(match.posture, match.full_template, *range_sec)
-        yield from iterate_repeats(repeat, is_acceptable, *range_sec)
+        other = match_template(match.posture, match.full_template, *range_sec)
+        yield from iterate_occurrences(other, is_acceptable, *range_sec)

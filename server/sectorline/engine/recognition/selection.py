@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 
 from sectorline.engine.recognition.match import Match
-from sectorline.engine.recognition.matching import iterate_repeats
+from sectorline.engine.recognition.matching import iterate_occurrences
 from sectorline.engine.recognition.verification import DELIVERY_SEC, is_convincing
 
 MIN_EVIDENCE_SHARE = 0.55
@@ -20,7 +20,9 @@ def select_throw(matches: Sequence[Match]) -> Match:
     def is_throw(match: Match) -> bool:
         return match.evidence >= min_evidence and is_convincing(match)
 
-    candidates = [candidate for match in matches for candidate in iterate_repeats(match, is_throw)]
+    candidates = [
+        candidate for match in matches for candidate in iterate_occurrences(match, is_throw)
+    ]
     candidates.sort(key=lambda candidate: -candidate.evidence)
     swings: list[Match] = []
     for candidate in candidates:

@@ -55,7 +55,8 @@ def create_recognised_throw(
     motion, view=CameraView.SIDE, noise_m=0.0, playback_speed=1.0, azimuth_deg=None
 ):
     """Return motion as perfect recognition would."""
-    azimuth_deg = azimuth_deg or AZIMUTH_DEG_BY_VIEW[view]
+    if azimuth_deg is None:
+        azimuth_deg = AZIMUTH_DEG_BY_VIEW[view]
     poses = project_poses(motion, CameraSetup(azimuth_deg), noise_m)
     prior = replace(create_neutral_prior(len(poses.times_sec)), playback_speed=playback_speed)
     return RecognisedThrow(

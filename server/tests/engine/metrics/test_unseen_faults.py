@@ -56,6 +56,13 @@ def test_arm_is_not_measured_with_a_low_wrist_confidence(technique, fix_key, wri
     assert "could not see" in find_by_key(report.unmeasured_checks, fix_key).reason
 
 
+def test_free_arm_is_not_measured_with_a_low_elbow_confidence():
+    throw = create_recognised_throw(create_throw(Technique.DISCUS))
+    throw.motion.confidence[:, Landmark.LEFT_ELBOW] = 0.12
+
+    assert find_by_key(create_report(throw).measurements, "discus.low_free_arm") is None
+
+
 def test_block_knee_is_not_measured_when_both_legs_are_drawn_on_the_back_leg():
     throw = create_recognised_throw(create_throw(Technique.JAVELIN))
     pull = slice(throw.release_index - throw.motion.count_samples(0.12), None)

@@ -9,7 +9,7 @@
   unit: degrees
   unit_description: round from straight ahead; 90° is out to the side
   noise: 20
-  plausible_range: [20, 300]
+  plausible_range: [20, 270]
   cue: Finish the wind
   observation: You wound the discus $value round from the front
   pass_remark: well behind your body
@@ -390,7 +390,7 @@
     remark: too low to stretch your chest
     explanation: >-
       Your $block arm stays low as you turn to the front. Reaching out at shoulder height stretches
-      your chest, and pulling that arm in is what stops your $block side for the discus to whip past.
+      your chest, and pulling that arm in stops your $block side, so the discus whips past.
     drills: [standing_throw, kneeling_throw, half_turn_throw]
 
 - key: discus.bent_block_leg

@@ -138,9 +138,9 @@
     school_limit: 75
     fault_value: 45
     title: Lift your $block arm before you throw
-    remark: too low to hold your shoulders back
+    remark: too low to keep your shoulders side-on
     explanation: >-
-      Your $block arm hangs as you step into the throw. Held out at shoulder height, it keeps your
+      Your $block arm stays low as you step into the throw. Held out at shoulder height, it keeps your
       chest side-on until the plant and gives you something to pull against.
     drills: [walking_withdrawal, continuous_crossovers, three_step_throw, five_step_throw]
 
@@ -337,7 +337,7 @@
 
 - key: javelin.wide_release
   metric: release_hand_width
-  label: Hand off line
+  label: Hand path
   phase: release
   focus_areas: [release, arm]
   views: [rear]
@@ -348,17 +348,17 @@
   noise: 12
   plausible_range: [-80, 120]
   cue: Over the top
-  observation: Your hand came through $value of an arm's length $direction your shoulder
+  observation: At the release, your hand was $value of an arm's length $direction your shoulder
   direction_words: [inside, outside]
   pass_remark: close to the line of the throw
   strength: Your hand comes through over your shoulder
-  refinement_title: Keep throwing over your shoulder
+  refinement_title: Keep your hand coming over the top
   refinement_advice: Pull straight through the point, along the line of your run-up.
   too_high:
     elite_limit: 20
     school_limit: 40
     fault_value: 70
-    title: Throw over your shoulder
+    title: Bring your hand over the top
     remark: a swing round the side
     explanation: >-
       Your hand swings out wide as you throw. You pull across the shaft instead of along it, so the
@@ -480,7 +480,7 @@
   noise: 7
   plausible_range: [0, 100]
   cue: Follow the point
-  observation: Your hips strayed $value of a leg length outside your feet after the throw
+  observation: Your sideways drift after the throw was $value of a leg length
   pass_remark: so you finished on line
   strength: You follow through on line
   refinement_title: Keep your follow-through on line

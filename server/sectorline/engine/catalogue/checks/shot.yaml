@@ -544,11 +544,11 @@
   weight: 2
   cause: soft_block
   unit: percent
-  unit_description: of leg length; minus is behind your front foot
+  unit_description: of leg length; minus is behind your landing spot
   noise: 7
   plausible_range: [-90, 200]
   cue: Land and sink
-  observation: Your hips finished $value of a leg length $direction your leading foot
+  observation: Your hips finished $value of a leg length $direction your landing spot
   direction_words: [behind, past]
   pass_remark: so you stayed in balance
   strength: Your feet stay under you after the put
@@ -561,7 +561,7 @@
     title: Catch your balance at the board
     remark: so you were toppling forwards
     explanation: >-
-      Your hips carry on past your feet after the put. In competition that takes you over the
+      Your hips carry on forwards after the put. In competition that takes you over the
       board, and the throw isn't measured.
     drills: [reverse_and_hold, standing_put, fixed_feet_put]
 

@@ -61,12 +61,12 @@ def find_javelin_timeline(body: Body) -> Timeline:
     missing_reason = explain_missing_start(body, min([left_touchdown_index, *step_indices]))
     is_run_cut_off = len(step_indices) > 1 and missing_reason is UnmeasuredReason.BEFORE_CLIP
     is_full = is_run_cut_off or len(step_indices) >= MIN_FULL_STEP_COUNT
-    if not is_full and _is_running_away(body):
+    if not is_full and _has_rear_view_run_up(body):
         return Timeline(indices, ThrowType.FULL, UnmeasuredReason.FORESHORTENED)
     return Timeline(indices, ThrowType.FULL if is_full else ThrowType.PARTIAL, missing_reason)
 
 
-def _is_running_away(body: Body) -> bool:
+def _has_rear_view_run_up(body: Body) -> bool:
     """From behind the model's depth can miss the steps, but the feet lift in turn."""
     if body.throw.camera_view is not CameraView.REAR:
         return False

@@ -118,7 +118,8 @@ def measure_release_hand_width(body: Body, timeline: Timeline) -> Observation:
 
 def measure_release_free_arm_angle(body: Body, timeline: Timeline) -> Observation:
     """The lowest that the left upper arm gets within a frame or two of the release."""
-    return body.trace_upper_arm_lift(LEFT_ARM).observe_min(*body.get_release_range())
+    signal = body.trace_upper_arm_lift(LEFT_ARM).select_samples(_is_arm_striking(body))
+    return signal.observe_min(*body.get_release_range())
 
 
 def measure_release_elbow_angle(body: Body, timeline: Timeline) -> Observation:

@@ -30,6 +30,7 @@ from sectorline.engine.events.series import find_max_index, smooth_series
 from sectorline.engine.events.signal import PERCENT
 from sectorline.engine.events.timeline import KeyMoment, Timeline, interpolate_index
 from sectorline.engine.motion.geometry import compute_length
+from sectorline.engine.pose.sequence import FloatArray
 
 MIN_ARM_SWING_LEGS = 0.3
 BACKSWING_RADIUS_SEC = 0.15
@@ -49,10 +50,10 @@ def measure_backswing_turn(body: Body, timeline: Timeline) -> Observation:
     foot_x_m, _, foot_z_m = body.compute_world_offset_m(LEFT_ANKLE, RIGHT_ANKLE).T
     hand_yaw_deg = np.degrees(np.arctan2(hand_x_m, hand_z_m))
     feet_yaw_deg = np.degrees(np.arctan2(foot_x_m, foot_z_m)) + QUARTER_TURN_DEG
-    turn_deg = (feet_yaw_deg - hand_yaw_deg) % FULL_TURN_DEG
+    turn_deg = _wrap_backswing_deg(feet_yaw_deg - hand_yaw_deg)
     if timeline.throw_type is ThrowType.FULL:
         start_yaw_deg = body.throw.throw_yaw_deg - FULL_TURN_DEG / 2
-        turn_deg = np.maximum(turn_deg, (start_yaw_deg - hand_yaw_deg) % FULL_TURN_DEG)
+        turn_deg = np.maximum(turn_deg, _wrap_backswing_deg(start_yaw_deg - hand_yaw_deg))
     signal = body.create_signal(turn_deg, RIGHT_SHOULDER + RIGHT_WRIST)
     return signal.observe_median(*_get_backswing_range(body, timeline))
 
@@ -135,6 +136,11 @@ def measure_release_arm_angle(body: Body, timeline: Timeline) -> Observation:
     width_px = smooth_series(body.motion, body.compute_offset_px(SHOULDERS, RIGHT_WRIST)[:, 0])
     widest_index = find_max_index(width_px, *body.get_release_range())
     return body.trace_arm_lift().observe_at(widest_index)
+
+
+def _wrap_backswing_deg(turn_deg: FloatArray) -> FloatArray:
+    """Wrap to -90 to 270 degrees, so that a hand short of straight ahead is no full turn."""
+    return (turn_deg + QUARTER_TURN_DEG) % FULL_TURN_DEG - QUARTER_TURN_DEG
 
 
 def _get_backswing_range(body: Body, timeline: Timeline) -> tuple[int, int]:

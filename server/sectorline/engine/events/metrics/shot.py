@@ -57,7 +57,9 @@ def measure_glide_length(body: Body, timeline: Timeline) -> Observation:
     delivery = timeline.get_range(KeyMoment.LEFT_TOUCHDOWN, KeyMoment.RELEASE)
     signal = body.create_signal(PERCENT * body.compute_ground_lead_legs(RIGHT_FOOT), RIGHT_FOOT)
     landing = signal.observe_at(interpolate_index(*delivery, SETTLED_FRACTION))
-    return replace(landing, value=landing.value - signal.observe_median(*start).value)
+    take_off = signal.observe_median(*start)
+    confidence = min(take_off.confidence, landing.confidence)
+    return replace(landing, value=landing.value - take_off.value, confidence=confidence)
 
 
 def measure_glide_trunk_lean(body: Body, timeline: Timeline) -> Observation:
