@@ -48,6 +48,7 @@ export function createAnalysisSummary(overrides: Partial<AnalysisSummary> = {}):
     focusAreas: ['overall'],
     status: 'complete',
     errorCode: null,
+    noThrow: null,
     score: isComplete ? 7.4 : null,
     throwType: isComplete ? 'full' : null,
     title: null,
@@ -77,7 +78,6 @@ export function createAnalysisDetail(overrides: Partial<AnalysisDetail> = {}): A
     createdAt: summary.thrownAt,
     completedAt: isComplete ? summary.thrownAt : null,
     remainingRetryCount: 3,
-    noThrow: null,
     result: isComplete ? createAnalysisResult({ score: summary.score }) : null,
     ...summary,
   };

@@ -27,7 +27,6 @@ def build_analysis_detail(analysis: Analysis) -> AnalysisDetail:
         created_at=analysis.created_at,
         completed_at=analysis.completed_at,
         remaining_retry_count=analysis.remaining_retry_count,
-        no_throw=analysis.no_throw,
         result=_build_result(analysis) if analysis.status == AnalysisStatus.COMPLETE else None,
     )
 

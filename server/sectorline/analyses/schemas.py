@@ -99,6 +99,7 @@ class AnalysisSummary(CamelCaseModel):
     focus_areas: list[str]
     status: AnalysisStatus
     error_code: ErrorCode | None
+    no_throw: NoThrowDetails | None
     score: float | None
     throw_type: ThrowType | None
     title: str | None
@@ -178,7 +179,6 @@ class AnalysisDetail(AnalysisSummary):
     created_at: datetime
     completed_at: datetime | None
     remaining_retry_count: int
-    no_throw: NoThrowDetails | None
     result: AnalysisResult | None
 
 

@@ -13,6 +13,7 @@ def build_analysis_summary(analysis: Analysis) -> AnalysisSummary:
         focus_areas=analysis.focus_areas,
         status=analysis.status,
         error_code=analysis.error_code,
+        no_throw=analysis.no_throw,
         score=analysis.score,
         throw_type=analysis.throw_type,
         title=analysis.title,

@@ -3,6 +3,7 @@ import { useClipThumbnailUri } from '@/hooks/useClipThumbnailUri';
 import { useProfile } from '@/hooks/useProfile';
 import { ERROR_WORDING } from '@/lib/api/errorWording';
 import type { AnalysisSummary } from '@/lib/api/types';
+import { getNoThrowTitle } from '@/lib/processing/noThrowWording';
 import { createImageSource } from '@/utils/imageSource';
 
 import { describeThrow } from './describeThrow';
@@ -16,13 +17,14 @@ interface AnalysisRowProps {
   badge?: string;
 }
 
-function getStatusText({ status, errorCode }: AnalysisSummary): string | undefined {
+function getStatusText({ status, errorCode, noThrow }: AnalysisSummary): string | undefined {
   switch (status) {
     case 'queued':
       return 'In the queue';
     case 'analysing':
       return 'Analysing';
     case 'failed':
+      if (noThrow) return getNoThrowTitle(noThrow.reason);
       return ERROR_WORDING[errorCode ?? 'internal_error'].title;
     case 'complete':
       return undefined;

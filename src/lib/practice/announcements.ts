@@ -27,7 +27,7 @@ export function describeOutcome(outcome: Exclude<ThrowOutcome, { kind: 'pending'
     case 'scored':
       return `You scored ${formatScore(outcome.score)}. Next throw, think: ${outcome.cue}`;
     case 'noThrow':
-      return `No throw detected. ${outcome.tip}`;
+      return outcome.message;
     case 'failed':
       return 'That analysis failed. You can retry it from History.';
     case 'offline':

@@ -1,5 +1,5 @@
 import type { AnalysisDetail } from '@/lib/api/types';
-import { getNoThrowTip } from '@/lib/processing/noThrowWording';
+import { describeNoThrow } from '@/lib/processing/noThrowWording';
 import type { QueueItem } from '@/lib/uploadQueue/types';
 
 import type { ThrowOutcome } from './types';
@@ -12,7 +12,7 @@ export function getThrowOutcome(
   if (analysis?.result) {
     return { kind: 'scored', score: analysis.result.score, cue: analysis.result.cue };
   }
-  if (analysis?.noThrow) return { kind: 'noThrow', tip: getNoThrowTip(analysis.noThrow) };
+  if (analysis?.noThrow) return { kind: 'noThrow', message: describeNoThrow(analysis.noThrow) };
   if (analysis?.status === 'failed' || item?.state.status === 'failed') return { kind: 'failed' };
   if (item?.state.status === 'held') return { kind: 'overQuota' };
   // On a weak signal the phone reports a connection while its requests fail.

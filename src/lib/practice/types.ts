@@ -30,7 +30,7 @@ export interface PracticeState {
 export type ThrowOutcome =
   | { kind: 'pending' }
   | { kind: 'scored'; score: number; cue: string }
-  | { kind: 'noThrow'; tip: string }
+  | { kind: 'noThrow'; message: string }
   | { kind: 'failed' }
   | { kind: 'offline' }
   | { kind: 'overQuota' };

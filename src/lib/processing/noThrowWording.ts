@@ -36,6 +36,11 @@ export function getNoThrowTip(details: NoThrowDetails): string {
   return TIPS[reason];
 }
 
+export function describeNoThrow(details: NoThrowDetails): string {
+  const opening = MISMATCH_TITLES[details.reason] ?? `${ERROR_WORDING.no_throw_detected.title}.`;
+  return `${opening} ${getNoThrowTip(details)}`;
+}
+
 /** Whether the clip is usable, and only the event, hand or style was wrong. */
 export function isSetupMismatch(reason: NoThrowReason): boolean {
   return reason in MISMATCH_TITLES;

@@ -144,6 +144,16 @@ describe('rows', () => {
     },
   );
 
+  it('name a wrong hand as the reason for a refusal', async () => {
+    const noThrow = { reason: 'wrong_handedness' };
+
+    renderHistory([
+      createAnalysisSummary({ status: 'failed', errorCode: 'no_throw_detected', noThrow }),
+    ]);
+
+    expect(await findRow(/Failed, Wrong hand\?/)).toBeOnTheScreen();
+  });
+
   it.each([
     [{ status: 'waiting' }, /Pending, Waiting for signal/],
     [{ status: 'failed', errorCode: 'video_corrupt' }, /Failed, Video is damaged/],

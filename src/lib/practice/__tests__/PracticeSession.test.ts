@@ -76,7 +76,7 @@ describe('a throw', () => {
 
   it.each([
     [SCORED_OUTCOME, 'You scored 7.4. Next throw, think: Firm left side'],
-    [{ kind: 'noThrow', tip: 'Zoom in.' }, 'No throw detected. Zoom in.'],
+    [{ kind: 'noThrow', message: 'Zoom in.' }, 'Zoom in.'],
     [{ kind: 'failed' }, 'That analysis failed. You can retry it from History.'],
     [{ kind: 'offline' }, 'No signal. That throw is saved, and will be analysed later.'],
   ])('with outcome %j is spoken and followed by the rest', async (outcome, expectedText) => {
