@@ -10,9 +10,10 @@ from sectorline.engine.recognition.selection import is_same_release
 from sectorline.engine.recognition.verification import DELIVERY_SEC, RELEASE_SEC
 
 MIN_EVIDENCE_SHARE = 0.45
+"""Of the best match's evidence."""
 MIN_SCORE_SHARE = 0.55
 MIN_REDUNDANT_SCORE_SHARE = 0.8
-"""Of a better match's score. A second reading of one release only adds to how far back it goes."""
+"""Of another match's score. The second applies if that match already covers the same release."""
 
 
 def locate_throws(poses: PoseSequence, pixel_motion: FloatArray) -> list[Match]:

@@ -22,10 +22,10 @@ RECOVERY_SEC = 0.7
 
 
 class EventPlan(NamedTuple):
-    preparation_sec: float
+    preparation_duration_sec: float
     """The wind-up, run-up or winds that precede the first pose of a template."""
     lead_up_density: SamplingDensity
-    delivery_sec: float
+    delivery_duration_sec: float
 
 
 PLANS_BY_EVENT: dict[ThrowEvent | None, EventPlan] = {
@@ -37,17 +37,25 @@ PLANS_BY_EVENT: dict[ThrowEvent | None, EventPlan] = {
 
 
 def plan_sampling(match: Match) -> list[SamplingRange]:
-    preparation_sec, lead_up_density, delivery_sec = PLANS_BY_EVENT[match.template.event]
+    plan = PLANS_BY_EVENT[match.template.event]
     release_sec, speed = match.release_sec, match.playback_speed
-    start_sec = min(match.step_times_sec[0], release_sec - MIN_THROW_SEC / speed)
-    fast_start_sec = min(match.get_clip_time_sec(-delivery_sec), release_sec - delivery_sec / speed)
+    lead_up_start_sec = min(match.step_times_sec[0], release_sec - MIN_THROW_SEC / speed)
+    preparation_start_sec = lead_up_start_sec - plan.preparation_duration_sec / speed
+    delivery_start_sec = min(
+        match.get_clip_time_sec(-plan.delivery_duration_sec),
+        release_sec - plan.delivery_duration_sec / speed,
+    )
     return [
-        SamplingRange(start_sec - preparation_sec / speed, start_sec, PREPARATION_DENSITY),
-        SamplingRange(start_sec, fast_start_sec, lead_up_density),
-        SamplingRange(fast_start_sec, release_sec + FOLLOW_THROUGH_SEC / speed, DELIVERY_DENSITY),
+        SamplingRange(preparation_start_sec, lead_up_start_sec, PREPARATION_DENSITY),
+        SamplingRange(lead_up_start_sec, delivery_start_sec, plan.lead_up_density),
+        SamplingRange(
+            delivery_start_sec, release_sec + FOLLOW_THROUGH_SEC / speed, DELIVERY_DENSITY
+        ),
         SamplingRange(release_sec, release_sec + RECOVERY_SEC / speed, RECOVERY_DENSITY),
         # A poorly tracked throw resembles slow motion, whose frames the ranges above thin out.
         SamplingRange(
-            release_sec - delivery_sec, release_sec + FOLLOW_THROUGH_SEC, DELIVERY_DENSITY
+            release_sec - plan.delivery_duration_sec,
+            release_sec + FOLLOW_THROUGH_SEC,
+            DELIVERY_DENSITY,
         ),
     ]
