@@ -53,3 +53,15 @@ test('choosing a throw to compare', async ({ page, account }) => {
   await waitForVideos(page);
   await captureState(page, 'compare-unlike');
 });
+
+test('throws of different model versions', async ({ page, account }) => {
+  await account.addScriptedThrow({ modelVersion: 'fake-0' }, { title: 'Last season' });
+  await account.addScriptedThrow({}, { title: 'This season' });
+  await openApp(page, account);
+  await openResult(page, /This season/);
+  await pressButton(page, 'Compare');
+  await pressButton(page, /Last season/);
+  await waitForVideos(page);
+  await scrollToTop(page.getByText('What changed'));
+  await captureState(page, 'compare-other-version');
+});

@@ -21,6 +21,17 @@ test('history without throws', async ({ page, account }) => {
   await captureOnText(page, 'No throws analysed yet', 'history-empty');
 });
 
+test('history with a throw refused for its hand', async ({ page, account }) => {
+  await account.addScriptedThrow({
+    kind: 'no_throw',
+    reason: 'wrong_handedness',
+    detectedHandedness: 'left',
+  });
+  await openApp(page, account);
+  await openTab(page, 'History');
+  await captureOnText(page, 'Wrong hand?', 'history-wrong-hand');
+});
+
 test('history with throws', async ({ page, account }) => {
   const clipPath = getSamplePath('discus');
   const now = new Date();

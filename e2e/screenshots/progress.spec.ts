@@ -151,3 +151,14 @@ test('progress without data', async ({ page, account }) => {
 
   await captureOnText(page, 'No trend yet', 'progress-empty');
 });
+
+test('a fix that has just been tracked', async ({ page, account }) => {
+  const fixKey = 'discus.early_arm';
+  await account.addScriptedThrow({ fixKeys: [fixKey] });
+  await account.addScriptedThrow({ fixKeys: [fixKey] });
+  await account.callApi('PUT', '/fix-tracking', { event: 'discus', fixKey, status: 'active' });
+  await openApp(page, account);
+  await openTab(page, 'Progress');
+  await page.getByText('Too few throws').scrollIntoViewIfNeeded();
+  await captureOnText(page, 'Too few throws', 'progress-tracker-new');
+});
