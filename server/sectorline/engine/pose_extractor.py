@@ -52,12 +52,12 @@ class PoseExtractor:
         sparse_poses = build_pose_sequence(reader.clip_format, search_frames, track)
         throws = locate_throws(sparse_poses, measure_pixel_motion(track, search_frames))
         ranges = chain.from_iterable(map(plan_sampling, throws))
-        dense_indices = select_dense_frames(ranges, track.frame_span, reader.clip_format.frame_rate)
+        dense_frames = select_dense_frames(ranges, track.frame_span, reader.clip_format.frame_rate)
 
         landmarker, executor = self._models.full, self._executor
         netting_filter = select_track_netting_filter(landmarker, executor, track, search_frames)
         dense_pass = DensePass(landmarker, netting_filter, track, executor)
-        poses = dense_pass.estimate_poses(reader, dense_indices)
-        for index in track.poses_by_frame_index.keys() - list_covered_frames(dense_indices):
+        poses = dense_pass.estimate_poses(reader, dense_frames)
+        for index in track.poses_by_frame_index.keys() - list_covered_frames(dense_frames.indices):
             poses[index] = track.poses_by_frame_index[index]
         return Track(poses)

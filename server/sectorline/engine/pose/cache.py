@@ -7,7 +7,7 @@ import numpy as np
 
 from sectorline.engine.pose.sequence import PoseSequence
 
-EXTRACTOR_VERSION = 3
+EXTRACTOR_VERSION = 4
 """Increment it whenever PoseExtractor's output changes."""
 
 

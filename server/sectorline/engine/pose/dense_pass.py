@@ -1,6 +1,6 @@
 """Estimates the thrower's pose precisely, on the frames around the throw."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Iterator, Sequence
 from concurrent.futures import Executor, Future
 from dataclasses import dataclass
 from itertools import pairwise
@@ -8,17 +8,20 @@ from itertools import pairwise
 from sectorline.engine.pose.clip_reader import ClipReader
 from sectorline.engine.pose.frames import Frame
 from sectorline.engine.pose.fusion import fuse_pose_pairs
-from sectorline.engine.pose.landmarker import INPUT_SIDE_PX, Landmarker
+from sectorline.engine.pose.landmarker import Landmarker
 from sectorline.engine.pose.netting import NettingFilter
 from sectorline.engine.pose.pose import Pose, PosePair
 from sectorline.engine.pose.repeats import pair_with_originals
-from sectorline.engine.pose.sampling import MAX_DENSE_FRAME_STEP
+from sectorline.engine.pose.sampling import MAX_DENSE_FRAME_STEP, DenseFrames
 from sectorline.engine.pose.track import Track
 
 # Decoding outruns inference, and every queued frame stays in memory.
 MAX_QUEUED_FRAME_COUNT = 8
 # The region is also interpolated across frames in which the thrower is hidden or out of view.
 MIN_VISIBLE_CONFIDENCE = 0.22
+MIN_SINGLE_ESTIMATE_CONFIDENCE = 0.55
+# Below this size in the reduced frames, the landmarks lose enough precision to decode again.
+MIN_REGION_SIDE_PX = 160
 
 
 def list_covered_frames(dense_indices: Sequence[int]) -> list[int]:
@@ -39,15 +42,21 @@ class DensePass:
     track: Track
     executor: Executor
 
-    def estimate_poses(self, reader: ClipReader, dense_indices: Sequence[int]) -> dict[int, Pose]:
+    def estimate_poses(self, reader: ClipReader, dense_frames: DenseFrames) -> dict[int, Pose]:
         """Return the poses by frame index. A repeat is replaced by the frame that it repeats."""
-        # A small athlete needs full-size frames to fill the model's input.
-        reader.require_scale(INPUT_SIDE_PX / self.track.median_side_px)
+        reader.require_scale(MIN_REGION_SIDE_PX / self.track.median_side_px)
         frame_indices: list[int] = []
         futures: list[Future[PosePair]] = []
-        for frame in self._read_distinct_frames(reader, dense_indices):
+        for index, frame in self._read_distinct_frames(reader, dense_frames.indices):
+            future = self.executor.submit(
+                self._estimate_pair,
+                frame,
+                requires_pair=index in dense_frames.paired_indices,
+                # Single estimates alternate, so that smoothing cancels the model's sideways bias.
+                is_mirrored_first=len(futures) % 2 == 1,
+            )
             frame_indices.append(frame.index)
-            futures.append(self.executor.submit(self._estimate_pair, frame))
+            futures.append(future)
             if len(futures) >= MAX_QUEUED_FRAME_COUNT:
                 futures[-MAX_QUEUED_FRAME_COUNT].result()
 
@@ -58,14 +67,25 @@ class DensePass:
             if pose.limb_confidence >= MIN_VISIBLE_CONFIDENCE
         }
 
-    def _read_distinct_frames(self, reader: ClipReader, indices: Sequence[int]) -> Iterable[Frame]:
+    def _read_distinct_frames(
+        self, reader: ClipReader, indices: Sequence[int]
+    ) -> Iterator[tuple[int, Frame]]:
+        """Yield each distinct frame with the first of indices that shows it."""
         frames = reader.read_frames(list_covered_frames(indices))
         previous: Frame | None = None
         for index, original in pair_with_originals(frames, self.track.interpolate_region):
             if index in indices and original is not previous:
                 previous = original
-                yield original
+                yield index, original
 
-    def _estimate_pair(self, frame: Frame) -> PosePair:
+    def _estimate_pair(
+        self, frame: Frame, requires_pair: bool, is_mirrored_first: bool
+    ) -> PosePair:
         region = self.track.interpolate_region(frame.index)
-        return self.landmarker.estimate_pose_pair(frame, region, self.netting_filter)
+        estimates = self.landmarker.generate_pose_pair(
+            frame, region, self.netting_filter, is_mirrored_first
+        )
+        first = next(estimates)
+        if requires_pair or first.limb_confidence < MIN_SINGLE_ESTIMATE_CONFIDENCE:
+            return first, next(estimates)
+        return first, first

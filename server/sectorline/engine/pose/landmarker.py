@@ -1,5 +1,6 @@
 """BlazePose's landmark model."""
 
+from collections.abc import Iterator
 from pathlib import Path
 from typing import Literal
 
@@ -11,7 +12,7 @@ from scipy.special import expit
 from sectorline.engine.pose.cropping import crop_rgb
 from sectorline.engine.pose.frames import Frame
 from sectorline.engine.pose.netting import NettingFilter, apply_netting_filter
-from sectorline.engine.pose.pose import Pose, PosePair
+from sectorline.engine.pose.pose import Pose
 from sectorline.engine.pose.region import Region
 from sectorline.engine.pose.runtime import Tensor, TfliteModel
 from sectorline.engine.pose.sequence import LANDMARK_COUNT, OPPOSITE_INDICES, FloatArray
@@ -35,14 +36,13 @@ class Landmarker:
         crop = _prepare_crop(frame, region, netting_filter)
         return self._estimate_from_crop(crop, region, is_mirrored=False)
 
-    def estimate_pose_pair(
-        self, frame: Frame, region: Region, netting_filter: NettingFilter
-    ) -> PosePair:
+    def generate_pose_pair(
+        self, frame: Frame, region: Region, netting_filter: NettingFilter, is_mirrored_first: bool
+    ) -> Iterator[Pose]:
+        """Yield the estimates from the crop and from its mirror image, each on demand."""
         crop = _prepare_crop(frame, region, netting_filter)
-        return (
-            self._estimate_from_crop(crop, region, is_mirrored=False),
-            self._estimate_from_crop(crop, region, is_mirrored=True),
-        )
+        for is_mirrored in (is_mirrored_first, not is_mirrored_first):
+            yield self._estimate_from_crop(crop, region, is_mirrored)
 
     def _estimate_from_crop(self, crop: MatLike, region: Region, is_mirrored: bool) -> Pose:
         """With is_mirrored, the model sees the mirror image and its output is mirrored back."""

@@ -26,4 +26,4 @@ class Pose:
 
 
 PosePair = tuple[Pose, Pose]
-"""The estimates from a crop and from its mirror image, both in the frame's coordinates."""
+"""The estimates from a crop and from its mirror image, in either order, or one of them twice."""

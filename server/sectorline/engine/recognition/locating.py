@@ -13,19 +13,22 @@ MIN_EVIDENCE_SHARE = 0.45
 """Of the best match's evidence."""
 MIN_SCORE_SHARE = 0.55
 MIN_REDUNDANT_SCORE_SHARE = 0.8
-"""Of another match's score. The second applies if that match already covers the same release."""
+"""Of another match's score. The second applies if that match already covers this one's release."""
 
 
 def locate_throws(poses: PoseSequence, pixel_motion: FloatArray) -> list[Match]:
     """pixel_motion is the changed fraction of the body in each sample of poses."""
     scored_matches = [(match, _score_match(match, pixel_motion)) for match in _list_matches(poses)]
-    return [
+    throws = [
         match
         for match, score in scored_matches
         if all(
             score >= _get_min_share(match, rival) * rival_score
             for rival, rival_score in scored_matches
         )
+    ]
+    return [
+        throw for throw in throws if not any(_is_slower_reading(throw, rival) for rival in throws)
     ]
 
 
@@ -47,5 +50,18 @@ def _score_match(match: Match, pixel_motion: FloatArray) -> float:
 
 def _get_min_share(match: Match, rival: Match) -> float:
     """A faster reading is never redundant: sparse samples favour one in slow motion."""
-    is_redundant = is_same_release(rival, match) and match.playback_speed <= rival.playback_speed
+    is_covered = (
+        is_same_release(rival, match)
+        or rival.step_times_sec[0] <= match.release_sec <= rival.release_sec
+    )
+    is_redundant = is_covered and match.playback_speed <= rival.playback_speed
     return MIN_REDUNDANT_SCORE_SHARE if is_redundant else MIN_SCORE_SHARE
+
+
+def _is_slower_reading(match: Match, rival: Match) -> bool:
+    """A standing throw's template fits a full throw by stretching over its turns."""
+    return (
+        match.template.event is rival.template.event
+        and is_same_release(rival, match)
+        and match.playback_speed < rival.playback_speed
+    )

@@ -16,7 +16,8 @@ HAMMER_TURN_DENSITY = SamplingDensity(max_rate_hz=31, max_frame_count=90)
 DELIVERY_DENSITY = SamplingDensity(max_rate_hz=60, max_frame_count=60)
 RECOVERY_DENSITY = SamplingDensity(MAX_SEARCH_RATE_HZ, max_frame_count=15)
 
-MIN_THROW_SEC = 1.0
+MAX_THROW_SEC = 3.0
+"""Whatever a match covers before this, such as a hammer's winds, is preparation."""
 FOLLOW_THROUGH_SEC = 0.3
 RECOVERY_SEC = 0.7
 
@@ -24,38 +25,41 @@ RECOVERY_SEC = 0.7
 class EventPlan(NamedTuple):
     preparation_duration_sec: float
     """The wind-up, run-up or winds that precede the first pose of a template."""
+    min_throw_duration_sec: float
+    """Up to the release. The hammer's holds a fourth turn, which its template lacks."""
     lead_up_density: SamplingDensity
     delivery_duration_sec: float
+    requires_pairs: bool = True
 
 
 PLANS_BY_EVENT: dict[ThrowEvent | None, EventPlan] = {
-    ThrowEvent.DISCUS: EventPlan(1.0, LEAD_UP_DENSITY, 0.45),
-    ThrowEvent.SHOT: EventPlan(1.0, LEAD_UP_DENSITY, 0.45),
-    ThrowEvent.HAMMER: EventPlan(4.0, HAMMER_TURN_DENSITY, 0.45),
-    ThrowEvent.JAVELIN: EventPlan(1.5, LEAD_UP_DENSITY, 0.6),
+    ThrowEvent.DISCUS: EventPlan(1.0, 1.0, LEAD_UP_DENSITY, 0.45),
+    ThrowEvent.SHOT: EventPlan(1.0, 1.0, LEAD_UP_DENSITY, 0.45),
+    # Its checks pool several turns and do not tell left from right, so single estimates suffice.
+    ThrowEvent.HAMMER: EventPlan(3.5, 2.7, HAMMER_TURN_DENSITY, 0.45, requires_pairs=False),
+    ThrowEvent.JAVELIN: EventPlan(1.5, 1.0, LEAD_UP_DENSITY, 0.6),
 }
 
 
 def plan_sampling(match: Match) -> list[SamplingRange]:
     plan = PLANS_BY_EVENT[match.template.event]
     release_sec, speed = match.release_sec, match.playback_speed
-    lead_up_start_sec = min(match.step_times_sec[0], release_sec - MIN_THROW_SEC / speed)
-    preparation_start_sec = lead_up_start_sec - plan.preparation_duration_sec / speed
+    match_start_sec = min(
+        match.step_times_sec[0], release_sec - plan.min_throw_duration_sec / speed
+    )
+    preparation_start_sec = match_start_sec - plan.preparation_duration_sec / speed
+    lead_up_start_sec = max(match_start_sec, release_sec - MAX_THROW_SEC / speed)
     delivery_start_sec = min(
         match.get_clip_time_sec(-plan.delivery_duration_sec),
         release_sec - plan.delivery_duration_sec / speed,
     )
-    return [
-        SamplingRange(preparation_start_sec, lead_up_start_sec, PREPARATION_DENSITY),
-        SamplingRange(lead_up_start_sec, delivery_start_sec, plan.lead_up_density),
-        SamplingRange(
-            delivery_start_sec, release_sec + FOLLOW_THROUGH_SEC / speed, DELIVERY_DENSITY
-        ),
-        SamplingRange(release_sec, release_sec + RECOVERY_SEC / speed, RECOVERY_DENSITY),
-        # A poorly tracked throw resembles slow motion, whose frames the ranges above thin out.
-        SamplingRange(
-            release_sec - plan.delivery_duration_sec,
-            release_sec + FOLLOW_THROUGH_SEC,
-            DELIVERY_DENSITY,
-        ),
+    real_time_delivery_start_sec = release_sec - plan.delivery_duration_sec
+    parts = [
+        (preparation_start_sec, lead_up_start_sec, PREPARATION_DENSITY),
+        (lead_up_start_sec, delivery_start_sec, plan.lead_up_density),
+        (delivery_start_sec, release_sec + FOLLOW_THROUGH_SEC / speed, DELIVERY_DENSITY),
+        (release_sec, release_sec + RECOVERY_SEC / speed, RECOVERY_DENSITY),
+        # A poorly tracked throw resembles slow motion, whose frames the parts above thin out.
+        (real_time_delivery_start_sec, release_sec + FOLLOW_THROUGH_SEC, DELIVERY_DENSITY),
     ]
+    return [SamplingRange(*part, plan.requires_pairs) for part in parts]

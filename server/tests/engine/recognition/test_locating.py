@@ -15,10 +15,14 @@ def project_sparse_throw(technique, **throw_options):
     return keep_samples(poses, slice(None, None, 3)), release_sec
 
 
-def select_frames(poses, pixel_motion=1.0):
+def plan_dense_frames(poses, pixel_motion=1.0):
     throws = locate_throws(poses, pixel_motion * np.ones(len(poses.times_sec)))
     ranges = [sampling_range for throw in throws for sampling_range in plan_sampling(throw)]
-    return set(select_dense_frames(ranges, np.arange(round(30 * poses.duration_sec)), 30))
+    return select_dense_frames(ranges, np.arange(round(30 * poses.duration_sec)), 30)
+
+
+def select_frames(poses, pixel_motion=1.0):
+    return set(plan_dense_frames(poses, pixel_motion).indices)
 
 
 def list_delivery_frames(release_sec):
@@ -37,6 +41,23 @@ def test_every_frame_of_a_standing_delivery_is_selected(technique):
     poses, release_sec = project_sparse_throw(technique, is_standing=True)
 
     assert select_frames(poses) >= list_delivery_frames(release_sec)
+
+
+def test_every_frame_of_a_one_handed_throw_is_paired():
+    dense_frames = plan_dense_frames(project_sparse_throw(Technique.DISCUS)[0])
+
+    assert sorted(dense_frames.paired_indices) == dense_frames.indices
+
+
+def test_no_frame_of_a_hammer_throw_is_paired():
+    assert plan_dense_frames(project_sparse_throw(Technique.HAMMER)[0]).paired_indices == set()
+
+
+def test_hammer_selection_has_every_frame_of_four_turns():
+    poses, release_sec = project_sparse_throw(Technique.HAMMER)
+    turn_indices = range(round(30 * (release_sec - 2.5)), round(30 * release_sec))
+
+    assert select_frames(poses) >= set(turn_indices)
 
 
 def test_walking_in_and_out_is_not_selected():
