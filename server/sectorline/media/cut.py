@@ -23,9 +23,14 @@ MAX_CLIP_SIDE_PX = 1280
 MAX_CLIP_FRAME_RATE = 60
 KEYFRAME_INTERVAL_SEC = 0.5
 MIN_HD_SIDE_PX = 720
+MIN_LARGE_SOURCE_SIDE_PX = 2 * MAX_CLIP_SIDE_PX
 # A cut that is shorter than its range by more than this, plus one frame, had frames missing.
 MISSING_DURATION_TOLERANCE_SEC = 0.25
 
+# With FFmpeg's default of three threads, two cores idle while frames wait for their references.
+DECODER_ARGUMENTS = ("-threads", "5")
+# More threads would take too much memory here, but the reduction hides the edges of blocks.
+LARGE_SOURCE_DECODER_ARGUMENTS = ("-skip_loop_filter", "all")
 ROTATION_FILTERS = {0: [], 90: ["transpose=clock"], 180: ["hflip,vflip"], 270: ["transpose=cclock"]}
 BT709_OUTPUT_OPTIONS = "out_color_matrix=bt709:out_range=tv"
 OUTPUT_ARGUMENTS = (
@@ -69,7 +74,7 @@ def cut_clip(
             *_prepare_picture_filters(source, Path(lut_directory)),
             *ROTATION_FILTERS[rotation_deg],
         ]
-        _encode_clip(source_path, output_path, cut_range, filters)
+        _encode_clip(_build_range_arguments(source_path, source, cut_range), filters, output_path)
 
     clip = _probe_cut_clip(output_path, cut_range)
     return ClipProperties(clip.duration_sec, frame_rate, clip.width_px, clip.height_px)
@@ -93,7 +98,7 @@ def _prepare_picture_filters(source: VideoProperties, lut_directory: Path) -> li
         write_bt709_lut(source.colour_tags, lut_path)
         conversion_filters = [
             resize_filter,
-            "format=gbrp10le",
+            "format=gbrp16le",  # lut3d has vectorised code for 16 bits, but not for 10.
             f"lut3d='{lut_path}'",
             f"scale={BT709_OUTPUT_OPTIONS}",
         ]
@@ -115,14 +120,20 @@ def _get_input_matrix(source: VideoProperties) -> str:
     return "bt709" if min(source.width_px, source.height_px) >= MIN_HD_SIDE_PX else "bt601"
 
 
-def _encode_clip(
-    source_path: Path, output_path: Path, cut_range: TrimRange, filters: list[str]
-) -> None:
-    range_arguments = [
+def _build_range_arguments(
+    source_path: Path, source: VideoProperties, cut_range: TrimRange
+) -> list[str]:
+    """Return the arguments that decode cut_range of the source."""
+    is_large = max(source.width_px, source.height_px) >= MIN_LARGE_SOURCE_SIDE_PX
+    return [
+        *(LARGE_SOURCE_DECODER_ARGUMENTS if is_large else DECODER_ARGUMENTS),
         *("-ss", f"{cut_range.start_sec:.3f}"),
         *build_input_arguments(source_path),
         *("-t", f"{cut_range.duration_sec:.3f}", "-map", "0:V:0"),
     ]
+
+
+def _encode_clip(range_arguments: list[str], filters: list[str], output_path: Path) -> None:
     output_arguments = ["-filter:v", ",".join(filters), *OUTPUT_ARGUMENTS, f"file:{output_path}"]
     try:
         run_program("ffmpeg", [*range_arguments, *output_arguments], CUT_TIMEOUT_SEC)

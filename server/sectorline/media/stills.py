@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from pathlib import Path
 
+import av
 import cv2
 from cv2.typing import MatLike
 
@@ -34,21 +35,20 @@ def read_frame(clip_path: Path, time_sec: float) -> MatLike:
 
 
 def _read_frames(clip_path: Path, times_sec: Sequence[float]) -> list[MatLike]:
-    """Seek once and decode forward, because a seek costs as much as a second of frames."""
-    capture = cv2.VideoCapture(str(clip_path))
-    last_frame_index = int(capture.get(cv2.CAP_PROP_FRAME_COUNT)) - 1
-    frame_rate = capture.get(cv2.CAP_PROP_FPS)
-    frame_indices = [min(round(time_sec * frame_rate), last_frame_index) for time_sec in times_sec]
-    capture.set(cv2.CAP_PROP_POS_FRAMES, min(frame_indices))
-    frames_by_index = {
-        frame_index: capture.retrieve()[1]
-        for frame_index in range(min(frame_indices), max(frame_indices) + 1)
-        if capture.grab() and frame_index in frame_indices
-    }
-    capture.release()
-    if frames_by_index.keys() != set(frame_indices):
-        raise ValueError(f"clip_path={clip_path} lacks a frame at {times_sec=}")
-    return [frames_by_index[frame_index] for frame_index in frame_indices]
+    """Seek once and decode forward, because the key moments of a throw lie close together."""
+    with av.open(clip_path.resolve(), format="mov") as container:
+        stream = container.streams.video[0]
+        stream.cctx.thread_type = "AUTO"
+        frame_rate = float(stream.average_rate or 0)
+        indices = [min(round(time_sec * frame_rate), stream.frames - 1) for time_sec in times_sec]
+        container.seek(round(min(indices) / frame_rate * av.time_base))
+        frames_by_index = {}
+        for picture in container.decode(stream):
+            if (index := round((picture.time or 0) * frame_rate)) in indices:
+                frames_by_index[index] = picture.to_ndarray(format="bgr24")
+            if frames_by_index.keys() == set(indices):
+                return [frames_by_index[index] for index in indices]
+    raise ValueError(f"clip_path={clip_path} lacks a frame at {times_sec=}")
 
 
 def _crop_to_subject(frame: MatLike, box: BoundingBox) -> MatLike:
