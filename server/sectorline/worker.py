@@ -1,5 +1,7 @@
 """The production entry point of the worker and the scheduler: celery --app sectorline.worker."""
 
+import gc
+
 import structlog
 from celery.signals import worker_process_init, worker_ready
 
@@ -13,6 +15,7 @@ app = wsgi.app.extensions["celery"]
 def load_models(**_signal_arguments: object) -> None:
     """Load after the fork, because the inference threads would not survive one."""
     wsgi.engine.load_engine()
+    gc.freeze()  # As in wsgi.py, for the modules that the engine has just imported.
     logger.info("models_loaded")
 
 

@@ -17,6 +17,8 @@ from sectorline.engine.pose.frames import Frame
 MIN_SEEK_FRAME_COUNT = 45
 # Deblocking takes a sixth of the decoding time, and an HD frame's blocks are too small to matter.
 MIN_HD_PIXEL_COUNT = 1280 * 720
+# Each thread decodes one frame ahead, which keeps the cores busy while the caller works on a frame.
+DECODER_THREAD_COUNT = 8
 
 
 @dataclass(frozen=True)
@@ -76,6 +78,7 @@ def _open_clip(clip_path: Path) -> Iterator[InputContainer]:
     with container:
         decoder = container.streams.video[0].cctx
         decoder.thread_type = "AUTO"
+        decoder.thread_count = DECODER_THREAD_COUNT
         if decoder.width * decoder.height >= MIN_HD_PIXEL_COUNT:
             decoder.options = {"skip_loop_filter": "all"}
         yield container
