@@ -60,6 +60,7 @@ def clean_poses(
         confidence=confidence,
         chest_yaw_deg=estimate_chest_yaw_deg(poses, grid_sec, prior),
         pan_px=_interpolate_pan_px(poses, grid_sec),
+        is_pan_known=poses.is_pan_known,
         scale=scale,
         playback_speed=prior.playback_speed,
     )

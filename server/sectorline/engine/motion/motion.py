@@ -42,6 +42,7 @@ class Motion:
     """Shape (samples,), unwrapped: 0 faces the camera, 90 image right, 180 away, 270 image left."""
     pan_px: FloatArray
     """Shape (samples,). Added to an x of xy_px, it gives the position in a fixed view."""
+    is_pan_known: bool
     scale: BodyScale
     playback_speed: float
     """Estimated real seconds for each second of clip time: 1 in real time, 0.1 at a tenth."""

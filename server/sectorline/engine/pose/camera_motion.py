@@ -1,5 +1,7 @@
 """Measures the camera's pan from the motion of the background."""
 
+from collections.abc import Sequence
+from statistics import median
 from typing import NamedTuple
 
 import cv2
@@ -46,13 +48,20 @@ def measure_flow(previous: Frame, current: Frame) -> Flow:
     return Flow(ends_px, ends_px - starts_px, current.scale)
 
 
-def estimate_camera_shift_px(flow: Flow, athlete: Region | None = None) -> FloatArray:
-    """Return how far the view moved, in clip pixels. Features on athlete are ignored."""
-    offsets_px = flow.offsets_px
-    if athlete is not None:
-        distances_px = np.linalg.norm(flow.points_px / flow.scale - athlete.centre_px, axis=1)
-        offsets_px = offsets_px[distances_px > BODY_RADIUS_PER_REGION_SIDE * athlete.side_px]
+def select_background_flow(flow: Flow, athlete: Region) -> Flow:
+    distances_px = np.linalg.norm(flow.points_px / flow.scale - athlete.centre_px, axis=1)
+    is_background = distances_px > BODY_RADIUS_PER_REGION_SIDE * athlete.side_px
+    return Flow(flow.points_px[is_background], flow.offsets_px[is_background], flow.scale)
 
+
+def can_measure_pan(flows: Sequence[Flow]) -> bool:
+    """Over a background with too few features, a pan has the same shifts as a fixed camera."""
+    return median(len(flow.points_px) for flow in flows) >= MIN_FEATURE_COUNT
+
+
+def estimate_camera_shift_px(flow: Flow) -> FloatArray:
+    """Return how far the view moved, in clip pixels."""
+    offsets_px = flow.offsets_px
     # Captions and black bars never move, so a large minority that moves together is a pan.
     moving_offsets_px = offsets_px[np.linalg.norm(offsets_px, axis=1) > MAX_STATIC_SHIFT_PX]
     if len(moving_offsets_px) < MIN_FEATURE_COUNT:

@@ -63,6 +63,8 @@ class PoseSequence:
     """Shape (samples, LANDMARK_COUNT): the heatmap peak, from 0 to 1."""
     camera_offset_px: FloatArray | None = None
     """Shape (samples, 2): how far the view has panned since the first frame. None means fixed."""
+    is_pan_known: bool = True
+    """False if the background is too plain to show a pan."""
 
     @property
     def stabilised_xy_px(self) -> FloatArray:

@@ -78,3 +78,11 @@ def test_glide_length_is_unchanged_by_a_camera_that_follows_the_athlete():
     report = create_report(replace(throw, motion=replace(throw.motion, xy_px=xy_px, pan_px=pan_px)))
 
     assert get_value(report, fix_key) == get_value(create_report(throw), fix_key)
+
+
+def test_glide_length_is_not_measured_if_the_pan_is_unknown():
+    throw = create_recognised_throw(create_throw(Technique.SHOT_GLIDE))
+
+    report = create_report(replace(throw, motion=replace(throw.motion, is_pan_known=False)))
+
+    assert "shot.glide_short_drive" in {check.fix_key for check in report.unmeasured_checks}

@@ -1,8 +1,11 @@
+from dataclasses import replace
+
 import numpy as np
 import pytest
 
 from evaluation.synthetic.motion import Technique
 from sectorline.engine.pose.sampling import select_dense_frames
+from sectorline.engine.recognition import locating
 from sectorline.engine.recognition.locating import locate_throws
 from sectorline.engine.recognition.sampling_plan import plan_sampling
 from tests.support.poses import concatenate_poses, keep_samples, project_throw, slow_down
@@ -58,6 +61,29 @@ def test_hammer_selection_has_every_frame_of_four_turns():
     turn_indices = range(round(30 * (release_sec - 2.5)), round(30 * release_sec))
 
     assert select_frames(poses) >= set(turn_indices)
+
+
+def test_hammer_turns_are_not_also_located_as_a_slow_standing_throw():
+    poses, _ = project_sparse_throw(Technique.HAMMER)
+
+    throws = locate_throws(poses, np.ones(len(poses.times_sec)))
+
+    assert [throw.template.name for throw in throws] == ["hammer"]
+
+
+@pytest.mark.parametrize(("release_offset_sec", "expected_count"), [(-0.8, 1), (0.8, 2)])
+def test_weaker_match_is_located_only_outside_the_stronger_one(
+    monkeypatch, release_offset_sec, expected_count
+):
+    poses, release_sec = project_sparse_throw(Technique.DISCUS)
+    pixel_motion = np.ones(len(poses.times_sec))
+    (throw,) = locate_throws(poses, pixel_motion)
+    weaker = replace(
+        throw, evidence=0.7 * throw.evidence, release_sec=release_sec + release_offset_sec
+    )
+    monkeypatch.setattr(locating, "match_throw_templates", lambda _: [throw, weaker])
+
+    assert len(locate_throws(poses, pixel_motion)) == expected_count
 
 
 def test_walking_in_and_out_is_not_selected():
