@@ -28,6 +28,9 @@ UNMEASURED_TEXTS = {
     UnmeasuredReason.FORESHORTENED: (
         "The camera was too far round to judge {part}. Film squarely {camera_position}."
     ),
+    UnmeasuredReason.UNKNOWN_PAN: (
+        "The background was too plain to judge {part}. Get more of the ground in the picture."
+    ),
 }
 
 

@@ -29,7 +29,7 @@ MISSING_DURATION_TOLERANCE_SEC = 0.25
 
 # With FFmpeg's default of three threads, two cores idle while frames wait for their references.
 DECODER_ARGUMENTS = ("-threads", "5")
-# More threads would take too much memory here, but the reduction hides the edges of blocks.
+# Skip deblocking: downscaling hides block edges, and more threads would need too much memory.
 LARGE_SOURCE_DECODER_ARGUMENTS = ("-skip_loop_filter", "all")
 ROTATION_FILTERS = {0: [], 90: ["transpose=clock"], 180: ["hflip,vflip"], 270: ["transpose=cclock"]}
 BT709_OUTPUT_OPTIONS = "out_color_matrix=bt709:out_range=tv"

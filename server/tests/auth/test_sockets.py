@@ -4,12 +4,11 @@ from contextlib import ExitStack
 
 import pytest
 import socketio
-from redis import Redis
 
-from dev.processes import wait_until
 from tests.factories import create_user
 from tests.support.api import submit_analysis
 from tests.support.clients import serve_app
+from tests.support.sockets import wait_for_socket_subscription
 
 DELIVERY_TIMEOUT_SEC = 10
 NO_EVENT_TIMEOUT_SEC = 0.3
@@ -18,15 +17,13 @@ NO_EVENT_TIMEOUT_SEC = 0.3
 @pytest.fixture
 def connect_socket(app, create_test_app, settings):
     with serve_app(create_test_app()) as base_url, ExitStack() as exit_stack:
-        redis = exit_stack.enter_context(Redis.from_url(settings.redis_url))
 
         def connect(auth):
             socket = exit_stack.enter_context(socketio.SimpleClient(reconnection=False))
             socket.connect(base_url, auth=auth, transports=["websocket"])
             # Dropping the connection saves the 3 s that this client can wait for a close frame.
             exit_stack.callback(socket.client.eio.ws.abort)
-            # The server subscribes in a thread that its first connection starts.
-            wait_until(lambda: redis.pubsub_channels(f"{settings.redis_key_prefix}:*"))
+            wait_for_socket_subscription(settings)
             return socket
 
         yield connect

@@ -27,6 +27,7 @@ from evaluation.api_client import ApiClient
 from sectorline.config import S3Settings, Settings, load_settings
 from sectorline.engine.pose_engine import MODEL_VERSION
 from tests.factories import create_completed_analysis
+from tests.support.sockets import wait_for_socket_subscription
 
 SAMPLE_CLIP_PATH = REPOSITORY_ROOT / "dev" / "public" / "samples" / "discus.mp4"
 EXAMPLE_VARIABLES = dotenv_values(SERVER_DIRECTORY / ".env.example")
@@ -119,6 +120,7 @@ def test_two_workers_complete_real_analyses_on_s3(client, s3_settings, settings,
             processes.enter_context(run_production_worker(environment, log_path))
         socket = processes.enter_context(socketio.SimpleClient(reconnection=False))
         socket.connect(api_url, auth={"token": client.token}, transports=["websocket"])
+        wait_for_socket_subscription(settings)
 
         analyses = ApiClient(api_url, client.token).analyse_clips([SAMPLE_CLIP_PATH] * 2)
 

@@ -7,6 +7,7 @@ import numpy as np
 from numpy.typing import NDArray
 
 from sectorline.engine.enums import CameraView
+from sectorline.engine.events.observation import UnmeasurableError, UnmeasuredReason
 from sectorline.engine.events.orbit import FULL_TURN_DEG, QUARTER_TURN_DEG
 from sectorline.engine.events.signal import Signal
 from sectorline.engine.motion.geometry import compute_joint_angle_deg, compute_length
@@ -92,6 +93,8 @@ class Body:
 
     def compute_ground_lead_legs(self, point: Point) -> FloatArray:
         """Return the lead of point from an arbitrary origin on the ground, without the pan."""
+        if not self.motion.is_pan_known:
+            raise UnmeasurableError(UnmeasuredReason.UNKNOWN_PAN)
         lead_px = self.convert_to_lead(self.locate_point_px(point)[:, 0] + self.motion.pan_px)
         return np.asarray(lead_px / self.scale.leg_length_px[self.throw.release_index])
 

@@ -31,6 +31,7 @@ class UnmeasuredReason(Enum):
     AFTER_CLIP = auto()
     NOT_TRACKED = auto()
     FORESHORTENED = auto()
+    UNKNOWN_PAN = auto()
 
 
 class UnmeasurableError(Exception):

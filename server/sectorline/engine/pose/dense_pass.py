@@ -20,7 +20,7 @@ MAX_QUEUED_FRAME_COUNT = 8
 # The region is also interpolated across frames in which the thrower is hidden or out of view.
 MIN_VISIBLE_CONFIDENCE = 0.22
 MIN_SINGLE_ESTIMATE_CONFIDENCE = 0.5
-# Below this size in the reduced frames, the landmarks lose enough precision to decode again.
+# An athlete whose region is smaller in the reduced frames is decoded again at full size.
 MIN_REGION_SIDE_PX = 160
 
 

@@ -27,9 +27,7 @@ def locate_throws(poses: PoseSequence, pixel_motion: FloatArray) -> list[Match]:
             for rival, rival_score in scored_matches
         )
     ]
-    return [
-        throw for throw in throws if not any(_is_slower_reading(throw, rival) for rival in throws)
-    ]
+    return [throw for throw in throws if not any(_is_stretched(throw, rival) for rival in throws)]
 
 
 def _list_matches(poses: PoseSequence) -> list[Match]:
@@ -58,10 +56,10 @@ def _get_min_share(match: Match, rival: Match) -> float:
     return MIN_REDUNDANT_SCORE_SHARE if is_redundant else MIN_SCORE_SHARE
 
 
-def _is_slower_reading(match: Match, rival: Match) -> bool:
-    """A standing throw's template fits a full throw by stretching over its turns."""
+def _is_stretched(match: Match, rival: Match) -> bool:
+    """Return whether match fits a standing throw's winds, in slow motion, to rival's turns."""
     return (
-        match.template.event is rival.template.event
+        (match.template.name, rival.template.name) == ("hammer_standing", "hammer")
         and is_same_release(rival, match)
         and match.playback_speed < rival.playback_speed
     )

@@ -26,7 +26,7 @@ class EventPlan(NamedTuple):
     preparation_duration_sec: float
     """The wind-up, run-up or winds that precede the first pose of a template."""
     min_throw_duration_sec: float
-    """Up to the release. The hammer's holds a fourth turn, which its template lacks."""
+    """Up to the release. For the hammer it includes a fourth turn, which the template lacks."""
     lead_up_density: SamplingDensity
     delivery_duration_sec: float
     requires_pairs: bool = True
@@ -35,7 +35,7 @@ class EventPlan(NamedTuple):
 PLANS_BY_EVENT: dict[ThrowEvent | None, EventPlan] = {
     ThrowEvent.DISCUS: EventPlan(1.0, 1.0, LEAD_UP_DENSITY, 0.45),
     ThrowEvent.SHOT: EventPlan(1.0, 1.0, LEAD_UP_DENSITY, 0.45),
-    # Its checks pool several turns and do not tell left from right, so single estimates suffice.
+    # Its key moments do not depend on left and right, so single estimates suffice.
     ThrowEvent.HAMMER: EventPlan(3.5, 2.7, HAMMER_TURN_DENSITY, 0.45, requires_pairs=False),
     ThrowEvent.JAVELIN: EventPlan(1.5, 1.0, LEAD_UP_DENSITY, 0.6),
 }

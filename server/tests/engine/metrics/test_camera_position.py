@@ -4,7 +4,10 @@ from dataclasses import replace
 
 import pytest
 
+from evaluation.synthetic.camera import CameraSetup
+from evaluation.synthetic.cases import analyse_motion
 from evaluation.synthetic.motion import Technique
+from evaluation.synthetic.projection import project_poses
 from evaluation.synthetic.throws import create_throw
 from sectorline.engine.catalogue.lookup import find_check
 from sectorline.engine.enums import CameraView
@@ -81,8 +84,9 @@ def test_glide_length_is_unchanged_by_a_camera_that_follows_the_athlete():
 
 
 def test_glide_length_is_not_measured_if_the_pan_is_unknown():
-    throw = create_recognised_throw(create_throw(Technique.SHOT_GLIDE))
+    motion = create_throw(Technique.SHOT_GLIDE)
+    poses = replace(project_poses(motion, CameraSetup()), is_pan_known=False)
 
-    report = create_report(replace(throw, motion=replace(throw.motion, is_pan_known=False)))
+    report = analyse_motion(motion, poses)
 
     assert "shot.glide_short_drive" in {check.fix_key for check in report.unmeasured_checks}

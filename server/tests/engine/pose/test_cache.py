@@ -38,6 +38,12 @@ def test_absent_camera_offset_stays_absent(poses, cache_path):
     assert load_poses(cache_path).camera_offset_px is None
 
 
+def test_unknown_pan_stays_unknown(poses, cache_path):
+    save_poses(replace(poses, is_pan_known=False), cache_path)
+
+    assert load_poses(cache_path).is_pan_known is False
+
+
 def test_interrupted_save_leaves_no_file(poses, cache_path):
     with patch("numpy.savez_compressed", side_effect=TimeoutError), pytest.raises(TimeoutError):
         save_poses(poses, cache_path)

@@ -117,6 +117,14 @@ def test_slow_motion_does_not_multiply_the_frame_count():
     assert 60 < len(select_frames(slow_down(poses, 0.125))) < 300
 
 
+def test_selection_in_slow_motion_starts_before_the_turn():
+    poses, release_sec = project_throw(Technique.SHOT_ROTATIONAL)
+
+    first_index = min(select_frames(slow_down(poses, 1 / 3)))
+
+    assert first_index / 30 / 3 < release_sec - 1.6
+
+
 def test_track_that_is_too_short_to_match_has_no_throw():
     poses, _ = project_sparse_throw(Technique.DISCUS)
 

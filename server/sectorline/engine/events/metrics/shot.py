@@ -53,8 +53,6 @@ def measure_glide_split(body: Body, timeline: Timeline) -> Observation:
 
 def measure_glide_length(body: Body, timeline: Timeline) -> Observation:
     """How far the right foot travels over the ground in the glide."""
-    if not body.motion.is_pan_known:
-        raise UnmeasurableError(UnmeasuredReason.NOT_TRACKED)
     start = timeline.get_range(KeyMoment.START, KeyMoment.RIGHT_TOE_OFF)
     delivery = timeline.get_range(KeyMoment.LEFT_TOUCHDOWN, KeyMoment.RELEASE)
     signal = body.create_signal(PERCENT * body.compute_ground_lead_legs(RIGHT_FOOT), RIGHT_FOOT)
