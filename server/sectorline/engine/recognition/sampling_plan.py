@@ -25,19 +25,24 @@ RECOVERY_SEC = 0.7
 class EventPlan(NamedTuple):
     preparation_duration_sec: float
     """The wind-up, run-up or winds that precede the first pose of a template."""
-    min_throw_duration_sec: float
+    min_throw_duration_sec: float = 1.0
     """Up to the release. For the hammer it includes a fourth turn, which the template lacks."""
-    lead_up_density: SamplingDensity
-    delivery_duration_sec: float
+    lead_up_density: SamplingDensity = LEAD_UP_DENSITY
+    delivery_duration_sec: float = 0.45
     requires_pairs: bool = True
 
 
 PLANS_BY_EVENT: dict[ThrowEvent | None, EventPlan] = {
-    ThrowEvent.DISCUS: EventPlan(1.0, 1.0, LEAD_UP_DENSITY, 0.45),
-    ThrowEvent.SHOT: EventPlan(1.0, 1.0, LEAD_UP_DENSITY, 0.45),
+    ThrowEvent.DISCUS: EventPlan(preparation_duration_sec=1.0),
+    ThrowEvent.SHOT: EventPlan(preparation_duration_sec=1.0),
     # Its key moments do not depend on left and right, so single estimates suffice.
-    ThrowEvent.HAMMER: EventPlan(3.5, 2.7, HAMMER_TURN_DENSITY, 0.45, requires_pairs=False),
-    ThrowEvent.JAVELIN: EventPlan(1.5, 1.0, LEAD_UP_DENSITY, 0.6),
+    ThrowEvent.HAMMER: EventPlan(
+        preparation_duration_sec=3.5,
+        min_throw_duration_sec=2.7,
+        lead_up_density=HAMMER_TURN_DENSITY,
+        requires_pairs=False,
+    ),
+    ThrowEvent.JAVELIN: EventPlan(preparation_duration_sec=1.5, delivery_duration_sec=0.6),
 }
 
 
