@@ -29,7 +29,9 @@ MISSING_DURATION_TOLERANCE_SEC = 0.25
 
 # With FFmpeg's default of three threads, two cores idle while frames wait for their references.
 DECODER_ARGUMENTS = ("-threads", "5")
-# Skip deblocking: downscaling hides block edges, and more threads would need too much memory.
+# Downscaling hides block edges. P-frames are still deblocked, because their errors accumulate.
+DOWNSCALED_SOURCE_DECODER_ARGUMENTS = (*DECODER_ARGUMENTS, "-skip_loop_filter", "bidir")
+# Downscaling by two hides those errors too, and more threads would need too much memory.
 LARGE_SOURCE_DECODER_ARGUMENTS = ("-skip_loop_filter", "all")
 ROTATION_FILTERS = {0: [], 90: ["transpose=clock"], 180: ["hflip,vflip"], 270: ["transpose=cclock"]}
 BT709_OUTPUT_OPTIONS = "out_color_matrix=bt709:out_range=tv"
@@ -124,13 +126,21 @@ def _build_range_arguments(
     source_path: Path, source: VideoProperties, cut_range: TrimRange
 ) -> list[str]:
     """Return the arguments that decode cut_range of the source."""
-    is_large = max(source.width_px, source.height_px) >= MIN_LARGE_SOURCE_SIDE_PX
     return [
-        *(LARGE_SOURCE_DECODER_ARGUMENTS if is_large else DECODER_ARGUMENTS),
+        *_select_decoder_arguments(source),
         *("-ss", f"{cut_range.start_sec:.3f}"),
         *build_input_arguments(source_path),
         *("-t", f"{cut_range.duration_sec:.3f}", "-map", "0:V:0"),
     ]
+
+
+def _select_decoder_arguments(source: VideoProperties) -> tuple[str, ...]:
+    side_px = max(source.width_px, source.height_px)
+    if side_px >= MIN_LARGE_SOURCE_SIDE_PX:
+        return LARGE_SOURCE_DECODER_ARGUMENTS
+    if side_px > MAX_CLIP_SIDE_PX:
+        return DOWNSCALED_SOURCE_DECODER_ARGUMENTS
+    return DECODER_ARGUMENTS
 
 
 def _encode_clip(range_arguments: list[str], filters: list[str], output_path: Path) -> None:

@@ -91,8 +91,9 @@ def test_requested_rotation_is_clockwise(source_path, clip_path, rotation_deg, e
     assert find_marked_corner(read_first_frame(clip_path)) == expected_corner
 
 
-def test_4k_is_reduced_to_720p(source_path, clip_path):
-    write_video(source_path, size="3840x2160", rate=2)
+@pytest.mark.parametrize("size", ["1920x1080", "3840x2160"])
+def test_larger_picture_is_reduced_to_720p(source_path, clip_path, size):
+    write_video(source_path, size=size, rate=2)
 
     clip = cut_clip(source_path, clip_path)
 
