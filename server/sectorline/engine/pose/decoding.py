@@ -1,8 +1,9 @@
 """Decodes chosen frames of a constant-rate clip."""
 
-from collections.abc import Iterable, Iterator
+from collections.abc import Container, Iterator, Sequence
 from contextlib import contextmanager
 from dataclasses import dataclass
+from functools import partial
 from pathlib import Path
 
 import av
@@ -34,23 +35,35 @@ def read_clip_format(clip_path: Path) -> ClipFormat:
         return _get_clip_format(container)
 
 
-def read_frames(clip_path: Path, frame_indices: Iterable[int]) -> Iterator[Frame]:
+def read_frames(clip_path: Path, frame_indices: Sequence[int]) -> Iterator[Frame]:
     """Yield the frames at the ascending frame_indices, up to the end of the clip."""
     with _open_clip(clip_path) as container:
         frame_rate = _get_clip_format(container).frame_rate
-        pictures = container.decode(video=0)
+        decode_pictures = partial(_decode_pictures, container, frame_rate, set(frame_indices))
+        pictures = decode_pictures()
         next_index = 0
         for index in frame_indices:
             time_sec = index / frame_rate
             if index - next_index >= MIN_SEEK_FRAME_COUNT:
                 container.seek(round(time_sec * av.time_base))
-                pictures = container.decode(video=0)
+                pictures = decode_pictures()
             picture = _advance_to_time(pictures, (index - 0.5) / frame_rate)
             if picture is None:
                 return
             next_index = index + 1
             luma, *chroma = map(_view_plane, picture.reformat(format="yuv420p").planes)
             yield Frame(index, time_sec, luma, chroma)
+
+
+def _decode_pictures(
+    container: InputContainer, frame_rate: float, required_indices: Container[int]
+) -> Iterator[av.VideoFrame]:
+    """Of the frames outside required_indices, decode only those that others are predicted from."""
+    stream = container.streams.video[0]
+    for packet in container.demux(stream):
+        index = round((packet.pts or 0) * (packet.time_base or 0) * frame_rate)
+        stream.cctx.skip_frame = "DEFAULT" if index in required_indices else "NONREF"
+        yield from stream.decode(packet)
 
 
 def _advance_to_time(pictures: Iterator[av.VideoFrame], time_sec: float) -> av.VideoFrame | None:

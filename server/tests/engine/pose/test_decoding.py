@@ -1,6 +1,9 @@
+import zlib
+
 import numpy as np
 import pytest
 
+from dev.demo import SAMPLE_DIRECTORY
 from evaluation.synthetic.camera import CameraSetup
 from evaluation.synthetic.video import encode_video
 from sectorline.engine.pose.cropping import crop_rgb
@@ -22,6 +25,16 @@ def test_exact_frames_are_read_across_short_and_long_gaps(tmp_path, frame_rate):
     frames = read_frames(clip_path, [0, 1, 7, 100, 101, 159])
 
     assert [frame.luma[8].argmax() for frame in frames] == [0, 1, 7, 100, 101, 159]
+
+
+@pytest.mark.parametrize("frame_step", [3, 7, 51])
+def test_frames_are_identical_whichever_others_are_skipped(frame_step):
+    clip_path = SAMPLE_DIRECTORY / "discus.mp4"
+    checksums = [zlib.crc32(frame.luma.copy()) for frame in read_frames(clip_path, range(110))]
+
+    frames = read_frames(clip_path, range(0, 110, frame_step))
+
+    assert [zlib.crc32(frame.luma.copy()) for frame in frames] == checksums[::frame_step]
 
 
 def test_reading_stops_at_the_end_of_the_clip(tmp_path):
