@@ -1,5 +1,7 @@
 """Cuts a region out of a frame as an upright square, black where it leaves the frame."""
 
+import math
+
 import cv2
 import numpy as np
 from cv2.typing import MatLike
@@ -10,7 +12,6 @@ from sectorline.engine.pose.region import Region
 BLACK_LUMA = 16
 NEUTRAL_CHROMA = 128
 MAX_UNFILTERED_STEP_PX = 1.8
-UNIT_SQUARE = np.array([[0.0, 0.0], [0.0, 1.0], [1.0, 0.0], [1.0, 1.0]])
 # Limited-range BT.709. The last column is the offset.
 RGB_FROM_YUV = np.array(
     [[1.1644, 0, 1.7927, -248.1], [1.1644, -0.2132, -0.5329, 76.88], [1.1644, 2.1124, 0, -289.02]]
@@ -33,9 +34,8 @@ def crop_luma(frame: Frame, region: Region, crop_side_px: int) -> MatLike:
 def _crop_plane(
     plane: MatLike, plane_scale: float, region: Region, crop_side_px: int, border_value: int
 ) -> MatLike:
-    corners_px = region.map_to_frame(UNIT_SQUARE) * plane_scale
-    left, top = np.floor(corners_px.min(axis=0)).clip(0).astype(int)
-    right, bottom = np.ceil(corners_px.max(axis=0)).clip(0).astype(int)
+    left, top = (max(0, math.floor(px * plane_scale)) for px in region.bounds_px[:2])
+    right, bottom = (max(0, math.ceil(px * plane_scale)) for px in region.bounds_px[2:])
     window = plane[top:bottom, left:right]
     if window.size == 0:
         return np.full((crop_side_px, crop_side_px), border_value, np.uint8)

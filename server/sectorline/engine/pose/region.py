@@ -2,6 +2,7 @@
 
 import math
 from dataclasses import dataclass, replace
+from functools import cached_property
 
 import numpy as np
 
@@ -12,6 +13,7 @@ REGION_SIDE_PER_BODY_RADIUS = 2.5
 TOLERATED_DISTANCE = 0.09
 TOLERATED_SIDE_RATIO = 1.2
 TOLERATED_ANGLE_RAD = math.radians(22)
+UNIT_SQUARE = np.array([[0.0, 0.0], [0.0, 1.0], [1.0, 0.0], [1.0, 1.0]])
 
 
 @dataclass(frozen=True)
@@ -28,11 +30,17 @@ class Region:
         side_px = REGION_SIDE_PER_BODY_RADIUS * max(math.hypot(offset_x, offset_y), 1.0)
         return cls(hip_px, side_px, math.atan2(offset_x, -offset_y))
 
-    @property
+    @cached_property
     def rotation(self) -> FloatArray:
         """The matrix that turns crop axes into frame axes."""
         cosine, sine = math.cos(self.angle_rad), math.sin(self.angle_rad)
         return np.array([[cosine, -sine], [sine, cosine]])
+
+    @cached_property
+    def bounds_px(self) -> list[float]:
+        """The left, top, right and bottom of the upright box around the square."""
+        corners_px = self.map_to_frame(UNIT_SQUARE)
+        return [*corners_px.min(axis=0), *corners_px.max(axis=0)]
 
     def translate_by(self, offset_px: FloatArray) -> "Region":
         return replace(self, centre_px=self.centre_px + offset_px)

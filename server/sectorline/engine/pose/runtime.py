@@ -4,7 +4,7 @@ import threading
 from collections.abc import Sequence
 from functools import cache
 from pathlib import Path
-from typing import Any
+from typing import Any, NamedTuple
 
 import numpy as np
 from ai_edge_litert.interpreter import Interpreter
@@ -12,6 +12,12 @@ from ai_edge_litert.tools import flatbuffer_utils
 from numpy.typing import NDArray
 
 Tensor = NDArray[np.float32]
+
+
+class _Session(NamedTuple):
+    interpreter: Any
+    input_index: int
+    output_indices: list[int]
 
 
 class TfliteModel:
@@ -27,22 +33,28 @@ class TfliteModel:
 
     def run_inference(self, input_tensor: Tensor) -> list[Tensor]:
         """Return the tensors in the order of output_names. No tensor has a batch axis."""
-        interpreter = self._get_interpreter()
-        interpreter.set_tensor(interpreter.get_input_details()[0]["index"], input_tensor[None])
+        interpreter, input_index, output_indices = self._get_session()
+        interpreter.set_tensor(input_index, input_tensor[None])
         interpreter.invoke()
-        return [
-            interpreter.get_tensor(output["index"])[0]
-            for output in interpreter.get_output_details()
-        ]
+        return [interpreter.get_tensor(index)[0] for index in output_indices]
 
-    def _get_interpreter(self) -> Any:
-        if not hasattr(self._thread_state, "interpreter"):
-            interpreter: Any = Interpreter(  # type: ignore[no-untyped-call]
-                model_content=self._model_content, num_threads=1
-            )
-            interpreter.allocate_tensors()
-            self._thread_state.interpreter = interpreter
-        return self._thread_state.interpreter
+    def _get_session(self) -> _Session:
+        if not hasattr(self._thread_state, "session"):
+            self._thread_state.session = _create_session(self._model_content)
+        session: _Session = self._thread_state.session
+        return session
+
+
+def _create_session(model_content: bytes) -> _Session:
+    interpreter: Any = Interpreter(  # type: ignore[no-untyped-call]
+        model_content=model_content, num_threads=1
+    )
+    interpreter.allocate_tensors()
+    return _Session(
+        interpreter,
+        input_index=interpreter.get_input_details()[0]["index"],
+        output_indices=[output["index"] for output in interpreter.get_output_details()],
+    )
 
 
 @cache

@@ -1,7 +1,7 @@
 """The sparse frames on which people are found and tracked."""
 
 import math
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 import cv2
 import numpy as np
@@ -30,6 +30,7 @@ BODY_HALF_SIZE_PER_REGION_SIDE = np.array([0.2, 0.35])
 class SearchFrame:
     frame: Frame
     thumbnail: Frame
+    """It has no chroma planes."""
     flow: Flow
     """From the previous search frame."""
     camera_offset_px: FloatArray
@@ -51,7 +52,7 @@ def read_search_frames(reader: ClipReader) -> list[SearchFrame]:
     frame_step = math.ceil(reader.clip_format.frame_rate / MAX_SEARCH_RATE_HZ)
     search_frames: list[SearchFrame] = []
     for frame in reader.scan_frames(frame_step):
-        thumbnail = shrink_frame(frame, THUMBNAIL_PIXEL_COUNT)
+        thumbnail = shrink_frame(replace(frame, chroma=[]), THUMBNAIL_PIXEL_COUNT)
         if not search_frames:
             motion_mask = np.zeros_like(thumbnail.luma)
             search_frames.append(SearchFrame(frame, thumbnail, NO_FLOW, np.zeros(2), motion_mask))

@@ -1,6 +1,7 @@
 """Dynamic time warping of a template's steps onto an even time grid."""
 
 from dataclasses import dataclass
+from functools import cache
 
 import numpy as np
 
@@ -59,6 +60,7 @@ def warp_steps(
     return Warping(totals, advance_costs, optional_step_count)
 
 
+@cache
 def _list_advance_costs(step_length_cells: float) -> dict[int, float]:
     advances = np.maximum(np.round(step_length_cells * STRETCH_FACTORS), 1).astype(int)
     costs = STRETCH_COST * np.log(advances / step_length_cells) ** 2
