@@ -49,13 +49,14 @@ class PoseExtractor:
         self, reader: ClipReader, search_frames: Sequence[SearchFrame], track: Track
     ) -> Track:
         """Return precise poses around each likely throw, and track's own elsewhere."""
-        sparse_poses = build_pose_sequence(reader.clip_format, search_frames, track)
-        throws = locate_throws(sparse_poses, measure_pixel_motion(track, search_frames))
-        ranges = chain.from_iterable(map(plan_sampling, throws))
-        dense_frames = select_dense_frames(ranges, track.frame_span, reader.clip_format.frame_rate)
-
         landmarker, executor = self._models.full, self._executor
+        sparse_poses = build_pose_sequence(reader.clip_format, search_frames, track)
+        pixel_motion = measure_pixel_motion(track, search_frames)
+        throws_future = executor.submit(locate_throws, sparse_poses, pixel_motion)
         netting_filter = select_track_netting_filter(landmarker, executor, track, search_frames)
+
+        ranges = chain.from_iterable(map(plan_sampling, throws_future.result()))
+        dense_frames = select_dense_frames(ranges, track.frame_span, reader.clip_format.frame_rate)
         dense_pass = DensePass(landmarker, netting_filter, track, executor)
         poses = dense_pass.estimate_poses(reader, dense_frames)
         for index in track.poses_by_frame_index.keys() - list_covered_frames(dense_frames.indices):

@@ -7,7 +7,7 @@ import numpy as np
 
 from sectorline.engine.pose.sequence import PoseSequence
 
-EXTRACTOR_VERSION = 4
+EXTRACTOR_VERSION = 5
 """Increment it whenever PoseExtractor's output changes."""
 
 

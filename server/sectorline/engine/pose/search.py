@@ -11,19 +11,18 @@ import numpy as np
 from sectorline.engine.pose.activity import measure_throw_likeness
 from sectorline.engine.pose.models import PoseModels
 from sectorline.engine.pose.netting_selection import select_netting_filter
-from sectorline.engine.pose.pose import Pose
 from sectorline.engine.pose.region import Region, compute_size_similarity
 from sectorline.engine.pose.search_frames import SearchFrame
 from sectorline.engine.pose.seeds import Seed, find_seeds, select_seed_indices
 from sectorline.engine.pose.thrower_selection import select_thrower
 from sectorline.engine.pose.track import Track
+from sectorline.engine.pose.track_builder import TrackBuilder
 from sectorline.engine.pose.track_repair import repair_track
 from sectorline.engine.pose.tracker import Tracker
 
 MAX_TRACK_COUNT = 4
 MAX_SEED_COUNT = 20
 NETTING_SEED_COUNT = 4
-MIN_SEED_CONFIDENCE = 0.35
 MIN_PERSON_CONFIDENCE = 0.38
 MIN_PERSON_SAMPLE_COUNT = 4
 # The more a tracked person moves like a thrower, the higher the priority that a rival seed needs.
@@ -52,7 +51,8 @@ class ThrowerSearch:
         people = [track for track in tracks if _is_person(track)]
         if not people:
             return None
-        return repair_track(tracker, self.search_frames, select_thrower(people, self.search_frames))
+        thrower = select_thrower(people, self.search_frames)
+        return repair_track(tracker, self.executor, self.search_frames, thrower)
 
     def _find_seeds_by_priority(self) -> list[Seed]:
         seed_lists = self.executor.map(
@@ -65,17 +65,10 @@ class ThrowerSearch:
         tracks: list[Track] = []
         while seeds and len(tracks) < MAX_TRACK_COUNT:
             seed, *seeds = seeds
-            pose = tracker.estimate_first_pose(seed.frame, seed.region)
-            is_confident = pose.limb_confidence >= MIN_SEED_CONFIDENCE
-            if not is_confident or _is_tracked(tracks, seed.frame.index, pose.region):
-                continue
-            index = seed.search_index
-            earlier_poses, later_poses = self.executor.map(
-                partial(_follow_until_tracked, tracker, tracks, pose),
-                [self.search_frames[index::-1], self.search_frames[index:]],
-            )
-            tracks.append(Track(earlier_poses | later_poses))
-            seeds = _list_rival_seeds(seeds, tracks[-1], seed)
+            builder = TrackBuilder(tracker, self.executor, self.search_frames, tracks)
+            if track := builder.build_track(seed, seeds):
+                tracks.append(track)
+                seeds = _list_rival_seeds(seeds, track, seed)
         return tracks
 
 
@@ -106,22 +99,6 @@ def _suggests_drift(detected: Region, tracked: Region, original_side_px: float) 
     )
 
 
-def _follow_until_tracked(
-    tracker: Tracker, tracks: Sequence[Track], first_pose: Pose, frames: Sequence[SearchFrame]
-) -> dict[int, Pose]:
-    """Follow a person up to the first frame in which one of tracks already has them."""
-    poses = {frames[0].frame.index: first_pose}
-    for frame_index, pose in tracker.follow_person(frames, first_pose):
-        poses[frame_index] = pose
-        if _is_tracked(tracks, frame_index, pose.region):
-            break
-    return poses
-
-
 def _is_person(track: Track) -> bool:
     """The model finds a pose in a tree or a building too, but is confident of it only by chance."""
     return bool(np.sum(track.limb_confidences >= MIN_PERSON_CONFIDENCE) >= MIN_PERSON_SAMPLE_COUNT)
-
-
-def _is_tracked(tracks: Sequence[Track], frame_index: int, region: Region) -> bool:
-    return any(track.matches_region(frame_index, region) for track in tracks)

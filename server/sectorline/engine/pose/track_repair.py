@@ -1,8 +1,10 @@
 """Replaces the stretches of a track in which a bystander's trunk was taken for the athlete's."""
 
 import math
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
+from concurrent.futures import Executor
 from dataclasses import replace
+from functools import partial
 from statistics import fmean
 
 from sectorline.engine.pose.frames import Frame
@@ -18,7 +20,9 @@ MIN_PROBE_CONFIDENCE_GAIN = 0.05
 MAX_HIP_SHIFT = 0.25
 
 
-def repair_track(tracker: Tracker, search_frames: Sequence[SearchFrame], track: Track) -> Track:
+def repair_track(
+    tracker: Tracker, executor: Executor, search_frames: Sequence[SearchFrame], track: Track
+) -> Track:
     """Try other trunk angles on doubtful frames, and track outwards from any that fits better."""
     poses = dict(track.poses_by_frame_index)
     tracked_frames = [search_frame for search_frame, _ in track.pair_with_frames(search_frames)]
@@ -28,30 +32,48 @@ def repair_track(tracker: Tracker, search_frames: Sequence[SearchFrame], track: 
             key=lambda index: poses[tracked_frames[index].frame.index].limb_confidence,
         )
         frame = tracked_frames[probe_index].frame
-        better_pose = _find_better_trunk_angle(tracker, frame, poses[frame.index])
+        better_pose = _find_better_trunk_angle(tracker, executor, frame, poses[frame.index])
         if better_pose is None:
             continue
 
-        new_poses = {frame.index: better_pose}
-        for frames in (tracked_frames[probe_index::-1], tracked_frames[probe_index:]):
-            for frame_index, pose in tracker.follow_person(frames, better_pose):
-                if pose.region.compute_mismatch(poses[frame_index].region) < 1:
-                    break
-                new_poses[frame_index] = pose
+        earlier_poses, later_poses = executor.map(
+            partial(_follow_alternative, tracker, poses, better_pose),
+            [tracked_frames[probe_index::-1], tracked_frames[probe_index:]],
+        )
+        new_poses = {frame.index: better_pose} | earlier_poses | later_poses
         confidence_gain = fmean(
             pose.limb_confidence - poses[index].limb_confidence for index, pose in new_poses.items()
         )
-        # A bystander who stands still is easier to read, so the hips must stay where they were.
         is_same_person = all(
-            pose.region.compute_distance(poses[index].region) <= MAX_HIP_SHIFT
-            for index, pose in new_poses.items()
+            _has_same_hips(pose, poses[index]) for index, pose in new_poses.items()
         )
         if confidence_gain > 0 and is_same_person:
             poses |= new_poses
     return Track(poses)
 
 
-def _find_better_trunk_angle(tracker: Tracker, frame: Frame, pose: Pose) -> Pose | None:
+def _follow_alternative(
+    tracker: Tracker, old_poses: Mapping[int, Pose], first_pose: Pose, frames: Sequence[SearchFrame]
+) -> dict[int, Pose]:
+    """Return the poses after first_pose, until they agree with old_poses or leave its hips."""
+    new_poses = {}
+    for frame_index, pose in tracker.follow_person(frames, first_pose):
+        if pose.region.compute_mismatch(old_poses[frame_index].region) < 1:
+            break
+        new_poses[frame_index] = pose
+        if not _has_same_hips(pose, old_poses[frame_index]):
+            break
+    return new_poses
+
+
+def _has_same_hips(pose: Pose, old_pose: Pose) -> bool:
+    """A bystander who stands still is easier to read, so a repair must not move the hips."""
+    return pose.region.compute_distance(old_pose.region) <= MAX_HIP_SHIFT
+
+
+def _find_better_trunk_angle(
+    tracker: Tracker, executor: Executor, frame: Frame, pose: Pose
+) -> Pose | None:
     if pose.limb_confidence > MAX_PROBED_CONFIDENCE:
         return None
     rotated_regions = [
@@ -59,7 +81,7 @@ def _find_better_trunk_angle(tracker: Tracker, frame: Frame, pose: Pose) -> Pose
         for rotation_rad in (-PROBE_ROTATION_RAD, PROBE_ROTATION_RAD)
     ]
     best_pose = max(
-        (tracker.estimate_lite_pose(frame, region) for region in rotated_regions),
+        executor.map(partial(tracker.estimate_lite_pose, frame), rotated_regions),
         key=lambda candidate: candidate.limb_confidence,
     )
     is_better = best_pose.limb_confidence >= pose.limb_confidence + MIN_PROBE_CONFIDENCE_GAIN

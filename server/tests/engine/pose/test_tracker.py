@@ -50,23 +50,34 @@ def test_track_ends_when_the_person_leaves_the_frame():
     assert list(hip_x_by_index) == [1, 2, 3]
 
 
-def test_repair_replaces_a_bystanders_trunk_with_the_crouched_athletes():
+def test_repair_replaces_a_bystanders_trunk_with_the_crouched_athletes(executor):
     fused_track = create_track(range(20), confidence=0.4)
     tracker = create_tracker(
         lambda index: [create_pose(confidence=0.4), create_pose(confidence=0.6, angle_deg=-55)]
     )
 
-    track = repair_track(tracker, create_search_frames(20), fused_track)
+    track = repair_track(tracker, executor, create_search_frames(20), fused_track)
 
     assert [pose.region.angle_rad < 0 for pose in track.poses] == [True] * 20
 
 
-def test_repair_keeps_a_doubtful_track_that_no_other_angle_improves():
+def test_repair_keeps_a_doubtful_track_that_no_other_angle_improves(executor):
     doubtful_track = create_track(range(20), confidence=0.4)
     tracker = create_tracker(
         lambda index: [create_pose(confidence=0.4), create_pose(confidence=0.3, angle_deg=-55)]
     )
 
-    track = repair_track(tracker, create_search_frames(20), doubtful_track)
+    track = repair_track(tracker, executor, create_search_frames(20), doubtful_track)
 
     assert [pose.region.angle_rad for pose in track.poses] == [0] * 20
+
+
+def test_repair_that_leads_away_from_the_athletes_hips_is_rejected(executor):
+    doubtful_track = create_track(range(20), confidence=0.4)
+    tracker = create_tracker(
+        lambda index: [create_pose(320 + 5 * index, confidence=0.6, angle_deg=-55)]
+    )
+
+    track = repair_track(tracker, executor, create_search_frames(20), doubtful_track)
+
+    assert [pose.region.centre_px[0] for pose in track.poses] == [320] * 20
