@@ -11,7 +11,7 @@ from sectorline.engine.recognition.recogniser import recognise_throw
 from sectorline.engine.report import NoThrowDetails, NoThrowReport, Report
 from sectorline.engine.report_builder import build_throw_report
 
-MODEL_VERSION = "pose-1.1"
+MODEL_VERSION = "pose-1.2"
 """Raise it with any change that moves scores: Progress marks throws of unlike versions."""
 
 

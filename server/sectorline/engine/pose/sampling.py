@@ -20,7 +20,7 @@ class SamplingRange(NamedTuple):
     start_sec: float
     end_sec: float
     density: SamplingDensity
-    requires_pairs: bool
+    requires_pairs: bool = False
     """Whether even a clear frame needs the estimates from both its crop and the mirror image."""
 
 

@@ -29,7 +29,8 @@ class EventPlan(NamedTuple):
     """Up to the release. For the hammer it includes a fourth turn, which the template lacks."""
     lead_up_density: SamplingDensity = LEAD_UP_DENSITY
     delivery_duration_sec: float = 0.45
-    requires_pairs: bool = True
+    is_lead_up_paired: bool = True
+    is_delivery_paired: bool = True
 
 
 PLANS_BY_EVENT: dict[ThrowEvent | None, EventPlan] = {
@@ -40,9 +41,13 @@ PLANS_BY_EVENT: dict[ThrowEvent | None, EventPlan] = {
         preparation_duration_sec=3.5,
         min_throw_duration_sec=2.7,
         lead_up_density=HAMMER_TURN_DENSITY,
-        requires_pairs=False,
+        is_lead_up_paired=False,
+        is_delivery_paired=False,
     ),
-    ThrowEvent.JAVELIN: EventPlan(preparation_duration_sec=1.5, delivery_duration_sec=0.6),
+    # Its score is as steady with single estimates of the crossovers.
+    ThrowEvent.JAVELIN: EventPlan(
+        preparation_duration_sec=1.5, delivery_duration_sec=0.6, is_lead_up_paired=False
+    ),
 }
 
 
@@ -58,13 +63,20 @@ def plan_sampling(match: Match) -> list[SamplingRange]:
         match.get_clip_time_sec(-plan.delivery_duration_sec),
         release_sec - plan.delivery_duration_sec / speed,
     )
-    real_time_delivery_start_sec = release_sec - plan.delivery_duration_sec
-    parts = [
-        (preparation_start_sec, lead_up_start_sec, PREPARATION_DENSITY),
-        (lead_up_start_sec, delivery_start_sec, plan.lead_up_density),
-        (delivery_start_sec, release_sec + FOLLOW_THROUGH_SEC / speed, DELIVERY_DENSITY),
-        (release_sec, release_sec + RECOVERY_SEC / speed, RECOVERY_DENSITY),
-        # A poorly tracked throw resembles slow motion, whose frames the parts above thin out.
-        (real_time_delivery_start_sec, release_sec + FOLLOW_THROUGH_SEC, DELIVERY_DENSITY),
+    delivery_end_sec = release_sec + FOLLOW_THROUGH_SEC / speed
+    real_time_start_sec = release_sec - plan.delivery_duration_sec
+    real_time_end_sec = release_sec + FOLLOW_THROUGH_SEC
+    return [
+        SamplingRange(preparation_start_sec, lead_up_start_sec, PREPARATION_DENSITY),
+        SamplingRange(
+            lead_up_start_sec, delivery_start_sec, plan.lead_up_density, plan.is_lead_up_paired
+        ),
+        SamplingRange(
+            delivery_start_sec, delivery_end_sec, DELIVERY_DENSITY, plan.is_delivery_paired
+        ),
+        SamplingRange(release_sec, release_sec + RECOVERY_SEC / speed, RECOVERY_DENSITY),
+        # A poorly tracked throw resembles slow motion, whose frames the ranges above thin out.
+        SamplingRange(
+            real_time_start_sec, real_time_end_sec, DELIVERY_DENSITY, plan.is_delivery_paired
+        ),
     ]
-    return [SamplingRange(*part, plan.requires_pairs) for part in parts]
