@@ -23,13 +23,14 @@ MAX_CLIP_SIDE_PX = 1280
 MAX_CLIP_FRAME_RATE = 60
 KEYFRAME_INTERVAL_SEC = 0.5
 MIN_HD_SIDE_PX = 720
+MIN_DOWNSCALED_SOURCE_SIDE_PX = 1.5 * MAX_CLIP_SIDE_PX
 MIN_LARGE_SOURCE_SIDE_PX = 2 * MAX_CLIP_SIDE_PX
 # A cut that is shorter than its range by more than this, plus one frame, had frames missing.
 MISSING_DURATION_TOLERANCE_SEC = 0.25
 
 # With FFmpeg's default of three threads, two cores idle while frames wait for their references.
 DECODER_ARGUMENTS = ("-threads", "5")
-# Downscaling hides block edges. P-frames are still deblocked, because their errors accumulate.
+# Downscaling hides block edges. P-frames are still deblocked: their errors propagate furthest.
 DOWNSCALED_SOURCE_DECODER_ARGUMENTS = (*DECODER_ARGUMENTS, "-skip_loop_filter", "bidir")
 # Downscaling by two hides those errors too, and more threads would need too much memory.
 LARGE_SOURCE_DECODER_ARGUMENTS = ("-skip_loop_filter", "all")
@@ -138,7 +139,7 @@ def _select_decoder_arguments(source: VideoProperties) -> tuple[str, ...]:
     side_px = max(source.width_px, source.height_px)
     if side_px >= MIN_LARGE_SOURCE_SIDE_PX:
         return LARGE_SOURCE_DECODER_ARGUMENTS
-    if side_px > MAX_CLIP_SIDE_PX:
+    if side_px >= MIN_DOWNSCALED_SOURCE_SIDE_PX:
         return DOWNSCALED_SOURCE_DECODER_ARGUMENTS
     return DECODER_ARGUMENTS
 

@@ -9,6 +9,7 @@ from tests.media.videos import (
     MARKED_PICTURE,
     describe_file,
     find_marked_corner,
+    measure_min_psnr_db,
     read_first_frame,
     read_first_luma,
     write_video,
@@ -98,6 +99,15 @@ def test_larger_picture_is_reduced_to_720p(source_path, clip_path, size):
     clip = cut_clip(source_path, clip_path)
 
     assert (clip.width_px, clip.height_px) == (1280, 720)
+
+
+def test_downscaled_source_with_b_frames_keeps_its_detail(source_path, clip_path):
+    output = (*H264_ARGUMENTS, "-x264-params", "bframes=3:deblock=1")
+    write_video(source_path, size="1920x240", picture="testsrc2=size={size}", output=output)
+
+    cut_clip(source_path, clip_path)
+
+    assert measure_min_psnr_db(clip_path, source_path) > 35
 
 
 def test_non_square_pixels_are_made_square(source_path, clip_path):

@@ -3,6 +3,7 @@
 import json
 import subprocess
 
+import av
 import cv2
 import numpy as np
 
@@ -39,6 +40,20 @@ def read_first_frame(path):
 def read_first_luma(path):
     command = ["ffmpeg", "-loglevel", "error", "-i", path, "-frames:v", "1", "-f", "rawvideo", "-"]
     return subprocess.check_output(command)[0]
+
+
+def measure_min_psnr_db(clip_path, source_path):
+    """Compare the luma of each frame with that of the source at the clip's size."""
+    with av.open(clip_path) as clip, av.open(source_path) as source:
+        return min(
+            cv2.PSNR(
+                frame.to_ndarray(format="gray"),
+                source_frame.to_ndarray(format="gray", width=frame.width, height=frame.height),
+            )
+            for frame, source_frame in zip(
+                clip.decode(video=0), source.decode(video=0), strict=True
+            )
+        )
 
 
 def find_marked_corner(frame):

@@ -3,7 +3,6 @@
 from collections.abc import Container, Iterator, Sequence
 from contextlib import contextmanager
 from dataclasses import dataclass
-from functools import partial
 from pathlib import Path
 
 import av
@@ -39,14 +38,14 @@ def read_frames(clip_path: Path, frame_indices: Sequence[int]) -> Iterator[Frame
     """Yield the frames at the ascending frame_indices, up to the end of the clip."""
     with _open_clip(clip_path) as container:
         frame_rate = _get_clip_format(container).frame_rate
-        decode_pictures = partial(_decode_pictures, container, frame_rate, set(frame_indices))
-        pictures = decode_pictures()
+        required_indices = set(frame_indices)
+        pictures = decode_pictures(container, frame_rate, required_indices)
         next_index = 0
         for index in frame_indices:
             time_sec = index / frame_rate
             if index - next_index >= MIN_SEEK_FRAME_COUNT:
                 container.seek(round(time_sec * av.time_base))
-                pictures = decode_pictures()
+                pictures = decode_pictures(container, frame_rate, required_indices)
             picture = _advance_to_time(pictures, (index - 0.5) / frame_rate)
             if picture is None:
                 return
@@ -55,7 +54,7 @@ def read_frames(clip_path: Path, frame_indices: Sequence[int]) -> Iterator[Frame
             yield Frame(index, time_sec, luma, chroma)
 
 
-def _decode_pictures(
+def decode_pictures(
     container: InputContainer, frame_rate: float, required_indices: Container[int]
 ) -> Iterator[av.VideoFrame]:
     """Of the frames outside required_indices, decode only those that others are predicted from."""

@@ -37,10 +37,10 @@ class Region:
         return np.array([[cosine, -sine], [sine, cosine]])
 
     @cached_property
-    def bounds_px(self) -> list[float]:
+    def bounds_px(self) -> tuple[float, ...]:
         """The left, top, right and bottom of the upright box around the square."""
         corners_px = self.map_to_frame(UNIT_SQUARE)
-        return [*corners_px.min(axis=0), *corners_px.max(axis=0)]
+        return (*corners_px.min(axis=0), *corners_px.max(axis=0))
 
     def translate_by(self, offset_px: FloatArray) -> "Region":
         return replace(self, centre_px=self.centre_px + offset_px)

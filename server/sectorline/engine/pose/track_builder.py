@@ -19,6 +19,9 @@ MIN_SEED_CONFIDENCE = 0.35
 MIN_NEAR_SEGMENT_SEC = 3.0
 # A doubtful pose depends on the region that it was estimated from, so a restart would change it.
 MIN_SPLIT_CONFIDENCE = 0.58
+# Two people who cross share a position, but only briefly.
+OVERLAP_FRAME_COUNT = 5
+MAX_OVERLAP_MISMATCH = 0.5
 
 PoseIterator = Iterator[tuple[int, Pose]]
 
@@ -52,26 +55,28 @@ class TrackBuilder:
         frames: Sequence[SearchFrame],
         other_seeds: Sequence[Seed],
     ) -> dict[int, Pose]:
-        """Keep the far segment if the near one arrives at its person, else resume the near one."""
-        poses = self._follow_until_tracked(first_pose, frames)
+        """Keep the far segment if the near one agrees with it on an overlap, else resume that."""
+        pose_iterator = self._follow_until_tracked(first_pose, frames)
         split_seed = self._select_split_seed(seed, frames, other_seeds)
         if split_seed is None:
-            return self.executor.submit(_collect_poses, poses).result()
+            return self.executor.submit(_collect_poses, pose_iterator).result()
 
-        split_frame_index = split_seed.frame.index
         far_frames = frames[abs(split_seed.search_index - seed.search_index) :]
-        near_future = self.executor.submit(_collect_poses, poses, split_frame_index)
+        overlap_indices = [far_frame.frame.index for far_frame in far_frames[:OVERLAP_FRAME_COUNT]]
+        near_future = self.executor.submit(_collect_poses, pose_iterator, overlap_indices[-1])
         far_future = self.executor.submit(self._follow_far_segment, split_seed, far_frames)
         near_poses, far_poses = near_future.result(), far_future.result()
-        split_pose = far_poses.get(split_frame_index)
-        if split_pose and Track(near_poses).matches_region(split_frame_index, split_pose.region):
+        if all(
+            _is_same_person(near_poses.get(index), far_poses.get(index))
+            for index in overlap_indices
+        ):
             return far_poses | near_poses
-        return near_poses | self.executor.submit(_collect_poses, poses).result()
+        return near_poses | self.executor.submit(_collect_poses, pose_iterator).result()
 
     def _select_split_seed(
         self, seed: Seed, frames: Sequence[SearchFrame], other_seeds: Sequence[Seed]
     ) -> Seed | None:
-        """In the frame nearest to half a clip from seed, return the seed most similar to it."""
+        """In the frame nearest to half a clip from seed, return the best match for seed.region."""
         eligible_frame_indices = {
             search_frame.frame.index
             for search_frame in frames
@@ -109,6 +114,12 @@ class TrackBuilder:
 
     def _is_tracked(self, frame_index: int, pose: Pose) -> bool:
         return any(track.matches_region(frame_index, pose.region) for track in self.existing_tracks)
+
+
+def _is_same_person(first: Pose | None, second: Pose | None) -> bool:
+    if first is None or second is None:
+        return False
+    return first.region.compute_mismatch(second.region) <= MAX_OVERLAP_MISMATCH
 
 
 def _collect_poses(poses: PoseIterator, last_frame_index: int | None = None) -> dict[int, Pose]:

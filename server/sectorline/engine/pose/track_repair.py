@@ -55,7 +55,10 @@ def repair_track(
 def _follow_alternative(
     tracker: Tracker, old_poses: Mapping[int, Pose], first_pose: Pose, frames: Sequence[SearchFrame]
 ) -> dict[int, Pose]:
-    """Return the poses after first_pose, until they agree with old_poses or leave its hips."""
+    """Return the poses after first_pose, until one agrees with old_poses.
+
+    A pose beyond MAX_HIP_SHIFT also ends them. It is included, so that the repair is rejected.
+    """
     new_poses = {}
     for frame_index, pose in tracker.follow_person(frames, first_pose):
         if pose.region.compute_mismatch(old_poses[frame_index].region) < 1:

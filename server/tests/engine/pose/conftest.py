@@ -3,7 +3,7 @@ from concurrent.futures import ThreadPoolExecutor
 import pytest
 
 
-@pytest.fixture
-def executor():
-    with ThreadPoolExecutor(2) as executor:
+@pytest.fixture(params=[1, 2], ids=lambda thread_count: f"{thread_count=}")
+def executor(request):
+    with ThreadPoolExecutor(request.param) as executor:
         yield executor

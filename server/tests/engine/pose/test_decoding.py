@@ -1,5 +1,6 @@
 import zlib
 
+import av
 import numpy as np
 import pytest
 
@@ -7,7 +8,12 @@ from dev.demo import SAMPLE_DIRECTORY
 from evaluation.synthetic.camera import CameraSetup
 from evaluation.synthetic.video import encode_video
 from sectorline.engine.pose.cropping import crop_rgb
-from sectorline.engine.pose.decoding import ClipFormat, read_clip_format, read_frames
+from sectorline.engine.pose.decoding import (
+    ClipFormat,
+    decode_pictures,
+    read_clip_format,
+    read_frames,
+)
 from sectorline.engine.pose.region import Region
 from tests.engine.pose.factories import write_numbered_clip
 
@@ -35,6 +41,13 @@ def test_frames_are_identical_whichever_others_are_skipped(frame_step):
     frames = read_frames(clip_path, range(0, 110, frame_step))
 
     assert [zlib.crc32(frame.luma.copy()) for frame in frames] == checksums[::frame_step]
+
+
+def test_frames_that_are_neither_required_nor_referenced_are_not_decoded():
+    with av.open(SAMPLE_DIRECTORY / "discus.mp4") as container:
+        pictures = list(decode_pictures(container, frame_rate=30, required_indices={0}))
+
+        assert 0 < len(pictures) < container.streams.video[0].frames
 
 
 def test_reading_stops_at_the_end_of_the_clip(tmp_path):

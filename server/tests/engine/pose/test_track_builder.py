@@ -1,4 +1,4 @@
-from unittest.mock import Mock
+from unittest.mock import Mock, call
 
 import pytest
 
@@ -29,7 +29,8 @@ def create_builder(executor):
 
 
 def get_segment_start_indices(builder):
-    return {call.args[0][0].frame.index for call in builder.tracker.follow_person.call_args_list}
+    calls = builder.tracker.follow_person.call_args_list
+    return {frames[0].frame.index for (frames, _), _ in calls}
 
 
 def test_longer_direction_is_split_half_a_clip_from_the_seed(create_builder):
@@ -47,6 +48,24 @@ def test_split_track_has_every_frame(create_builder, seed_index, split_index):
     track = builder.build_track(create_seed(seed_index), [create_seed(split_index)])
 
     assert track.frame_indices.tolist() == list(range(FRAME_COUNT))
+
+
+def test_frame_of_a_kept_far_segment_is_estimated_once(create_builder):
+    list_poses = Mock(return_value=[ATHLETE])
+
+    create_builder(list_poses).build_track(create_seed(175), [create_seed(75)])
+
+    assert list_poses.call_args_list.count(call(10)) == 1
+
+
+def test_athlete_who_passes_a_bystander_at_the_split_keeps_the_track(create_builder):
+    bystander = create_pose(hip_x_px=255)
+    builder = create_builder(lambda index: [create_pose(30 + 3 * index), bystander])
+    seed = create_seed(175, create_pose(30 + 3 * 175))
+
+    track = builder.build_track(seed, [create_seed(74, bystander)])
+
+    assert track.poses[0].region.centre_px[0] == 30
 
 
 def test_far_segment_of_another_person_is_discarded(create_builder):

@@ -57,7 +57,7 @@ def test_delivery_of_a_one_handed_throw_is_paired(technique):
     ("technique", "is_paired"),
     [(Technique.DISCUS, True), (Technique.SHOT_GLIDE, True), (Technique.JAVELIN, False)],
 )
-def test_lead_up_is_paired_only_in_the_circle(technique, is_paired):
+def test_lead_up_is_paired_for_discus_and_shot(technique, is_paired):
     poses, release_sec = project_sparse_throw(technique)
     dense_frames = plan_dense_frames(poses)
 
