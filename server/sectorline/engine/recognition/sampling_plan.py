@@ -29,13 +29,15 @@ class EventPlan(NamedTuple):
     """Up to the release. For the hammer it includes a fourth turn, which the template lacks."""
     lead_up_density: SamplingDensity = LEAD_UP_DENSITY
     delivery_duration_sec: float = 0.45
+    is_preparation_paired: bool = False
     is_lead_up_paired: bool = True
     is_delivery_paired: bool = True
 
 
 PLANS_BY_EVENT: dict[ThrowEvent | None, EventPlan] = {
     ThrowEvent.DISCUS: EventPlan(preparation_duration_sec=1.0),
-    ThrowEvent.SHOT: EventPlan(preparation_duration_sec=1.0),
+    # From behind, jitter in a standing putter's ankles resembles the kick of a glide.
+    ThrowEvent.SHOT: EventPlan(preparation_duration_sec=1.0, is_preparation_paired=True),
     # Its key moments do not depend on left and right, so single estimates suffice.
     ThrowEvent.HAMMER: EventPlan(
         preparation_duration_sec=3.5,
@@ -67,7 +69,12 @@ def plan_sampling(match: Match) -> list[SamplingRange]:
     real_time_start_sec = release_sec - plan.delivery_duration_sec
     real_time_end_sec = release_sec + FOLLOW_THROUGH_SEC
     return [
-        SamplingRange(preparation_start_sec, lead_up_start_sec, PREPARATION_DENSITY),
+        SamplingRange(
+            preparation_start_sec,
+            lead_up_start_sec,
+            PREPARATION_DENSITY,
+            plan.is_preparation_paired,
+        ),
         SamplingRange(
             lead_up_start_sec, delivery_start_sec, plan.lead_up_density, plan.is_lead_up_paired
         ),

@@ -66,10 +66,16 @@ def test_lead_up_is_paired_for_discus_and_shot(technique, is_paired):
     assert (lead_up_index in dense_frames.paired_indices) == is_paired
 
 
-def test_preparation_and_recovery_are_not_paired():
+def test_discus_wind_up_and_recovery_are_not_paired():
     indices, paired_indices = plan_dense_frames(project_sparse_throw(Technique.DISCUS)[0])
 
     assert paired_indices.isdisjoint({indices[0], indices[-1]})
+
+
+def test_preparation_of_a_put_is_paired():
+    indices, paired_indices = plan_dense_frames(project_sparse_throw(Technique.SHOT_GLIDE)[0])
+
+    assert indices[0] in paired_indices
 
 
 def test_no_frame_of_a_hammer_throw_is_paired():
