@@ -16,7 +16,7 @@ from sectorline.engine.pose.tracker import Tracker
 
 MIN_SEED_CONFIDENCE = 0.35
 # The first seed is usually in the throw, which a split should not interrupt.
-MIN_NEAR_SEGMENT_SEC = 3.0
+MIN_SPLIT_INTERVAL_SEC = 3.0
 # A doubtful pose depends on the region that it was estimated from, so a restart would change it.
 MIN_SPLIT_CONFIDENCE = 0.58
 # Two people who cross share a position, but only briefly.
@@ -34,7 +34,7 @@ class TrackBuilder:
     existing_tracks: Sequence[Track]
 
     def build_track(self, seed: Seed, other_seeds: Sequence[Seed]) -> Track | None:
-        """Return None if seed shows nobody, or someone in existing_tracks."""
+        """Return None if seed's pose is below MIN_SEED_CONFIDENCE or is in existing_tracks."""
         first_pose = self._estimate_seed_pose(seed)
         if first_pose is None:
             return None
@@ -55,7 +55,7 @@ class TrackBuilder:
         frames: Sequence[SearchFrame],
         other_seeds: Sequence[Seed],
     ) -> dict[int, Pose]:
-        """Keep the far segment if the near one agrees with it on an overlap, else resume that."""
+        """Join the near and far segments if their overlap agrees, else resume the near segment."""
         pose_iterator = self._follow_until_tracked(first_pose, frames)
         split_seed = self._select_split_seed(seed, frames, other_seeds)
         if split_seed is None:
@@ -80,7 +80,7 @@ class TrackBuilder:
         eligible_frame_indices = {
             search_frame.frame.index
             for search_frame in frames
-            if abs(search_frame.frame.time_sec - seed.frame.time_sec) >= MIN_NEAR_SEGMENT_SEC
+            if abs(search_frame.frame.time_sec - seed.frame.time_sec) >= MIN_SPLIT_INTERVAL_SEC
         }
 
         def rank_seed(other: Seed) -> tuple[float, float]:
